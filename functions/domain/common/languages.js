@@ -1,0 +1,3 @@
+export const LANGUAGES = ['en', 'bn', 'hi'];
+
+export const DEFAULT_LANGUAGE = 'en';

@@ -1,0 +1,2 @@
+export { calculateUnitPrice } from './common/money.js';
+export { normalizePhoneNumber, normalizePinCode } from './common/normalize.js';
