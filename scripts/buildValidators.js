@@ -1,0 +1,3 @@
+import { buildValidators } from './validators/buildValidators.js';
+
+await buildValidators();

@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+
+import { clearDatabase } from '../../dev/clearDatabase.js';
+import { createDevServerServices } from '../../dev/createDevServerServices.js';
+import { createAccount } from '../../dev/seed/createAccount.js';
+import { writeDocuments } from '../../dev/seed/writeDocuments.js';
+import { createMemoryPushGateway } from '../../dev/standIns/createMemoryPushGateway.js';
+import { getDocument, listDocuments } from '../../functions/src/common/documents.js';
+import { invokeCallable } from '../../functions/src/invokeCallable.js';
+
+/** The clock's value at the start of each test: Monday 11 January 2027, 08:00 in Kolkata. */
+export const TEST_START_TIME = Date.parse('2027-01-11T08:00:00+05:30');
+
+const createRecordingServices = () => {
+  const sentMails = [];
+  const sentMessages = [];
+  return {
+    mailer: { sentMails, sendMail: jest.fn(async mail => sentMails.push(mail)) },
+    smsGateway: { sentMessages, sendMessage: jest.fn(async sms => sentMessages.push(sms)) },
+    pushGateway: createMemoryPushGateway(),
+    logger: { info: jest.fn(), warn: jest.fn(), error: jest.fn() },
+  };
+};
+
+/**
+ * Gives a test file its own database in the Firestore emulator. Before each test the database is
+ * emptied, and the clock and the recording services are reset.
+ */
+export const setUpServer = () => {
+  const projectId = `demo-${randomUUID().slice(0, 8)}`;
+  let currentTime;
+  const baseServices = createDevServerServices({ projectId, clock: { now: () => currentTime } });
+  const services = { ...baseServices };
+  const { firestore } = services;
+
+  beforeEach(async () => {
+    currentTime = TEST_START_TIME;
+    Object.assign(services, baseServices, createRecordingServices());
+    await clearDatabase(projectId);
+  });
+
+  afterAll(() => firestore.terminate());
+
+  return {
+    projectId,
+    services,
+    setTime: instant => {
+      currentTime = instant;
+    },
+    writeDocuments: documentsByPath => writeDocuments(firestore, documentsByPath),
+    getDocument: documentPath => getDocument(firestore.doc(documentPath)),
+    listDocuments: collectionPath => listDocuments(firestore.collection(collectionPath)),
+
+    /** Creates a user with the self profile `<id>_self`. A doctor also needs `doctors/<id>`. */
+    createUser: ({ id = randomUUID(), ...fields } = {}) =>
+      createAccount({ id, name: 'Rina Das', email: `${id}@example.com`, ...fields }, services),
+
+    /** Invokes a callable, with its guard and schema, as `user`; null is a guest. */
+    call: (user, name, data = {}, ipAddress = '127.0.0.1') => {
+      const auth = user && { uid: user.id, token: { role: user.role } };
+      return invokeCallable({ name, data, auth, ipAddress }, services);
+    },
+  };
+};
