@@ -1,0 +1,12 @@
+export const buildShareId = (recordId, doctorId) => `${recordId}_${doctorId}`;
+
+/** Returns a `recordShares` document. It copies `patient`, because doctors never read profiles. */
+export const buildShare = ({ record, doctor, patient, grantedAt }) => ({
+  userId: record.userId,
+  profileId: record.profileId,
+  recordId: record.id,
+  doctorId: doctor.id,
+  doctorName: doctor.name,
+  patient: { name: patient.name, dob: patient.dob, sex: patient.sex },
+  grantedAt,
+});
