@@ -45,3 +45,6 @@ export const normalizeEmail = text => {
   const isValid = email.length <= 254 && /^[\w.+'%-]+@[a-z\d-]+(?:\.[a-z\d-]+)+$/.test(email);
   return isValid ? email : null;
 };
+
+/** Trims `text` and replaces each run of white space with one space. */
+export const collapseWhitespace = text => text.replace(/\s+/g, ' ').trim();
