@@ -45,6 +45,8 @@ const NATIVE_LIBRARIES = [
   '@react-native-community/*',
   '@react-native-documents/*',
   'react-native-blob-util',
+  'react-native-get-random-values',
+  'react-native-incall-manager',
   'react-native-maps',
   'react-native-nitro-*',
   'react-native-pdf',

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 const VIDEO_STYLE = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' };
 
-/** Plays a MediaStream. A mirrored view shows the user's own camera, so it is silent. */
-export const BrowserVideoView = ({ ref, stream, isMirrored = false, style }) => {
+/** Plays a MediaStream. `isMuted` stops the echo of the user's own microphone. */
+export const BrowserVideoView = ({ ref, stream, isMirrored = false, isMuted = false, style }) => {
   const videoRef = useRef(null);
   useImperativeHandle(ref, () => videoRef.current, []);
 
@@ -19,7 +19,7 @@ export const BrowserVideoView = ({ ref, stream, isMirrored = false, style }) => 
         ref={videoRef}
         autoPlay
         playsInline
-        muted={isMirrored}
+        muted={isMuted}
         style={{ ...VIDEO_STYLE, transform: isMirrored ? 'scaleX(-1)' : 'none' }}
       />
     </View>

@@ -1,0 +1,35 @@
+import Bugsnag from '@bugsnag/react-native';
+
+const NETWORK_ERROR_CODE = /(^|\/)(unavailable|deadline-exceeded|network-request-failed|timeout)$/;
+const NETWORK_ERROR_MESSAGE = /^Network request (failed|timed out)/;
+const NETWORK_REASONS = ['offline', 'timeout'];
+
+/** The engine's messages for these classes name identifiers, and never a user's text. */
+const ENGINE_ERROR_CLASSES = ['TypeError', 'ReferenceError', 'RangeError'];
+
+const isNetworkFailure = error =>
+  NETWORK_ERROR_CODE.test(error?.code) ||
+  NETWORK_ERROR_MESSAGE.test(error?.message) ||
+  NETWORK_REASONS.includes(error?.reason);
+
+/** Drops a network failure, and replaces any message that could quote a document with its code. */
+const filterEvent = ({ originalError, errors }) => {
+  if (isNetworkFailure(originalError)) return false;
+  const errorMessage = String(originalError?.reason ?? originalError?.code ?? '[REDACTED]');
+  errors
+    .filter(({ errorClass }) => !ENGINE_ERROR_CLASSES.includes(errorClass))
+    .forEach(error => Object.assign(error, { errorMessage }));
+  return true;
+};
+
+/**
+ * Starts Bugsnag's JavaScript client. The native client, which MainApplication.kt and
+ * AppDelegate.swift start in release builds, holds the API key and the breadcrumb types.
+ */
+export const startCrashReporter = () => {
+  Bugsnag.start({ onError: filterEvent, onBreadcrumb: ({ type }) => type === 'manual' });
+  return {
+    leaveBreadcrumb: actionType => Bugsnag.leaveBreadcrumb(actionType),
+    reportError: error => Bugsnag.notify(error),
+  };
+};

@@ -1,0 +1,48 @@
+import Bugsnag from '@bugsnag/react-native';
+
+import { DomainError } from '@kushal/domain/common/DomainError.js';
+
+import { startCrashReporter } from './startCrashReporter.js';
+
+jest.mock('@bugsnag/react-native', () => ({ start: jest.fn(), leaveBreadcrumb: jest.fn() }));
+
+const crashReporter = startCrashReporter();
+const { onError, onBreadcrumb } = Bugsnag.start.mock.calls[0][0];
+
+const buildEvent = error => ({
+  originalError: error,
+  errors: [{ errorClass: error.name, errorMessage: error.message }],
+});
+
+const buildCodedError = (code, message = '') => Object.assign(new Error(message), { code });
+
+test.each([
+  new TypeError('Network request failed'),
+  buildCodedError('unavailable'),
+  buildCodedError('functions/deadline-exceeded'),
+  buildCodedError('auth/network-request-failed'),
+  new DomainError('offline'),
+])('drops network failure %#', error => {
+  expect(onError(buildEvent(error))).toBe(false);
+});
+
+test.each([
+  [new Error('Cannot parse "Metformin 500"'), '[REDACTED]'],
+  [buildCodedError('invalid-argument', 'Bad value "diabetes"'), 'invalid-argument'],
+  [new TypeError('undefined is not a function'), 'undefined is not a function'],
+])('reports %s with the message %s', (error, expectedMessage) => {
+  const event = buildEvent(error);
+
+  expect(onError(event)).toBe(true);
+  expect(event.errors[0].errorMessage).toBe(expectedMessage);
+});
+
+test.each(['log', 'request', 'error', 'user'])('drops breadcrumbs of type %s', type => {
+  expect(onBreadcrumb({ type })).toBe(false);
+});
+
+test('leaves only the action type as a breadcrumb', () => {
+  crashReporter.leaveBreadcrumb('cart/setQuantity', { productId: 'metformin' });
+
+  expect(Bugsnag.leaveBreadcrumb).toHaveBeenCalledWith('cart/setQuantity');
+});
