@@ -1,0 +1,4 @@
+/** Common ICD-10 categories. The app holds their titles, in everyday words, as translations. */
+export const CONDITION_CODES = `A01 A09 A15 A90 B35 B54 C50 C80 D50 D56 E03 E05 E11 E55 E66 E78 F03
+  F32 F41 G20 G40 G43 H25 H40 H66 H91 I10 I21 I25 I48 I50 I64 J06 J18 J30 J44 J45 K02 K21 K59 K76
+  K80 L20 L40 M06 M10 M17 M54 M81 N18 N20 N39 N40 R50 S72 U07 Z00 Z34`.split(/\s+/);
