@@ -16,9 +16,9 @@ const SPELLING_RULES = [
 export const normalizeSpelling = word =>
   SPELLING_RULES.reduce((text, [pattern, replacement]) => text.replace(pattern, replacement), word);
 
-/** Returns the consonant sounds of `word`. A leading vowel is kept, as "a". */
-export const getSkeleton = word =>
-  normalizeSpelling(word)
-    .replace(/^[aeiou]+/, 'A')
-    .replace(/[aeiou]/g, '')
-    .toLowerCase();
+/** Removes the vowels of a normalised spelling. A leading vowel is kept, as "a". */
+export const getConsonants = sound =>
+  (/^[aeiou]/.test(sound) ? 'a' : '') + sound.replace(/[aeiou]/g, '');
+
+/** Returns the consonant skeleton of `word`: "prstml" for "paracetamol". */
+export const getSkeleton = word => getConsonants(normalizeSpelling(word));

@@ -1,0 +1,46 @@
+import { createVocabulary } from './createVocabulary.js';
+import { fetchTiers } from './fetchTiers.js';
+import { listFilterConditions } from './filters.js';
+import { parseQuery } from './parseQuery.js';
+import { planSearch } from './planSearch.js';
+
+const BROWSE_TIERS = [[{ key: null, cursor: null, correctedTerm: null }]];
+
+/** Keeps the first of the products that share an id. One product can match several keys. */
+export const removeDuplicateProducts = products => [
+  ...new Map(products.map(product => [product.id, product])).values(),
+];
+
+/**
+ * Creates the product search over a `dataSource` with two methods:
+ * - `getShard(id)` resolves to the shard's document, or null.
+ * - `listProducts({ key, conditions, cursor, limit })` resolves to the active products that hold
+ *   `key` (any, when it is null) and meet `conditions`, ordered by `searchOrder` and id, after the
+ *   `{ searchOrder, id }` of `cursor`.
+ */
+export const createSearchEngine = ({ dataSource, clock = Date }) => {
+  const vocabulary = createVocabulary({ dataSource, clock });
+
+  return {
+    /**
+     * Resolves to `{ products, correctedTerm, nextCursor }`. A `text` too short to search lists
+     * every product that passes `filters`. `cursor` is the previous page's `nextCursor`.
+     */
+    fetchPage: async ({ text = '', filters, cursor = null }) => {
+      const query = parseQuery(text);
+      const tiers = cursor ?? (query ? await planSearch(query, vocabulary) : BROWSE_TIERS);
+      if (tiers.length === 0) return { products: [], correctedTerm: null, nextCursor: null };
+
+      const { matches, remainingTiers } = await fetchTiers(tiers, {
+        dataSource,
+        conditions: listFilterConditions(filters),
+        otherTokens: query?.otherTokens ?? [],
+      });
+      return {
+        products: removeDuplicateProducts(matches.map(({ product }) => product)),
+        correctedTerm: matches[0]?.correctedTerm ?? null,
+        nextCursor: remainingTiers.length > 0 ? remainingTiers : null,
+      };
+    },
+  };
+};
