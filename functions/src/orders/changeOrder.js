@@ -1,0 +1,45 @@
+import { DomainError } from '@kushal/domain/common/DomainError.js';
+import { applyOrderChanges } from '@kushal/domain/orders/applyOrderChanges.js';
+import { FieldValue } from 'firebase-admin/firestore';
+
+import { commitWithRetry, updateIfUnchanged } from '../common/commitWithRetry.js';
+import { readSnapshot } from '../common/documents.js';
+
+const restoreStock = (batch, { items }, firestore) =>
+  items.forEach(({ productId, qty }) => {
+    batch.update(firestore.doc(`products/${productId}`), { stock: FieldValue.increment(qty) });
+  });
+
+/** `paymentReferences/{utr}` exists while an order holds that UTR, which makes it unique. */
+const movePaymentReference = async (batch, { before, after }, firestore) => {
+  const references = firestore.collection('paymentReferences');
+  if (before.paymentRef) batch.delete(references.doc(before.paymentRef));
+  if (!after.paymentRef) return;
+  const reference = references.doc(after.paymentRef);
+  if ((await reference.get()).exists) throw new DomainError('utr_already_used');
+  batch.create(reference, { orderId: after.id });
+};
+
+/**
+ * Applies `getChanges(order, now)` to an order, atomically with its effects on stock and payment
+ * references and with the writes of `addWrites(batch, { before, after })`. Returns the new order.
+ */
+export const changeOrder = ({ orderId, getChanges, addWrites }, { firestore, clock }) =>
+  commitWithRetry(firestore, async batch => {
+    const snapshot = await firestore.doc(`orders/${orderId}`).get();
+    if (!snapshot.exists) throw new DomainError('not_found');
+    const now = clock.now();
+    const before = readSnapshot(snapshot);
+    const after = applyOrderChanges(before, getChanges(before, now), now);
+
+    const { id, ...fields } = after;
+    updateIfUnchanged(batch, snapshot, fields);
+    if (after.status === 'cancelled' && before.status !== 'cancelled') {
+      restoreStock(batch, after, firestore);
+    }
+    if (after.paymentRef !== before.paymentRef) {
+      await movePaymentReference(batch, { before, after }, firestore);
+    }
+    addWrites?.(batch, { before, after });
+    return after;
+  });
