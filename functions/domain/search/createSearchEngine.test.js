@@ -90,6 +90,21 @@ test('fills the page with the exact name first', async () => {
   expect(names.filter(name => name.startsWith('Telmax'))).toEqual([]);
 });
 
+test('reads a name without its space as two words', async () => {
+  const products = [...createVariants('Telma', 20), createProduct('Telma H Tablet', 'Telmisartan')];
+
+  expect((await searchNames('telmah', products))[0]).toBe('Telma H Tablet');
+});
+
+test('corrects a rare name when only the correction goes with the second word', async () => {
+  const products = [
+    createProduct('Ion Tablet', 'Ondansetron 4 mg'),
+    ...Array.from({ length: 99 }, (_, index) => createProduct(`Fero ${index}`, 'Iron Sucrose')),
+  ];
+
+  expect((await searchNames('ion sucrose', products))[0]).toBe('Fero 0');
+});
+
 test('interleaves the products of several corrections', async () => {
   const names = await searchNames('telmo', [
     ...createVariants('Telma', 20),

@@ -24,6 +24,8 @@ const GENERIC_WORDS = new Set([
   ...['suspension', 'oral', 'cream', 'ointment', 'gel', 'drop', 'drops', 'acid'],
 ]);
 
+export const isDistinctive = token => /^[a-z]{5,}$/.test(token) && !GENERIC_WORDS.has(token);
+
 /** `spellings` are the Latin spellings to look up, the most likely one first. */
 const createWord = token => {
   if (!isIndic(token)) return { spellings: [token], isTransliterated: false };

@@ -1,5 +1,5 @@
-import { listShardIds, MIN_TYPO_WORD_LENGTH } from './parseQuery.js';
-import { rankTerms } from './rankTerms.js';
+import { isDistinctive, listShardIds, MIN_TYPO_WORD_LENGTH } from './parseQuery.js';
+import { findEdits, MAX_CANDIDATE_COUNT, rankTerms } from './rankTerms.js';
 import { buildPairKey, isBrandKey } from './searchKeys.js';
 import { isNumber } from './tokenize.js';
 
@@ -28,6 +28,44 @@ const createStream = (key, terms) => ({
     : null,
 });
 
+const createTermStream = term => createStream(term.key, [term]);
+
+const createPairStream = (term, qualifierTerm) =>
+  createStream(buildPairKey(term.text, qualifierTerm.text), [term, qualifierTerm]);
+
+/** Also reads the best correction as two words without a space: "vitaminc" as "vitamin c". */
+const createInexactStreams = (terms, typed) => {
+  const streams = terms.map(createTermStream);
+  const [bestTerm] = terms;
+  if (bestTerm?.matchType !== 'correction' || !typed.startsWith(bestTerm.text)) return streams;
+  const joinedStream = createPairStream(bestTerm, { text: typed.slice(bestTerm.text.length) });
+  return [joinedStream, ...streams].slice(0, MAX_CANDIDATE_COUNT);
+};
+
+/**
+ * A typo can spell a rare term, as in "ion sucrose". Returns the likelier term, if any. Only a
+ * long second word is evidence enough: many brands share a strength or a form.
+ */
+const findLikelierTerms = (exactTerm, { spellings: [qualifier] }, shards) =>
+  isDistinctive(qualifier)
+    ? findEdits(shards, exactTerm.text)
+        .filter(term => term.score > exactTerm.score)
+        .slice(0, 1)
+    : [];
+
+const planTwoWords = ({ exactTerms, otherTerms, qualifier, shards }) => {
+  const isExact = exactTerms.length > 0;
+  const leadTerms = isExact ? exactTerms : otherTerms;
+  const likelierTerms = isExact ? findLikelierTerms(exactTerms[0], qualifier, shards) : [];
+  const qualifierTerm = resolveQualifier(qualifier, shards);
+  // A brand and a word of the same spelling have one pair key.
+  const pairTerms = new Map([...leadTerms, ...likelierTerms].map(term => [term.text, term]));
+  return [
+    [...pairTerms.values()].map(term => createPairStream(term, qualifierTerm)),
+    leadTerms.map(createTermStream),
+  ];
+};
+
 /**
  * Resolves a parsed query to at most two tiers of streams. A tier's products are interleaved, and
  * all of them come before the next tier's: a pair before its lead word, an exact match before a
@@ -40,16 +78,8 @@ export const planSearch = async ({ lead, qualifier }, vocabulary) => {
   const candidates = rankTerms(lead, shards);
   const exactTerms = selectExactTerms(candidates);
   const otherTerms = candidates.filter(term => !exactTerms.includes(term));
-  const createTier = terms => terms.map(term => createStream(term.key, [term]));
-  if (!qualifier) return [exactTerms, otherTerms].map(createTier).filter(tier => tier.length > 0);
-
-  const leadTerms = exactTerms.length > 0 ? exactTerms : otherTerms;
-  const qualifierTerm = resolveQualifier(qualifier, shards);
-  const pairStreams = new Map(
-    leadTerms.map(term => [
-      term.text,
-      createStream(buildPairKey(term.text, qualifierTerm.text), [term, qualifierTerm]),
-    ])
-  );
-  return leadTerms.length > 0 ? [[...pairStreams.values()], createTier(leadTerms)] : [];
+  const tiers = qualifier
+    ? planTwoWords({ exactTerms, otherTerms, qualifier, shards })
+    : [exactTerms.map(createTermStream), createInexactStreams(otherTerms, lead.spellings[0])];
+  return tiers.filter(tier => tier.length > 0);
 };

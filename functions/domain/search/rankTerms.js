@@ -10,6 +10,7 @@ export const MAX_CANDIDATE_COUNT = 5;
 const MAX_SCORE_GAP = 4.5;
 const POPULARITY_WEIGHT = 0.5;
 const MIN_SOUND_WORD_LENGTH = 4;
+const MIN_PREFIX_SKELETON_LENGTH = 3;
 const MIN_EDITABLE_SKELETON_LENGTH = 5;
 const MAX_SOUND_DISTANCE_PER_LETTER = 0.6;
 const SOUND_PREFIX_COST = 3;
@@ -44,7 +45,8 @@ const findCandidates = (shards, matchType, getCost) => {
 const dropUnlikely = candidates =>
   candidates.filter(({ score }) => score >= candidates[0].score - MAX_SCORE_GAP);
 
-const findEdits = (shards, typed) => {
+/** Returns the terms one edit or one respelling away from `typed`, best first. */
+export const findEdits = (shards, typed) => {
   const respellingCosts = getRespellingCosts(typed);
   return findCandidates(
     shards,
@@ -61,6 +63,7 @@ const findSoundAlikes = (shards, spelling) => {
   const sound = normalizeSpelling(spelling);
   const skeleton = getConsonants(sound);
   const allowsEdit = skeleton.length >= MIN_EDITABLE_SKELETON_LENGTH;
+  const allowsPrefix = skeleton.length >= MIN_PREFIX_SKELETON_LENGTH;
   const maxDistance = Math.max(sound.length * MAX_SOUND_DISTANCE_PER_LETTER, 2);
 
   return findCandidates(shards, 'correction', text => {
@@ -70,7 +73,7 @@ const findSoundAlikes = (shards, spelling) => {
     const isWhole =
       termSkeleton === skeleton ||
       (allowsEdit && getSingleEditCost(skeleton, termSkeleton) !== null);
-    if (!isWhole && !termSkeleton.startsWith(skeleton)) return null;
+    if (!isWhole && !(allowsPrefix && termSkeleton.startsWith(skeleton))) return null;
     const distance = getSoundDistance(
       sound,
       isWhole ? termSound : termSound.slice(0, sound.length)
