@@ -1,1 +1,8 @@
-export const remindersArea = { callables: {} };
+import { deleteExpiredDoseLogs } from './deleteExpiredDoseLogs.js';
+import { deleteUserData, exportUserData } from './userData.js';
+
+export const remindersArea = {
+  jobs: { deleteExpiredDoseLogs: { intervalMinutes: 24 * 60, run: deleteExpiredDoseLogs } },
+  exportUserData,
+  deleteUserData,
+};

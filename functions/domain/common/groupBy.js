@@ -1,0 +1,10 @@
+/** Returns `items` as one array for each value of `getKey(item)`, in order of first appearance. */
+export const groupBy = (items, getKey) => {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(item);
+  }
+  return [...groups.values()];
+};
