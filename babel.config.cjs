@@ -1,5 +1,6 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
+  plugins: [['module:react-native-dotenv', { quiet: true }]],
   env: {
     production: { plugins: ['react-native-paper/babel'] },
   },

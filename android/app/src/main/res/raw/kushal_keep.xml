@@ -1,0 +1,2 @@
+<!-- notifee finds this icon by name, so the resource shrinker sees no reference to it. -->
+<resources xmlns:tools="http://schemas.android.com/tools" tools:keep="@drawable/ic_notification" />
