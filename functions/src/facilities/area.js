@@ -1,1 +1,6 @@
-export const facilitiesArea = { callables: {} };
+import { saveFacility } from './saveFacility.js';
+import { setFacilityVerification } from './setFacilityVerification.js';
+
+export const facilitiesArea = {
+  callables: { saveFacility, setFacilityVerification },
+};

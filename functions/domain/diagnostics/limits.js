@@ -1,0 +1,6 @@
+export const MAX_DAYS_AHEAD = 60;
+export const MAX_OPEN_REQUEST_COUNT = 10;
+export const MAX_TEST_NAME_LENGTH = 80;
+export const MAX_PREPARATION_LENGTH = 300;
+export const MAX_CANCELLATION_REASON_LENGTH = 200;
+export const MAX_TEST_PRICE_PAISE = 50000000;
