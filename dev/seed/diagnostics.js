@@ -89,7 +89,7 @@ const seedLabRequests = async ({ firestore, clock }) => {
     }),
     'labRequests/sample-lab-request-reported': await buildDoneRequest({
       testId: 'lipid',
-      dayOffset: -20,
+      dayOffset: -9,
       reportRecordId: 'sample-record-report',
     }),
     'labRequests/sample-lab-request-cancelled': await buildRequest({

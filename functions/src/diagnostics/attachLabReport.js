@@ -44,7 +44,7 @@ export const attachLabReport = {
       await updateAsOperator(
         {
           caller,
-          action: 'attachLabReport',
+          action: 'attach_lab_report',
           requestId,
           isAllowed: canAttachReport,
           changes: { reportRecordId: recordId },

@@ -12,7 +12,7 @@ export const completeLabRequest = {
     await updateAsOperator(
       {
         caller,
-        action: 'completeLabRequest',
+        action: 'complete_lab_request',
         requestId,
         isAllowed: request => canCompleteRequest(request, now),
         changes: { status: 'done', doneAt: now },

@@ -12,7 +12,7 @@ export const declineLabRequest = {
     const request = await updateAsOperator(
       {
         caller,
-        action: 'declineLabRequest',
+        action: 'decline_lab_request',
         requestId,
         isAllowed: isOpenRequest,
         changes: {

@@ -43,7 +43,7 @@ export const saveLabTest = {
         batch,
         {
           caller,
-          action: 'saveLabTest',
+          action: 'save_lab_test',
           targetPath: snapshot.ref.path,
           ...listChangedFields(before, fields),
         },

@@ -17,7 +17,7 @@ export const scheduleLabRequest = {
     const request = await updateAsOperator(
       {
         caller,
-        action: 'scheduleLabRequest',
+        action: 'schedule_lab_request',
         requestId,
         isAllowed: ({ status }) => status === expectedStatus,
         changes: { status: 'scheduled', date, time, scheduledAt: now },

@@ -23,7 +23,7 @@ export const saveFacility = {
         batch,
         {
           caller,
-          action: 'saveFacility',
+          action: 'save_facility',
           targetPath: snapshot.ref.path,
           ...listChangedFields(snapshot.data(), fields),
         },

@@ -21,7 +21,7 @@ export const setFacilityVerification = {
         batch,
         {
           caller,
-          action: 'setFacilityVerification',
+          action: 'set_facility_verification',
           targetPath: snapshot.ref.path,
           before: { verification: snapshot.get('verification') },
           after: { verification },
