@@ -40,7 +40,7 @@ export const deriveProductFields = ({
     composition,
     isCompositionComplete,
     compositionKey: isCompositionComplete
-      ? joinCompositionKey({ composition, dosageForm, packUnit })
+      ? joinCompositionKey({ name, composition, dosageForm, packUnit })
       : null,
     form,
     packLabel,

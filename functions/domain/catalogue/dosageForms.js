@@ -1,3 +1,5 @@
+import { memoize } from '../common/memoize.js';
+
 /**
  * Dosage forms and the words that name them. When a product names several, the earliest wins, so
  * "powder for injection" is an injection. `form` is the group that the app shows. `route` is the
@@ -58,7 +60,7 @@ const ROUTE_WORDS = {
   oral: 'oral',
   rectal: 'rectal',
   skin: 'topical dusting scalp transdermal',
-  sublingual: 'sublingual sl',
+  sublingual: 'sublingual',
   vaginal: 'vaginal vt',
 };
 
@@ -76,6 +78,7 @@ const RELEASE_WORDS = {
   mr: 'mr modified',
   od: 'od',
   pr: 'pr prolonged',
+  sl: 'sl',
   sr: 'sr dsr lsr sustained retard chrono',
   tr: 'tr timed',
   xl: 'xl',
@@ -99,17 +102,28 @@ const ROUTE_BY_WORD = indexWords(Object.entries(ROUTE_WORDS));
 const RELEASE_BY_WORD = indexWords(Object.entries(RELEASE_WORDS));
 const DEVICE_BY_WORD = indexWords(Object.entries(DEVICE_WORDS));
 
-const lookUpWords = (words, valueByWord) => {
-  const values = words.filter(word => valueByWord.has(word)).map(word => valueByWord.get(word));
-  return values.length > 1 ? [...new Set(values)].sort() : values;
-};
+const lookUpWords = (words, valueByWord) =>
+  [
+    ...new Set(words.filter(word => valueByWord.has(word)).map(word => valueByWord.get(word))),
+  ].sort();
+
+const KEYWORDS = new Set(
+  [TYPE_INDEX_BY_WORD, ROUTE_BY_WORD, RELEASE_BY_WORD, DEVICE_BY_WORD].flatMap(index => [
+    ...index.keys(),
+  ])
+);
 
 /** Dots are dropped first, so that "S.R." is one word. */
-const splitWords = text =>
+const extractKeywords = text =>
   text
     .toLowerCase()
     .replace(/\b([a-z])\.([a-z])\b/g, '$1$2')
-    .split(/[^a-z]+/);
+    .split(/[^a-z]+/)
+    .filter(word => KEYWORDS.has(word))
+    .join(' ');
+
+/** Packs and compositions repeat across a catalogue, and names do not. */
+const extractCachedKeywords = memoize(extractKeywords);
 
 /** Removes the words of lower-case `text` that `parseDosageForm` reads as a form or a release. */
 export const removeFormWords = text =>
@@ -117,12 +131,8 @@ export const removeFormWords = text =>
     TYPE_INDEX_BY_WORD.has(word) || RELEASE_BY_WORD.has(word) || word === 'release' ? '' : word
   );
 
-/**
- * Returns `{ type, form, route, isLiquid, releaseTypes, devices }` for the words of a product's
- * name, pack and composition, or null when they name no dosage form.
- */
-export const parseDosageForm = ({ name, packLabel, composition }) => {
-  const words = splitWords(`${name} ${packLabel} ${composition}`);
+const classifyKeywords = memoize(keywords => {
+  const words = keywords.split(' ');
   const dosageType = DOSAGE_TYPES[Math.min(...lookUpWords(words, TYPE_INDEX_BY_WORD))];
   if (!dosageType) return null;
 
@@ -138,4 +148,13 @@ export const parseDosageForm = ({ name, packLabel, composition }) => {
     releaseTypes: lookUpWords(words, RELEASE_BY_WORD),
     devices: lookUpWords(words, DEVICE_BY_WORD),
   };
-};
+});
+
+/**
+ * Returns `{ type, form, route, isLiquid, releaseTypes, devices }` for the words of a product's
+ * name, pack and composition, or null when they name no dosage form.
+ */
+export const parseDosageForm = ({ name, packLabel, composition }) =>
+  classifyKeywords(
+    `${extractKeywords(name)} ${extractCachedKeywords(packLabel)} ${extractCachedKeywords(composition)}`
+  );

@@ -4,10 +4,11 @@ const MAX_ENTRY_COUNT = 50000;
 export const memoize = computeResult => {
   const results = new Map();
   return text => {
-    if (!results.has(text)) {
-      if (results.size === MAX_ENTRY_COUNT) results.clear();
-      results.set(text, computeResult(text));
-    }
-    return results.get(text);
+    const cachedResult = results.get(text);
+    if (cachedResult !== undefined) return cachedResult;
+    if (results.size === MAX_ENTRY_COUNT) results.clear();
+    const result = computeResult(text);
+    results.set(text, result);
+    return result;
   };
 };

@@ -47,4 +47,4 @@ export const normalizeEmail = text => {
 };
 
 /** Trims `text` and replaces each run of white space with one space. */
-export const collapseWhitespace = text => text.replace(/\s+/g, ' ').trim();
+export const collapseWhitespace = text => text.replace(/\s{2,}|[^\S ]/g, ' ').trim();

@@ -3,6 +3,7 @@ import { isUtf8 } from 'node:buffer';
 import { DomainError } from '@kushal/domain/common/DomainError.js';
 import Papa from 'papaparse';
 
+import { cleanCell } from './cleanCell.js';
 import { HEADER_SEARCH_ROW_COUNT, selectByHeader } from './headers.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -16,7 +17,7 @@ const parseRows = (text, delimiter, rowLimit) => {
     newline: '\n',
     step: ({ data, errors }, parser) => {
       rowNumber += 1;
-      const cells = data.map(cell => cell.trim());
+      const cells = data.map(cleanCell);
       if (cells.some(Boolean)) rows.push({ rowNumber, cells, hasQuoteError: errors.length > 0 });
       if (rows.length >= rowLimit) parser.abort();
     },

@@ -1,6 +1,7 @@
 import { DomainError } from '@kushal/domain/common/DomainError.js';
 import readXlsxFile from 'read-excel-file/node';
 
+import { cleanCell } from './cleanCell.js';
 import { selectByHeader } from './headers.js';
 import { repackWorkbook } from './repackWorkbook.js';
 
@@ -8,7 +9,7 @@ import { repackWorkbook } from './repackWorkbook.js';
 const formatCell = value => {
   if (typeof value === 'number') return String(Number(value.toPrecision(15)));
   if (value instanceof Date) return value.toJSON() ?? '';
-  return String(value ?? '').trim();
+  return cleanCell(String(value ?? ''));
 };
 
 const listRows = sheetData =>
