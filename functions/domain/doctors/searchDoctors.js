@@ -1,0 +1,70 @@
+import { calculateDistanceKm } from '../common/distance.js';
+import { DAY_MS, getKolkataDate, getKolkataInstant, MINUTE_MS } from '../common/time.js';
+import { BOOKING_CUTOFF_MS } from './freeSlots.js';
+
+export const DOCTOR_SORT_ORDERS = ['distance', 'nextSlot', 'rating', 'fee'];
+
+const TITLES = ['dr', 'doctor', 'ডা', 'ডাঃ', 'ডাক্তার', 'डॉ', 'डॉक्टर'];
+
+const splitWords = text =>
+  text
+    .toLowerCase()
+    .split(/[\s.,;:()/-]+/)
+    .filter(Boolean);
+
+/** A day's range has gaps, so within it the result is a lower bound of the next free slot. */
+const estimateNextSlotStart = ({ freeRanges }, now) => {
+  const earliestMinute = (now + BOOKING_CUTOFF_MS) / MINUTE_MS;
+  const range = freeRanges.find(([, lastMinute]) => lastMinute >= earliestMinute);
+  return range ? Math.max(range[0], earliestMinute) * MINUTE_MS : Number.MAX_SAFE_INTEGER;
+};
+
+const createTextMatcher = (text, specializationTerms) => {
+  const queryWords = splitWords(text).filter(word => !TITLES.includes(word));
+  if (queryWords.length === 0) return () => true;
+  return ({ name, locality, specialization }) => {
+    const words = splitWords(`${name} ${locality} ${specializationTerms[specialization] ?? ''}`);
+    return queryWords.every(queryWord => words.some(word => word.startsWith(queryWord)));
+  };
+};
+
+const SORT_KEY_GETTERS = {
+  distance: (entry, { position }) => (position ? calculateDistanceKm(position, entry) : 0),
+  nextSlot: (entry, { now }) => estimateNextSlotStart(entry, now),
+  rating: entry => -entry.ratingAvg,
+  fee: entry => entry.feePaise,
+};
+
+/**
+ * Filters and sorts `doctorIndex` entries. Each word of `text` must start a word of the name, the
+ * locality or `specializationTerms[specialization]`. Ties go to the doctor with more reviews.
+ */
+export const searchDoctors = (entries, criteria, { now, position, specializationTerms = {} }) => {
+  const { text = '', specialization, locality, isAvailableToday, sortOrder } = criteria;
+  const matchesText = createTextMatcher(text, specializationTerms);
+  const endOfToday = getKolkataInstant(getKolkataDate(now)) + DAY_MS;
+  const getSortKey = SORT_KEY_GETTERS[sortOrder ?? 'distance'];
+
+  return entries
+    .filter(
+      entry =>
+        (!specialization || entry.specialization === specialization) &&
+        (!locality || entry.locality.toLowerCase() === locality.toLowerCase()) &&
+        entry.feePaise >= (criteria.minFeePaise ?? 0) &&
+        entry.feePaise <= (criteria.maxFeePaise ?? Infinity) &&
+        entry.ratingAvg >= (criteria.minRating ?? 0) &&
+        (!isAvailableToday || estimateNextSlotStart(entry, now) < endOfToday) &&
+        matchesText(entry)
+    )
+    .map(entry => ({ entry, sortKey: getSortKey(entry, { now, position }) }))
+    .sort((a, b) => a.sortKey - b.sortKey || b.entry.ratingCount - a.entry.ratingCount)
+    .map(({ entry }) => entry);
+};
+
+/** Returns the distinct localities of `entries` in alphabetical order, ignoring case. */
+export const listLocalities = entries => {
+  const localitiesByKey = new Map(
+    entries.map(({ locality }) => [locality.toLowerCase(), locality])
+  );
+  return [...localitiesByKey.keys()].sort().map(key => localitiesByKey.get(key));
+};
