@@ -1,6 +1,7 @@
+import { importFacilities } from './importFacilities.js';
 import { saveFacility } from './saveFacility.js';
 import { setFacilityVerification } from './setFacilityVerification.js';
 
 export const facilitiesArea = {
-  callables: { saveFacility, setFacilityVerification },
+  callables: { saveFacility, setFacilityVerification, importFacilities },
 };
