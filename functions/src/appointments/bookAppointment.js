@@ -48,7 +48,7 @@ export const bookAppointment = async ({ caller, data }, services) => {
     const patientPhone = caller.phone;
     const appointment = buildAppointment({ doctor, slot, profile, patientPhone, reason, now });
 
-    await holdSlot(batch, snapshots, appointment, services);
+    await holdSlot(batch, snapshots, { ...appointment, id }, services);
     const freeSlots = removeFreeSlot(doctor.freeSlots, start);
     updateDoctor(batch, snapshots.doctorSnapshot, { freeSlots }, services);
     batch.create(reference, appointment);

@@ -4,6 +4,7 @@ import {
 } from '@kushal/domain/appointments/appointmentRules.js';
 import { DomainError } from '@kushal/domain/common/DomainError.js';
 import { buildSlotId, isBeforeBookingCutoff } from '@kushal/domain/doctors/freeSlots.js';
+import { FieldValue } from 'firebase-admin/firestore';
 
 import { updateIfUnchanged } from '../common/commitWithRetry.js';
 import { listDocuments, readSnapshot } from '../common/documents.js';
@@ -52,6 +53,6 @@ export const holdSlot = async (batch, { userSnapshot, slotSnapshot }, booking, s
   const conflict = findBookingConflict(booking, otherAppointments);
   if (conflict) throw new DomainError(conflict);
 
-  updateIfUnchanged(batch, userSnapshot, { lastBookedAt: services.clock.now() });
+  updateIfUnchanged(batch, userSnapshot, { bookingCount: FieldValue.increment(1) });
   batch.set(slotSnapshot.ref, { ...slotSnapshot.data(), booked: true });
 };
