@@ -2,7 +2,7 @@ import { createVocabulary } from './createVocabulary.js';
 import { fetchTiers } from './fetchTiers.js';
 import { listFilterConditions } from './filters.js';
 import { parseQuery } from './parseQuery.js';
-import { planSearch } from './planSearch.js';
+import { listQueryShardIds, planSearch } from './planSearch.js';
 
 const BROWSE_TIERS = [[{ key: null, cursor: null, correctedTerm: null }]];
 
@@ -21,6 +21,9 @@ export const removeDuplicateProducts = products => [
 export const createSearchEngine = ({ dataSource, clock = Date }) => {
   const vocabulary = createVocabulary({ dataSource, clock });
 
+  const planTiers = async query =>
+    query ? planSearch(query, await vocabulary.loadShards(listQueryShardIds(query))) : BROWSE_TIERS;
+
   return {
     /**
      * Resolves to `{ products, correctedTerm, nextCursor }`. A `text` too short to search lists
@@ -28,7 +31,7 @@ export const createSearchEngine = ({ dataSource, clock = Date }) => {
      */
     fetchPage: async ({ text = '', filters, cursor = null }) => {
       const query = parseQuery(text);
-      const tiers = cursor ?? (query ? await planSearch(query, vocabulary) : BROWSE_TIERS);
+      const tiers = cursor ?? (await planTiers(query));
       if (tiers.length === 0) return { products: [], correctedTerm: null, nextCursor: null };
 
       const { matches, remainingTiers } = await fetchTiers(tiers, {

@@ -8,6 +8,12 @@ const needsLookup = word =>
   (word.isTransliterated ||
     (word.spellings[0].length >= MIN_TYPO_WORD_LENGTH && !isNumber(word.spellings[0])));
 
+/** Returns the ids of the shards, at most four, that `planSearch` needs for a parsed query. */
+export const listQueryShardIds = ({ lead, qualifier }) => {
+  const words = needsLookup(qualifier) ? [lead, qualifier] : [lead];
+  return [...new Set(words.flatMap(listShardIds))];
+};
+
 const resolveQualifier = (qualifier, shards) => {
   const [bestTerm] = needsLookup(qualifier) ? rankTerms(qualifier, shards) : [];
   return bestTerm ?? { text: qualifier.spellings[0], matchType: 'exact' };
@@ -71,10 +77,7 @@ const planTwoWords = ({ exactTerms, otherTerms, qualifier, shards }) => {
  * all of them come before the next tier's: a pair before its lead word, an exact match before a
  * completion.
  */
-export const planSearch = async ({ lead, qualifier }, vocabulary) => {
-  const words = needsLookup(qualifier) ? [lead, qualifier] : [lead];
-  const shards = await vocabulary.loadShards([...new Set(words.flatMap(listShardIds))]);
-
+export const planSearch = ({ lead, qualifier }, shards) => {
   const candidates = rankTerms(lead, shards);
   const exactTerms = selectExactTerms(candidates);
   const otherTerms = candidates.filter(term => !exactTerms.includes(term));
