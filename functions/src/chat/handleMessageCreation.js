@@ -1,0 +1,34 @@
+import { createHash } from 'node:crypto';
+
+import { getOtherSide, getParticipantId, getSide } from '@kushal/domain/chat/threads.js';
+import { MINUTE_MS } from '@kushal/domain/common/time.js';
+
+import { consumeRateLimit } from '../common/consumeRateLimit.js';
+import { notifyUser } from '../common/notifyUser.js';
+import { refreshThread } from './refreshThread.js';
+
+/** A conversation puts one entry in the recipient's inbox, not one for each message. */
+const NOTIFICATION_LIMIT = { limit: 1, windowMs: 15 * MINUTE_MS };
+
+/** Updates the thread of a new message, and notifies its recipient without the message's text. */
+export const handleMessageCreation = async ({ params, data: message }, services) => {
+  const { patientUserId, doctorId, threadId, senderId } = message;
+  const participants = { patientUserId, doctorId };
+  const thread = await refreshThread(participants, services);
+  if (!thread) {
+    await services.firestore.doc(`messages/${params.messageId}`).delete();
+    return;
+  }
+
+  const side = getOtherSide(getSide(participants, senderId));
+  if (thread.unreadCounts[side] === 0) return;
+  const key = `chat_${createHash('sha256').update(`${threadId}_${side}`).digest('hex')}`;
+  if (!(await consumeRateLimit({ key, ...NOTIFICATION_LIMIT }, services))) return;
+
+  // The entry names no sender, so it holds nothing of an account that is later deleted.
+  await notifyUser(
+    getParticipantId(participants, side),
+    { area: 'chat', type: `${side}_message`, route: { name: 'ChatThreads', params: { side } } },
+    services
+  );
+};
