@@ -26,12 +26,12 @@ const printColumns = ({ columns, sheetName }) => {
 const writeToProject = async (priceList, { filePath, projectId, defaults }) => {
   // A dry run does not load the Firebase SDK.
   const { connectToProject } = await import('./common/connectToProject.js');
-  const { applyPriceList } = await import('./catalogue/applyPriceList.js');
+  const { importPriceList } = await import('./catalogue/importPriceList.js');
 
   const services = await connectToProject(projectId);
   printColumns(priceList);
   console.error(`Importing into ${services.description}`);
-  const { counts, errors } = await applyPriceList(
+  const { counts, errors } = await importPriceList(
     { priceList, fileName: path.basename(filePath), defaults, onProgress: printProgress },
     services
   );

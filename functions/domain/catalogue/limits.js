@@ -22,3 +22,8 @@ export const MAX_CONFIRMATION_COUNT = 100;
 /** Limits of an import from the phone. */
 export const MAX_IMPORT_BYTES = 2 * 1024 * 1024;
 export const MAX_IMPORT_ROW_COUNT = 10000;
+
+/** A preview lists this many of the new, the changed and the refused rows. */
+export const PREVIEW_ROW_COUNT = 100;
+
+export const STOCK_ADJUSTMENT_REASONS = ['received', 'returned', 'damaged', 'expired', 'recount'];

@@ -31,3 +31,7 @@ export const diffProducts = (storedProduct, product) => {
     after: pickFields(product, fieldNames),
   };
 };
+
+/** Returns whether `changedFields` can add a term to the search vocabulary, or remove one. */
+export const changesVocabulary = changedFields =>
+  ['name', 'composition', 'active'].some(fieldName => fieldName in changedFields);

@@ -3,12 +3,9 @@ import { deriveProductFields } from '@kushal/domain/catalogue/buildProduct.js';
 import { findStoredProducts } from './findStoredProducts.js';
 import { findCreationError, mergeRowFields } from './mergeRowFields.js';
 import { splitIntoChunks } from '../../common/splitIntoChunks.js';
-import { diffProducts } from '../diffProducts.js';
+import { changesVocabulary, diffProducts } from '../diffProducts.js';
 
 const LOOKUP_SIZE = 300;
-
-/** A change to one of these fields can change the search vocabulary. */
-const VOCABULARY_FIELDS = ['name', 'composition', 'active'];
 
 /**
  * Compares the `entries` of a price list with the catalogue, and writes nothing. Returns:
@@ -16,7 +13,7 @@ const VOCABULARY_FIELDS = ['name', 'composition', 'active'];
  *   and `baselineStock` are null for a new product
  * - `errors`: the price list's own and those that the comparison finds, by row number
  * - `counts`: `{ created, changed, unchanged, refused }`
- * - `changesVocabulary`: whether the search shards need a rebuild afterwards
+ * - `needsShardRebuild`: whether the changes affect the search vocabulary
  */
 export const planImport = async ({ priceList, defaults, onProgress }, { firestore }) => {
   const changes = [];
@@ -59,6 +56,6 @@ export const planImport = async ({ priceList, defaults, onProgress }, { firestor
       unchanged: rowNumberById.size - changes.length,
       refused: errors.length,
     },
-    changesVocabulary: changes.some(({ after }) => VOCABULARY_FIELDS.some(name => name in after)),
+    needsShardRebuild: changes.some(({ after }) => changesVocabulary(after)),
   };
 };

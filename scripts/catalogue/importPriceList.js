@@ -14,7 +14,7 @@ const COMMAND_CALLER = { id: null, email: 'npm run catalogue:import' };
  * Imports `priceList`, and returns the plan's `counts` and `errors`. `onProgress(step, doneCount,
  * totalCount)` follows the steps "Compared" and "Written".
  */
-export const applyPriceList = async ({ priceList, fileName, defaults, onProgress }, services) => {
+export const importPriceList = async ({ priceList, fileName, defaults, onProgress }, services) => {
   const { firestore } = services;
   const { changes, counts, errors } = await planImport(
     {
@@ -31,7 +31,7 @@ export const applyPriceList = async ({ priceList, fileName, defaults, onProgress
     await commitWithRetry(firestore, async batch => {
       await addImportWrites(batch, { changes: chunk, defaults }, services);
       if (isFirstChunk) {
-        const event = { action: 'importPriceList', after: { fileName, ...counts } };
+        const event = { action: 'import_price_list', after: { fileName, ...counts } };
         addAuditEvent(
           batch,
           { ...event, caller: COMMAND_CALLER, targetPath: 'products' },
