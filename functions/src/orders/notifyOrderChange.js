@@ -32,7 +32,7 @@ export const notifyOrderChange = async ({ id, userId, number, totalPaise }, type
       area: 'orders',
       type,
       params: { number, amount: formatPaise(totalPaise) },
-      route: { name: 'OrderDetail', params: { orderId: id } },
+      route: { name: 'Order', params: { orderId: id } },
       urgentText: URGENT_TEXT_BUILDERS[type]?.(number),
     },
     services
