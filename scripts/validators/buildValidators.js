@@ -13,7 +13,6 @@ const compileModule = schemasByExportName => {
   const ajv = new Ajv({
     allErrors: true,
     allowUnionTypes: true,
-    messages: false,
     // Lengths count UTF-16 code units, as `maxLength` of a text input and the rules do.
     unicode: false,
     logger: false,

@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup.js';
 
 import { configure } from '@testing-library/react-native';
+import { setLogLevel } from 'firebase/firestore';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -9,3 +10,12 @@ jest.mock(
 
 // Pages wait for the emulators, where a function's first call starts a worker process.
 configure({ asyncUtilTimeout: 30000 });
+
+// Firestore logs each refusal and lost connection, which tests cause on purpose.
+setLogLevel('silent');
+
+// Listeners update the screen whenever an emulator responds, which no test can wrap in act().
+const logError = console.error;
+console.error = (message, ...values) => {
+  if (!String(message).includes('not wrapped in act')) logError(message, ...values);
+};

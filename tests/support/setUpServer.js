@@ -2,11 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { clearDatabase } from '../../dev/clearDatabase.js';
 import { createDevServerServices } from '../../dev/createDevServerServices.js';
-import { createAccount } from '../../dev/seed/createAccount.js';
-import { writeDocuments } from '../../dev/seed/writeDocuments.js';
 import { createMemoryPushGateway } from '../../dev/standIns/createMemoryPushGateway.js';
-import { getDocument, listDocuments } from '../../functions/src/common/documents.js';
-import { invokeCallable } from '../../functions/src/invokeCallable.js';
+import { createServerDriver } from './createServerDriver.js';
 
 /** The clock's value at the start of each test: Monday 11 January 2027, 08:00 in Kolkata. */
 export const TEST_START_TIME = Date.parse('2027-01-11T08:00:00+05:30');
@@ -42,23 +39,10 @@ export const setUpServer = () => {
   afterAll(() => firestore.terminate());
 
   return {
+    ...createServerDriver(services),
     projectId,
-    services,
     setTime: instant => {
       currentTime = instant;
-    },
-    writeDocuments: documentsByPath => writeDocuments(firestore, documentsByPath),
-    getDocument: documentPath => getDocument(firestore.doc(documentPath)),
-    listDocuments: collectionPath => listDocuments(firestore.collection(collectionPath)),
-
-    /** Creates a user with the self profile `<id>_self`. A doctor also needs `doctors/<id>`. */
-    createUser: ({ id = randomUUID(), ...fields } = {}) =>
-      createAccount({ id, name: 'Rina Das', email: `${id}@example.com`, ...fields }, services),
-
-    /** Invokes a callable, with its guard and schema, as `user`; null is a guest. */
-    call: (user, name, data = {}, ipAddress = '127.0.0.1') => {
-      const auth = user && { uid: user.id, token: { role: user.role } };
-      return invokeCallable({ name, data, auth, ipAddress }, services);
     },
   };
 };

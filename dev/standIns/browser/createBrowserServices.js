@@ -8,10 +8,10 @@ import { browserLocation, browserPermissions } from './browserPermissions.js';
 import { browserWebRtc } from './browserWebRtc.js';
 
 const storage = {
-  getItem: async key => localStorage.getItem(key),
-  setItem: async (key, value) => localStorage.setItem(key, value),
-  removeItem: async key => localStorage.removeItem(key),
-  getAllKeys: async () => Object.keys(localStorage),
+  getItem: async key => sessionStorage.getItem(key),
+  setItem: async (key, value) => sessionStorage.setItem(key, value),
+  removeItem: async key => sessionStorage.removeItem(key),
+  getAllKeys: async () => Object.keys(sessionStorage),
 };
 
 const networkMonitor = {

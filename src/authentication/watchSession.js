@@ -1,0 +1,75 @@
+import {
+  getIdTokenResult,
+  onAuthStateChanged,
+  signInWithCustomToken,
+  signOut,
+} from 'firebase/auth';
+import { doc } from 'firebase/firestore';
+
+import { api } from '../database/api.js';
+import { callFunction } from '../database/callFunction.js';
+import { listenWithBackoff } from '../database/listenWithBackoff.js';
+import { authenticationChanged } from '../reducers/runtime.js';
+import { sessionEnded, userReceived } from '../reducers/session.js';
+import { reportAppError } from '../utilities/toAppError.js';
+
+const ROLE_RETRY_DELAY_MS = 10000;
+
+/** The role claim is part of the custom token, so a role change needs a new sign-in. */
+const refreshRoleClaim = async (role, services) => {
+  const { claims } = await getIdTokenResult(services.auth.currentUser);
+  if (claims.role === role) return;
+  const { token } = await callFunction({ name: 'refreshSession' }, services);
+  if (services.auth.currentUser) await signInWithCustomToken(services.auth, token);
+};
+
+const watchUserDocument = userId => (dispatch, getState, services) => {
+  let latestUser;
+  let retryTimer;
+
+  const applyUser = async user => {
+    latestUser = user;
+    clearTimeout(retryTimer);
+    try {
+      // A missing document means that the account was deleted.
+      if (!user) await signOut(services.auth);
+      else await refreshRoleClaim(user.role, services);
+      if (user && user === latestUser) dispatch(userReceived(user));
+    } catch (error) {
+      if (user !== latestUser) return;
+      reportAppError(error, services.crashReporter);
+      retryTimer = setTimeout(() => applyUser(user), ROLE_RETRY_DELAY_MS);
+    }
+  };
+
+  const stopListening = listenWithBackoff(doc(services.firestore, 'users', userId), {
+    onData: applyUser,
+  });
+  return () => {
+    latestUser = undefined;
+    clearTimeout(retryTimer);
+    stopListening();
+  };
+};
+
+/** Keeps the session equal to Firebase Authentication's until the returned function is called. */
+export const watchSession = () => (dispatch, getState, services) => {
+  let stopWatchingUser;
+
+  const unsubscribe = onAuthStateChanged(services.auth, authUser => {
+    const userId = authUser?.uid ?? null;
+    const storedUser = getState().session.user;
+    stopWatchingUser?.();
+    dispatch(authenticationChanged(userId));
+    if (storedUser && storedUser.id !== userId) {
+      dispatch(sessionEnded());
+      dispatch(api.util.resetApiState());
+    }
+    stopWatchingUser = userId ? dispatch(watchUserDocument(userId)) : null;
+  });
+
+  return () => {
+    unsubscribe();
+    stopWatchingUser?.();
+  };
+};

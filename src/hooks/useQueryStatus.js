@@ -1,0 +1,22 @@
+import { useSelector } from 'react-redux';
+
+import { selectIsOnline } from '../selectors/runtime.js';
+
+/** After these errors, cached content is no longer the user's to see. */
+const FINAL_REASONS = ['permission_denied', 'not_found', 'unauthenticated'];
+
+/**
+ * Reduces a query hook's result to a `status` of loading, error or ready. `staleSince` is the time
+ * of a cached result that cannot be refreshed, otherwise undefined.
+ */
+export const useQueryStatus = ({ currentData, error, isFetching, fulfilledTimeStamp }) => {
+  const isOnline = useSelector(selectIsOnline);
+  const currentError = currentData === null && !error ? { reason: 'not_found' } : error;
+
+  if (currentData === undefined || FINAL_REASONS.includes(currentError?.reason)) {
+    return currentError && !isFetching
+      ? { status: 'error', error: currentError }
+      : { status: 'loading' };
+  }
+  return { status: 'ready', staleSince: error || !isOnline ? fulfilledTimeStamp : undefined };
+};

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { useSignInWithCodeMutation } from '../../database/account/signInApi.js';
+import { selectIsAuthenticated, selectIsConsentPending } from '../../selectors/session.js';
+import { AppText } from '../../widgets/AppText.js';
+import { Card } from '../../widgets/Card.js';
+import { Pictogram } from '../../widgets/Pictogram.js';
+import { Row } from '../../widgets/Row.js';
+import { CodeVerification } from './CodeVerification.js';
+import { ConsentStep } from './ConsentStep.js';
+
+/** Signs a guest in. `AccountGate` replaces it with the requested screen afterwards. */
+export const SignInPage = () => {
+  const { t, i18n } = useTranslation('account');
+  const isConsentPending = useSelector(selectIsConsentPending);
+  const isAuthenticated = useSelector(selectIsAuthenticated);
+  const [signInWithCode] = useSignInWithCodeMutation();
+
+  if (isConsentPending) return <ConsentStep />;
+  return (
+    <CodeVerification
+      title={t('actions.signIn')}
+      introduction={
+        <Card tone="primary">
+          <Row gap="md">
+            <Pictogram name="shield" size={64} />
+            <AppText>{t('signIn.introduction')}</AppText>
+          </Row>
+        </Card>
+      }
+      isFinishing={isAuthenticated}
+      onSubmit={data => signInWithCode({ ...data, language: i18n.language })}
+    />
+  );
+};

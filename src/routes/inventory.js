@@ -1,0 +1,5 @@
+export const INVENTORY_ROUTES = {
+  INVENTORY: 'Inventory',
+  SUPPLIERS: 'Suppliers',
+  PRICE_LIST_IMPORT: 'PriceListImport',
+};

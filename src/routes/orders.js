@@ -1,0 +1,7 @@
+export const ORDER_ROUTES = {
+  CART: 'Cart',
+  ORDERS: 'Orders',
+  /** Params: orderId. */
+  ORDER: 'Order',
+  DISPATCH_BOARD: 'DispatchBoard',
+};

@@ -1,0 +1,4 @@
+export const PRESCRIPTION_ROUTES = {
+  /** For a doctor. Params: appointmentId. */
+  PRESCRIPTION_FORM: 'PrescriptionForm',
+};

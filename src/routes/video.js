@@ -1,0 +1,4 @@
+export const VIDEO_ROUTES = {
+  /** Params: appointmentId. */
+  VIDEO_VISIT: 'VideoVisit',
+};

@@ -1,0 +1,28 @@
+const BODY_FAMILIES = { en: 'HindSiliguri', bn: 'HindSiliguri', hi: 'Hind' };
+
+const VARIANTS = {
+  title: { fontSize: 24, isHeading: true },
+  heading: { fontSize: 20, isHeading: true },
+  subheading: { fontSize: 17, isHeading: true },
+  amount: { fontSize: 26, weight: 'Bold' },
+  emphasis: { fontSize: 19, weight: 'SemiBold' },
+  reading: { fontSize: 18, weight: 'Regular' },
+  strong: { fontSize: 16, weight: 'SemiBold' },
+  body: { fontSize: 16, weight: 'Regular' },
+  captionStrong: { fontSize: 14, weight: 'SemiBold' },
+  caption: { fontSize: 14, weight: 'Regular' },
+  label: { fontSize: 13, weight: 'SemiBold' },
+};
+
+/** Returns the text style of `variant`. Bengali and Hindi lines are taller, for stacked marks. */
+export const getTextStyle = (variant, language) => {
+  const { fontSize, isHeading, weight = 'Bold' } = VARIANTS[variant];
+  const isLatin = language === 'en';
+  return {
+    fontFamily: isHeading && isLatin ? 'Bitter-SemiBold' : `${BODY_FAMILIES[language]}-${weight}`,
+    fontSize,
+    lineHeight: Math.round(fontSize * (isLatin ? 1.4 : 1.55)),
+  };
+};
+
+export const isHeadingVariant = variant => Boolean(VARIANTS[variant].isHeading);
