@@ -4,6 +4,7 @@ import { connectAuthEmulator, initializeAuth } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 
+import { createFirestoreMediaStore } from './createFirestoreMediaStore.js';
 import { createFirestorePushGateway } from './createFirestorePushGateway.js';
 
 /** A callable waits longer than a read, because it may start a server instance. */
@@ -30,6 +31,7 @@ export const createFirebaseServices = ({ firebaseConfig, persistence, emulators,
     auth,
     firestore,
     functions,
+    mediaStore: createFirestoreMediaStore({ firestore, auth, timeouts: TIMEOUTS }),
     pushGateway: createFirestorePushGateway(firestore),
     timeouts: TIMEOUTS,
   };

@@ -1,9 +1,8 @@
 // Redraws the seed's pages from samplePages.html: node dev/seed/records/drawSamplePages.js
-import { chromium } from 'playwright-core';
-
+import { launchChromium } from '../../preview/launchChromium.js';
 import { SAMPLE_PAGE_PATHS } from './samplePages.js';
 
-const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+const browser = await launchChromium();
 const page = await browser.newPage({ viewport: { width: 794, height: 1100 } });
 
 for (const [pageName, path] of Object.entries(SAMPLE_PAGE_PATHS)) {

@@ -41,15 +41,20 @@ export const prescriptionItemFormSchema = buildObjectSchema({
   dayCount: { ...buildIntegerSchema(1, 365), errorMessage: 'invalid_day_count' },
 });
 
-/** The client chooses `recordId`, so that a retry stores one prescription. */
-export const writePrescriptionSchema = buildObjectSchema({
-  recordId: { ...ID_SCHEMA, maxLength: 64 },
-  appointmentId: ID_SCHEMA,
+export const prescriptionFormSchema = buildObjectSchema({
   items: {
     type: 'array',
     items: prescriptionItemFormSchema,
     minItems: 1,
     maxItems: MAX_ITEM_COUNT,
+    errorMessage: { minItems: 'medicines_required' },
   },
   advice: buildOptionalTextSchema(MAX_ADVICE_LENGTH),
+});
+
+/** The client chooses `recordId`, so that a retry stores one prescription. */
+export const writePrescriptionSchema = buildObjectSchema({
+  ...prescriptionFormSchema.properties,
+  recordId: { ...ID_SCHEMA, maxLength: 64 },
+  appointmentId: ID_SCHEMA,
 });

@@ -1,0 +1,102 @@
+import { normalizeDigits } from '@kushal/domain/common/normalize.js';
+import { isRestrictedMedicine } from '@kushal/domain/prescriptions/prescribing.js';
+import {
+  DOSE_UNITS,
+  FOOD_TIMINGS,
+  MAX_MEDICINE_NAME_LENGTH,
+} from '@kushal/domain/prescriptions/schemas.js';
+import { useTranslation } from 'react-i18next';
+
+import { validatePrescriptionItemForm } from '../../generated/prescriptionsValidators.js';
+import { useSchemaForm } from '../../hooks/useSchemaForm.js';
+import { BottomSheet } from '../../widgets/BottomSheet.js';
+import { Button } from '../../widgets/Button.js';
+import { ChoiceField } from '../../widgets/form/ChoiceField.js';
+import { FormField } from '../../widgets/form/FormField.js';
+import { FormTextField } from '../../widgets/form/FormTextField.js';
+import { Row } from '../../widgets/Row.js';
+import { DoseTimesField } from './DoseTimesField.js';
+
+/** Text that is not a plain decimal number becomes 0, which the schema refuses. */
+const parseNumber = text => {
+  const digits = normalizeDigits(text).trim();
+  return /^\d*\.?\d+$/.test(digits) ? Number(digits) : 0;
+};
+
+const toItem = values => ({
+  ...values,
+  name: values.name.trim(),
+  doseAmount: parseNumber(values.doseAmount),
+  dayCount: parseNumber(values.dayCount),
+});
+
+/** Edits one medicine of a prescription while it is mounted. A typed one has no `productId`. */
+export const ItemFormSheet = ({ item, onSave, onClose }) => {
+  const { t } = useTranslation('prescriptions');
+  const { control, handleSubmit } = useSchemaForm({
+    validate: validatePrescriptionItemForm,
+    defaultValues: {
+      ...item,
+      doseAmount: String(item.doseAmount),
+      dayCount: String(item.dayCount ?? ''),
+    },
+    toData: toItem,
+    checkData: data => ({ name: isRestrictedMedicine(data) && 'restricted_medicine_name' }),
+  });
+  const unitOptions = DOSE_UNITS.map(value => ({ value, label: t(`units.${value}`) }));
+  const foodOptions = FOOD_TIMINGS.map(value => ({ value, label: t(`foodTimings.${value}`) }));
+
+  return (
+    <BottomSheet
+      isVisible
+      title={item.productId ? item.name : t('item.title')}
+      footer={<Button label={t('actions.done')} onPress={() => handleSubmit(onSave)()} />}
+      onClose={onClose}
+    >
+      {!item.productId && (
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('item.name')}
+          hint={t('item.nameHint')}
+          maxLength={MAX_MEDICINE_NAME_LENGTH}
+          autoComplete="off"
+          autoCorrect={false}
+        />
+      )}
+      <Row gap="md" align="flex-start">
+        <FormTextField
+          fill
+          control={control}
+          name="doseAmount"
+          label={t('item.doseAmount')}
+          inputMode="decimal"
+          maxLength={5}
+        />
+        <FormTextField
+          fill
+          control={control}
+          name="dayCount"
+          label={t('item.dayCount')}
+          inputMode="numeric"
+          maxLength={3}
+        />
+      </Row>
+      <FormField
+        component={ChoiceField}
+        control={control}
+        name="doseUnit"
+        label={t('item.doseUnit')}
+        options={unitOptions}
+      />
+      <FormField component={DoseTimesField} control={control} name="times" />
+      <FormField
+        component={ChoiceField}
+        control={control}
+        name="foodTiming"
+        label={t('item.foodTiming')}
+        options={foodOptions}
+      />
+    </BottomSheet>
+  );
+};

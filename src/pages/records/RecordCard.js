@@ -1,0 +1,34 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { selectProfilesById } from '../../selectors/account.js';
+import { AppText } from '../../widgets/AppText.js';
+import { Card } from '../../widgets/Card.js';
+import { Icon } from '../../widgets/Icon.js';
+import { RecordSummary } from '../../widgets/RecordSummary.js';
+import { useEditedRecord } from './useEditedRecord.js';
+
+/** A row of the owner's lists. It names the family member, unless the record is the user's own. */
+export const RecordCard = memo(({ record: storedRecord, onPress }) => {
+  const { t } = useTranslation('records');
+  const record = useEditedRecord(storedRecord);
+  const profile = useSelector(selectProfilesById)[record.profileId];
+  const details = [
+    profile?.relation !== 'self' && profile?.name,
+    record.conditionCode && t(`conditions.${record.conditionCode}`, record.conditionTitle),
+    record.prescription?.items.map(item => item.name).join(', '),
+  ].filter(Boolean);
+
+  return (
+    <Card onPress={() => onPress(record)}>
+      <RecordSummary record={record} trailing={<Icon name="chevron-right" color="secondaryText" />}>
+        {details.length > 0 && (
+          <AppText variant="caption" numberOfLines={2}>
+            {details.join(' · ')}
+          </AppText>
+        )}
+      </RecordSummary>
+    </Card>
+  );
+});

@@ -1,0 +1,125 @@
+import { RECORD_TYPES } from '@kushal/domain/records/buildRecord.js';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { useDebouncedValue } from '../../hooks/useDebouncedValue.js';
+import { RECORD_ROUTES } from '../../routes/records.js';
+import { selectProfilesById } from '../../selectors/account.js';
+import { SPACING } from '../../styles/tokens.js';
+import { Button } from '../../widgets/Button.js';
+import { Chip } from '../../widgets/Chip.js';
+import { ChipRow } from '../../widgets/ChipRow.js';
+import { EmptyState } from '../../widgets/EmptyState.js';
+import { Page } from '../../widgets/Page.js';
+import { PagedList } from '../../widgets/PagedList.js';
+import { ProfileChips } from '../../widgets/ProfileChips.js';
+import { SearchField } from '../../widgets/SearchField.js';
+import { RecordCard } from './RecordCard.js';
+import { useRecordSearch } from './useRecordSearch.js';
+
+export const RecordsPage = ({ navigation }) => {
+  const { t } = useTranslation('records');
+  const profilesById = useSelector(selectProfilesById);
+  const [selectedProfileId, setSelectedProfileId] = useState(null);
+  const [type, setType] = useState(null);
+  const [typedText, setTypedText] = useState('');
+  const searchText = useDebouncedValue(typedText);
+
+  const profileId = profilesById[selectedProfileId] ? selectedProfileId : null;
+  const query = useRecordSearch({ profileId, type, searchText });
+  const isFiltered = Boolean(type || typedText || searchText);
+  const hasNoRecords = !isFiltered && query.currentData?.length === 0;
+
+  const openForm = initialSource =>
+    navigation.navigate(RECORD_ROUTES.RECORD_FORM, { profileId, type, initialSource });
+  const openRecord = useCallback(
+    record => navigation.navigate(RECORD_ROUTES.RECORD, { recordId: record.id }),
+    [navigation]
+  );
+  const renderRecord = useCallback(
+    ({ item }) => <RecordCard record={item} onPress={openRecord} />,
+    [openRecord]
+  );
+
+  const clearFilters = () => {
+    setType(null);
+    setTypedText('');
+  };
+
+  const filters = (
+    <>
+      <SearchField value={typedText} onChangeText={setTypedText} placeholder={t('list.search')} />
+      <ChipRow>
+        <Chip label={t('all')} isSelected={!type} onPress={() => setType(null)} />
+        {RECORD_TYPES.map(option => (
+          <Chip
+            key={option}
+            label={t(`types.${option}`)}
+            isSelected={option === type}
+            onPress={() => setType(option)}
+          />
+        ))}
+      </ChipRow>
+    </>
+  );
+
+  const emptyState = isFiltered ? (
+    <EmptyState
+      pictogram="search"
+      title={t('list.noMatchTitle')}
+      message={t('list.noMatchMessage')}
+    >
+      <Button variant="outlined" label={t('list.showAll')} onPress={clearFilters} />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      pictogram="record"
+      title={t('list.emptyTitle')}
+      message={t('list.emptyMessage')}
+      actionLabel={t('capture.takePhoto')}
+      actionIcon="camera-outline"
+      onAction={() => openForm('camera')}
+    >
+      <Button variant="text" label={t('capture.chooseFile')} onPress={() => openForm('file')} />
+    </EmptyState>
+  );
+
+  return (
+    <Page
+      title={t('tabs.Records')}
+      actions={
+        <Button
+          variant="text"
+          icon="shield-account-outline"
+          label={t('list.sharing')}
+          onPress={() => navigation.navigate(RECORD_ROUTES.RECORD_SHARES)}
+          style={styles.headerButton}
+        />
+      }
+      footer={
+        hasNoRecords ? null : (
+          <Button icon="plus" label={t('form.addTitle')} onPress={() => openForm()} />
+        )
+      }
+      isScrollable={false}
+    >
+      <PagedList
+        query={query}
+        header={
+          <>
+            <ProfileChips hasEveryone selectedId={profileId} onSelect={setSelectedProfileId} />
+            {!hasNoRecords && filters}
+          </>
+        }
+        emptyState={emptyState}
+        renderItem={renderRecord}
+      />
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({
+  headerButton: { marginRight: SPACING.sm },
+});

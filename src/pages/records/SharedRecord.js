@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+
+import { useGetSharedRecordQuery } from '../../database/records/recordsApi.js';
+import { useWatchShareQuery } from '../../database/records/sharesApi.js';
+import { useNow } from '../../hooks/useNow.js';
+import { formatAgeAndSex } from '../../utilities/formatPatient.js';
+import { EmptyState } from '../../widgets/EmptyState.js';
+import { QueryView } from '../../widgets/QueryView.js';
+import { RecordContent } from './RecordContent.js';
+
+const GrantedRecord = ({ share: { recordId, patient } }) => {
+  const { t } = useTranslation('records');
+  const query = useGetSharedRecordQuery(recordId);
+  const patientName = [patient.name, formatAgeAndSex(patient, useNow(), t)]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <QueryView query={query}>
+      {record => <RecordContent record={record} patientName={patientName} />}
+    </QueryView>
+  );
+};
+
+/**
+ * Shows a record, read-only, while its share with `doctorId` exists. A revocation does not end a
+ * listener on the record, so this follows the share and unmounts the record with it.
+ */
+export const SharedRecord = ({ recordId, doctorId }) => {
+  const { t } = useTranslation('records');
+  const shareQuery = useWatchShareQuery({ recordId, doctorId });
+
+  if (shareQuery.currentData === null) {
+    return (
+      <EmptyState
+        pictogram="shield"
+        title={t('doctor.revokedTitle')}
+        message={t('doctor.revokedMessage')}
+      />
+    );
+  }
+  return <QueryView query={shareQuery}>{share => <GrantedRecord share={share} />}</QueryView>;
+};

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { selectUserId } from '../../selectors/session.js';
+import { Page } from '../../widgets/Page.js';
+import { OnlineOnly } from './OnlineOnly.js';
+import { SharedRecord } from './SharedRecord.js';
+
+export const SharedRecordPage = ({ route }) => {
+  const { t } = useTranslation('records');
+  const doctorId = useSelector(selectUserId);
+
+  return (
+    <Page title={t('doctor.recordTitle')}>
+      <OnlineOnly>
+        <SharedRecord recordId={route.params.recordId} doctorId={doctorId} />
+      </OnlineOnly>
+    </Page>
+  );
+};

@@ -1,0 +1,13 @@
+import { selectPendingEntries } from './outbox.js';
+
+/** The fields of the latest edit of a record that the server does not have yet, or undefined. */
+export const selectPendingRecordEdit = (state, recordId) =>
+  selectPendingEntries(state)
+    .filter(entry => entry.collectionName === 'records' && entry.documentId === recordId)
+    .at(-1)?.fields;
+
+/** The shares of a record that the server does not have yet. Compare results shallowly. */
+export const selectPendingShares = (state, recordId) =>
+  selectPendingEntries(state)
+    .filter(entry => entry.collectionName === 'recordShares' && entry.fields.recordId === recordId)
+    .map(entry => entry.fields);

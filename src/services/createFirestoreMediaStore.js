@@ -1,0 +1,89 @@
+import { DomainError } from '@kushal/domain/common/DomainError.js';
+import { MINUTE_MS } from '@kushal/domain/common/time.js';
+import {
+  assertStorable,
+  getFileRecordId,
+  joinChunks,
+  MAX_CHUNK_COUNT,
+  splitIntoChunks,
+} from '@kushal/domain/records/files.js';
+import { Bytes, collection, doc, serverTimestamp, setDoc, writeBatch } from 'firebase/firestore';
+
+import { fetchDocument, fetchDocuments } from '../database/documents.js';
+import { encodeDataUri } from '../utilities/dataUri.js';
+import { withTimeout } from '../utilities/withTimeout.js';
+
+/** An encoded chunk takes about two minutes at 50 kbit/s. */
+const CHUNK_TIMEOUT_MS = 2 * MINUTE_MS;
+const DOWNLOAD_TIMEOUT_MS = 10 * MINUTE_MS;
+
+/** A MediaStore that keeps each file as a `files` document with immutable chunks. */
+export const createFirestoreMediaStore = ({ firestore, auth, timeouts }) => {
+  const getChunkReference = (key, index) => doc(firestore, 'files', key, 'chunks', String(index));
+
+  /** Names every possible chunk, so that it needs no read and can queue behind a stalled write. */
+  const remove = key => {
+    const batch = writeBatch(firestore);
+    for (let index = 0; index < MAX_CHUNK_COUNT; index += 1) {
+      batch.delete(getChunkReference(key, index));
+    }
+    batch.delete(doc(firestore, 'files', key));
+    return withTimeout(batch.commit(), timeouts.callMs);
+  };
+
+  const writeChunks = async (key, bytes, { onProgress, signal }) => {
+    let sentByteCount = 0;
+    for (const [index, chunk] of splitIntoChunks(bytes).entries()) {
+      const write = setDoc(getChunkReference(key, index), { bytes: Bytes.fromUint8Array(chunk) });
+      await withTimeout(write, CHUNK_TIMEOUT_MS);
+      if (signal?.aborted) throw new DomainError('upload_cancelled');
+      sentByteCount += chunk.length;
+      onProgress?.(sentByteCount);
+    }
+  };
+
+  /** Stores a new file. `onProgress` gets the bytes sent so far, and `signal` cancels. */
+  const put = async (key, bytes, mime, options = {}) => {
+    assertStorable(bytes, mime);
+    let isKeyClaimed = false;
+    try {
+      const write = setDoc(doc(firestore, 'files', key), {
+        userId: auth.currentUser?.uid ?? null,
+        recordId: getFileRecordId(key),
+        kind: 'upload',
+        mime,
+        byteCount: bytes.length,
+        pendingSince: serverTimestamp(),
+      });
+      await withTimeout(write, timeouts.callMs);
+      isKeyClaimed = true;
+      await writeChunks(key, bytes, options);
+    } catch (error) {
+      // A write that timed out is still queued. If this removal is lost, the server's job does it.
+      if (isKeyClaimed || error.reason === 'unreachable') remove(key).catch(() => {});
+      throw error;
+    }
+  };
+
+  /** Returns a data URI, so that no link outlives a revoked share. */
+  const getUrl = async key => {
+    const reads = Promise.allSettled([
+      fetchDocument(firestore, 'files', key),
+      fetchDocuments(collection(firestore, 'files', key, 'chunks')),
+    ]);
+    const outcomes = await withTimeout(reads, DOWNLOAD_TIMEOUT_MS);
+    const [file, chunkDocuments] = outcomes.map(outcome => outcome.value);
+    // The rules deny the chunks of a missing file, so that case precedes the errors.
+    if (file === null) throw new DomainError('file_missing');
+    const failure = outcomes.find(({ status }) => status === 'rejected');
+    if (failure) throw failure.reason;
+
+    const chunks = chunkDocuments.map(({ id, bytes }) => ({
+      index: Number(id),
+      bytes: bytes.toUint8Array(),
+    }));
+    return encodeDataUri(joinChunks(chunks, file.byteCount), file.mime);
+  };
+
+  return { put, getUrl, remove };
+};
