@@ -1,0 +1,79 @@
+import { parseOrderSearch } from '@kushal/domain/orders/orderNumbers.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { dispatchApi, QUEUE_NAMES } from '../../database/orders/dispatchApi.js';
+import { usePagedLiveQuery } from '../../hooks/usePagedLiveQuery.js';
+import { EmptyState } from '../../widgets/EmptyState.js';
+import { Notice } from '../../widgets/Notice.js';
+import { Page } from '../../widgets/Page.js';
+import { PagedList } from '../../widgets/PagedList.js';
+import { SearchField } from '../../widgets/SearchField.js';
+import { Skeleton } from '../../widgets/Skeleton.js';
+import { DispatchCard } from './dispatch/DispatchCard.js';
+import { QueueChips } from './dispatch/QueueChips.js';
+
+const renderOrder = ({ item }) => <DispatchCard order={item} />;
+
+/** The operator's live orders, by queue or by a search for an order number or a phone. */
+export const DispatchBoardPage = () => {
+  const { t } = useTranslation('orders');
+  const [queueName, setQueueName] = useState(QUEUE_NAMES[0]);
+  const [searchText, setSearchText] = useState('');
+  const search = parseOrderSearch(searchText);
+  const isSearchIncomplete = searchText.trim() !== '' && !search;
+  const query = usePagedLiveQuery(
+    dispatchApi.endpoints.watchDispatchOrders,
+    search ? { search } : { queueName }
+  );
+
+  const selectQueue = name => {
+    setSearchText('');
+    setQueueName(name);
+  };
+
+  const toolbar = (
+    <>
+      <SearchField
+        placeholder={t('board.search')}
+        inputMode="tel"
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      <QueueChips selectedName={searchText ? null : queueName} onSelect={selectQueue} />
+    </>
+  );
+
+  const emptyState = search ? (
+    <EmptyState
+      pictogram="search"
+      title={t('board.noMatchTitle')}
+      message={t('board.searchMessage')}
+    />
+  ) : (
+    <EmptyState
+      pictogram="parcel"
+      title={t('board.emptyTitle')}
+      message={t('board.emptyMessage')}
+    />
+  );
+
+  return (
+    <Page title={t('board.title')} toolbar={toolbar} isScrollable={isSearchIncomplete}>
+      {isSearchIncomplete ? (
+        <Notice
+          icon="magnify"
+          title={t('board.incompleteSearchTitle')}
+          message={t('board.searchMessage')}
+        />
+      ) : (
+        <PagedList
+          query={query}
+          renderItem={renderOrder}
+          emptyState={emptyState}
+          skeleton={<Skeleton leading="none" hasFooter />}
+        />
+      )}
+    </Page>
+  );
+};

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { useLinks } from '../../../hooks/useLinks.js';
+import { AppText } from '../../../widgets/AppText.js';
+import { Button } from '../../../widgets/Button.js';
+import { Card } from '../../../widgets/Card.js';
+import { Column } from '../../../widgets/Column.js';
+import { formatAddress } from '../describeOrder.js';
+import { DispatchTags } from './DispatchTags.js';
+
+export const CustomerCard = ({ order }) => {
+  const { t } = useTranslation('orders');
+  const { dialNumber } = useLinks();
+  const { customerName, address } = order;
+
+  return (
+    <Card>
+      <DispatchTags order={order} />
+      <Column>
+        <AppText variant="emphasis">{customerName}</AppText>
+        <AppText selectable color="secondaryText">
+          {formatAddress(address)}
+        </AppText>
+      </Column>
+      <Button
+        isCompact
+        variant="outlined"
+        icon="phone"
+        label={t('dispatch.call', { phone: address.phone })}
+        onPress={() => dialNumber(address.phone)}
+      />
+    </Card>
+  );
+};
