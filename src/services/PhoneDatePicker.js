@@ -3,6 +3,8 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { Button, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { COLORS, SPACING } from '../styles/tokens.js';
+
 /** The library's Android component reopens its dialog on each render; its imperative API does not. */
 const AndroidDatePicker = ({ confirmLabel, cancelLabel, onConfirm, onCancel, ...options }) => {
   const confirmDate = useEffectEvent(date => onConfirm(date));
@@ -36,8 +38,12 @@ const IosDatePicker = ({ value, confirmLabel, cancelLabel, onConfirm, onCancel, 
       <Pressable accessible={false} style={styles.backdrop} onPress={onCancel} />
       <SafeAreaView edges={['bottom']} style={styles.sheet}>
         <View style={styles.toolbar}>
-          <Button title={cancelLabel} color="#5B6675" onPress={onCancel} />
-          <Button title={confirmLabel} color="#C2410C" onPress={() => onConfirm(selectedDate)} />
+          <Button title={cancelLabel} color={COLORS.secondaryText} onPress={onCancel} />
+          <Button
+            title={confirmLabel}
+            color={COLORS.primary}
+            onPress={() => onConfirm(selectedDate)}
+          />
         </View>
         <DateTimePicker
           {...options}
@@ -56,12 +62,12 @@ export const PhoneDatePicker = props =>
   Platform.OS === 'android' ? <AndroidDatePicker {...props} /> : <IosDatePicker {...props} />;
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, backgroundColor: '#1E2A3A80' },
-  sheet: { alignItems: 'center', backgroundColor: '#FFFFFF' },
+  backdrop: { flex: 1, backgroundColor: COLORS.scrim },
+  sheet: { alignItems: 'center', backgroundColor: COLORS.surface },
   toolbar: {
     flexDirection: 'row',
     alignSelf: 'stretch',
     justifyContent: 'space-between',
-    padding: 12,
+    padding: SPACING.md,
   },
 });

@@ -1,16 +1,14 @@
 import Bugsnag from '@bugsnag/react-native';
 
-const NETWORK_ERROR_CODE = /(^|\/)(unavailable|deadline-exceeded|network-request-failed|timeout)$/;
+import { toAppError } from '../utilities/toAppError.js';
+
 const NETWORK_ERROR_MESSAGE = /^Network request (failed|timed out)/;
-const NETWORK_REASONS = ['offline', 'timeout'];
 
 /** The engine's messages for these classes name identifiers, and never a user's text. */
 const ENGINE_ERROR_CLASSES = ['TypeError', 'ReferenceError', 'RangeError'];
 
 const isNetworkFailure = error =>
-  NETWORK_ERROR_CODE.test(error?.code) ||
-  NETWORK_ERROR_MESSAGE.test(error?.message) ||
-  NETWORK_REASONS.includes(error?.reason);
+  toAppError(error).reason === 'unreachable' || NETWORK_ERROR_MESSAGE.test(error?.message);
 
 /** Drops a network failure, and replaces any message that could quote a document with its code. */
 const filterEvent = ({ originalError, errors }) => {

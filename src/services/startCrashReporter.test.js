@@ -21,7 +21,7 @@ test.each([
   buildCodedError('unavailable'),
   buildCodedError('functions/deadline-exceeded'),
   buildCodedError('auth/network-request-failed'),
-  new DomainError('offline'),
+  new DomainError('unreachable'),
 ])('drops network failure %#', error => {
   expect(onError(buildEvent(error))).toBe(false);
 });

@@ -1,3 +1,4 @@
+import { consoleCrashReporter } from '../consoleCrashReporter.js';
 import { BrowserCameraView } from './BrowserCameraView.js';
 import { BrowserDatePicker } from './BrowserDatePicker.js';
 import { BrowserMapView } from './BrowserMapView.js';
@@ -27,11 +28,6 @@ const networkMonitor = {
   },
 };
 
-const crashReporter = {
-  leaveBreadcrumb: () => {},
-  reportError: error => console.error(error),
-};
-
 /** The preview has no dialer, map app or UPI app, so it logs the URL and stays on the page. */
 const linking = {
   openUrl: async url => {
@@ -44,7 +40,7 @@ const linking = {
 export const createBrowserServices = () => ({
   storage,
   networkMonitor,
-  crashReporter,
+  crashReporter: consoleCrashReporter,
   linking,
   permissions: browserPermissions,
   location: browserLocation,

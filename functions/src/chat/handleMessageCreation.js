@@ -10,6 +10,8 @@ import { refreshThread } from './refreshThread.js';
 /** A conversation puts one entry in the recipient's inbox, not one for each message. */
 const NOTIFICATION_LIMIT = { limit: 1, windowMs: 15 * MINUTE_MS };
 
+const THREAD_LIST_ROUTES = { patient: 'ChatThreads', doctor: 'DoctorChats' };
+
 /** Updates the thread of a new message, and notifies its recipient without the message's text. */
 export const handleMessageCreation = async ({ params, data: message }, services) => {
   const { patientUserId, doctorId, threadId, senderId } = message;
@@ -28,7 +30,11 @@ export const handleMessageCreation = async ({ params, data: message }, services)
   // The entry names no sender, so it holds nothing of an account that is later deleted.
   await notifyUser(
     getParticipantId(participants, side),
-    { area: 'chat', type: `${side}_message`, route: { name: 'ChatThreads', params: { side } } },
+    {
+      area: 'chat',
+      type: `${side}_message`,
+      route: { name: THREAD_LIST_ROUTES[side], params: {} },
+    },
     services
   );
 };

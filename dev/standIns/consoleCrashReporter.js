@@ -1,0 +1,4 @@
+export const consoleCrashReporter = {
+  leaveBreadcrumb: () => {},
+  reportError: error => console.error(error),
+};
