@@ -1,1 +1,60 @@
-export const catalogueScenarios = [];
+import { CATALOGUE_ROUTES } from '../../../src/routes/catalogue.js';
+import { dispatchAction } from '../../preview/openPreview.js';
+import { listQueryScenarios } from '../listQueryScenarios.js';
+
+const { MEDICINES, PRODUCT, SEARCH } = CATALOGUE_ROUTES;
+
+const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
+
+const buildSearchScenario = (state, params, steps) => ({ route: SEARCH, state, params, ...steps });
+
+const buildProductScenario = (state, productId, steps) => ({
+  route: PRODUCT,
+  state,
+  params: { productId },
+  ...steps,
+});
+
+export const catalogueScenarios = [
+  ...listQueryScenarios({ route: MEDICINES }),
+
+  ...listQueryScenarios({
+    route: SEARCH,
+    params: { query: 'paracitamol' },
+    empty: { params: { query: 'qwxyk' } },
+  }),
+  buildSearchScenario('start', {}),
+  buildSearchScenario(
+    'recent',
+    { includesDoctors: true },
+    {
+      setUp: async page => {
+        for (const text of ['telmisartan 40', 'প্যারাসিটামল', 'bp monitor']) {
+          await dispatchAction(page, 'catalogue/searchUsed', text);
+        }
+      },
+    }
+  ),
+  buildSearchScenario(
+    'cart',
+    { query: 'paracitamol', category: 'medicine' },
+    {
+      prepare: page => pressButton(page, /^Add /),
+    }
+  ),
+  buildSearchScenario('category', { category: 'equipment' }),
+  buildSearchScenario(
+    'filters',
+    { category: 'medicine' },
+    { prepare: page => pressButton(page, 'Filters') }
+  ),
+  buildSearchScenario('filteredEmpty', { query: 'telvora', category: 'cosmetic' }),
+  buildSearchScenario('doctors', { query: 'sen', includesDoctors: true }),
+
+  ...listQueryScenarios({ route: PRODUCT, params: { productId: 'sample-telvora-40' } }),
+  buildProductScenario('inCart', 'sample-febrinor-500', {
+    prepare: page => pressButton(page, 'Add to cart'),
+  }),
+  buildProductScenario('controlled', 'sample-morvana-10'),
+  buildProductScenario('discontinued', 'sample-gastrinor-40-capsule'),
+];

@@ -4,6 +4,7 @@ import { collection, doc, getDocFromServer, query, where } from 'firebase/firest
 import { api } from '../api.js';
 import { createReadFn } from '../createQueryFn.js';
 import { definePagedQuery } from '../definePagedQuery.js';
+import { fetchDocument } from '../documents.js';
 import { createFirestoreSearchSource, readProduct } from './createFirestoreSearchSource.js';
 
 /** Each pause in typing adds a cache entry, so they are dropped sooner than other data. */
@@ -72,6 +73,10 @@ export const productsApi = api.enhanceEndpoints({ addTagTypes: ['Product'] }).in
       providesTags: ['Product'],
     }),
 
+    getProductSupplier: builder.query({
+      queryFn: createReadFn((id, { firestore }) => fetchDocument(firestore, 'suppliers', id)),
+    }),
+
     listOffers: definePagedQuery(builder, {
       buildQuery: (_, { firestore }) =>
         queryActiveProducts(firestore, where('discountPct', '>', 0)),
@@ -91,4 +96,9 @@ export const productsApi = api.enhanceEndpoints({ addTagTypes: ['Product'] }).in
   }),
 });
 
-export const { useGetProductQuery, useGetProductsQuery, useLazyGetProductsQuery } = productsApi;
+export const {
+  useGetProductQuery,
+  useGetProductsQuery,
+  useGetProductSupplierQuery,
+  useLazyGetProductsQuery,
+} = productsApi;

@@ -1,0 +1,1 @@
+export const selectRecentSearches = state => state.catalogue.recentSearches;
