@@ -2,6 +2,7 @@ import { formatPaise } from '@kushal/domain/common/money.js';
 import { formatExpiry } from '@kushal/domain/orders/batches.js';
 import { calculateLineTotal } from '@kushal/domain/orders/pricing.js';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../widgets/AppText.js';
 import { Card } from '../../widgets/Card.js';

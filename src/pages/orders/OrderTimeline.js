@@ -1,6 +1,6 @@
 import { FULFILMENT_STATUSES, isOpen } from '@kushal/domain/orders/orderState.js';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { COLORS, SPACING } from '../../styles/tokens.js';

@@ -2,6 +2,7 @@ import { calculateUnitPrice, formatPaise } from '@kushal/domain/common/money.js'
 import { calculateLineTotal } from '@kushal/domain/orders/pricing.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { removeCartLine } from '../../../actions/cart.js';

@@ -1,6 +1,6 @@
 import qrcode from 'qrcode-generator';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
 import { COLORS } from '../../../styles/tokens.js';
