@@ -26,4 +26,7 @@ export const MAX_IMPORT_ROW_COUNT = 10000;
 /** A preview lists this many of the new, the changed and the refused rows. */
 export const PREVIEW_ROW_COUNT = 100;
 
-export const STOCK_ADJUSTMENT_REASONS = ['received', 'returned', 'damaged', 'expired', 'recount'];
+export const STOCK_ADJUSTMENT_REASONS = {
+  add: ['received', 'returned', 'recount'],
+  remove: ['damaged', 'expired', 'recount'],
+};

@@ -58,7 +58,7 @@ export const updateProductSchema = buildObjectSchema({
 });
 
 export const stockAdjustmentFormSchema = buildObjectSchema({
-  reason: { enum: STOCK_ADJUSTMENT_REASONS },
+  reason: { enum: [...new Set(Object.values(STOCK_ADJUSTMENT_REASONS).flat())] },
   difference: {
     ...buildIntegerSchema(-MAX_STOCK, MAX_STOCK),
     not: { const: 0 },

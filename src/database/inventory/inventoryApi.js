@@ -1,0 +1,95 @@
+import { LOW_STOCK_THRESHOLD } from '@kushal/domain/catalogue/limits.js';
+import { buildNameKey } from '@kushal/domain/catalogue/nameKeys.js';
+import { MINUTE_MS } from '@kushal/domain/common/time.js';
+import { collection, query, where } from 'firebase/firestore';
+
+import { api, defineCallable } from '../api.js';
+import { createReadFn } from '../createQueryFn.js';
+import { definePagedQuery } from '../definePagedQuery.js';
+import { fetchRequiredDocument } from '../documents.js';
+
+/** A preview uploads up to 2 MB, and the last step of an import rebuilds the search vocabulary. */
+const IMPORT_TIMEOUT_MS = 5 * MINUTE_MS;
+
+const FILTER_CONSTRAINTS = {
+  all: () => [],
+  unconfirmed: () => [where('isCompositionComplete', '==', false)],
+  inactive: () => [where('active', '==', false)],
+};
+
+const queryByNamePrefix = (documents, text, constraints = []) => {
+  const prefix = buildNameKey(text);
+  const range = [where('nameKey', '>=', prefix), where('nameKey', '<', `${prefix}\uf8ff`)];
+  return query(documents, ...constraints, ...range);
+};
+
+const defineDocumentQuery = (builder, collectionName, tagType) =>
+  builder.query({
+    queryFn: createReadFn((id, { firestore }) =>
+      fetchRequiredDocument(firestore, collectionName, id)
+    ),
+    providesTags: [tagType],
+  });
+
+const PRODUCT_WRITE = { invalidatesTags: ['Product'] };
+
+export const inventoryApi = api
+  .enhanceEndpoints({ addTagTypes: ['Product', 'Supplier'] })
+  .injectEndpoints({
+    endpoints: builder => ({
+      listInventory: definePagedQuery(builder, {
+        buildQuery: ({ searchText, filter }, { firestore }) =>
+          queryByNamePrefix(
+            collection(firestore, 'products'),
+            searchText,
+            FILTER_CONSTRAINTS[filter]()
+          ),
+        orderField: 'nameKey',
+        providesTags: ['Product'],
+      }),
+      listLowStock: definePagedQuery(builder, {
+        buildQuery: (argument, { firestore }) =>
+          query(
+            collection(firestore, 'products'),
+            where('active', '==', true),
+            where('stock', '<=', LOW_STOCK_THRESHOLD)
+          ),
+        orderField: 'stock',
+        providesTags: ['Product'],
+      }),
+      listSuppliers: definePagedQuery(builder, {
+        buildQuery: (searchText, { firestore }) =>
+          queryByNamePrefix(collection(firestore, 'suppliers'), searchText),
+        orderField: 'nameKey',
+        providesTags: ['Supplier'],
+      }),
+      getInventoryProduct: defineDocumentQuery(builder, 'products', 'Product'),
+      getInventorySupplier: defineDocumentQuery(builder, 'suppliers', 'Supplier'),
+
+      createProduct: defineCallable(builder, 'createProduct', PRODUCT_WRITE),
+      updateProduct: defineCallable(builder, 'updateProduct', PRODUCT_WRITE),
+      adjustStock: defineCallable(builder, 'adjustStock', PRODUCT_WRITE),
+      confirmCompositions: defineCallable(builder, 'confirmCompositions', PRODUCT_WRITE),
+      saveSupplier: defineCallable(builder, 'saveSupplier', { invalidatesTags: ['Supplier'] }),
+      previewPriceList: defineCallable(builder, 'previewPriceList', {
+        timeoutMs: IMPORT_TIMEOUT_MS,
+      }),
+      applyPriceList: defineCallable(builder, 'applyPriceList', {
+        timeoutMs: IMPORT_TIMEOUT_MS,
+        // Lists reload when the import ends or fails, not after each part.
+        invalidatesTags: result => (result?.isComplete === false ? [] : ['Product', 'Supplier']),
+      }),
+    }),
+  });
+
+export const {
+  useAdjustStockMutation,
+  useApplyPriceListMutation,
+  useConfirmCompositionsMutation,
+  useCreateProductMutation,
+  useGetInventoryProductQuery,
+  useGetInventorySupplierQuery,
+  usePreviewPriceListMutation,
+  useSaveSupplierMutation,
+  useUpdateProductMutation,
+} = inventoryApi;

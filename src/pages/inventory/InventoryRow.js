@@ -1,0 +1,64 @@
+import { formatPaise } from '@kushal/domain/common/money.js';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StockTag } from './StockTag.js';
+import { AppText } from '../../widgets/AppText.js';
+import { Button } from '../../widgets/Button.js';
+import { Card } from '../../widgets/Card.js';
+import { Column } from '../../widgets/Column.js';
+import { Icon } from '../../widgets/Icon.js';
+import { ProductPictogram } from '../../widgets/ProductPictogram.js';
+import { Row } from '../../widgets/Row.js';
+import { Tag } from '../../widgets/Tag.js';
+import { Touchable } from '../../widgets/Touchable.js';
+
+/** A product in the operator's list. Both callbacks get the product's id. */
+export const InventoryRow = memo(({ product, onEdit, onAdjustStock }) => {
+  const { t } = useTranslation('inventory');
+  const { id, name, packLabel, manufacturer, discountPct, drugSchedule } = product;
+  const mrp = formatPaise(product.mrpPaise);
+
+  return (
+    <Card>
+      <Touchable onPress={() => onEdit(id)}>
+        <Row gap="md">
+          <ProductPictogram product={product} size={52} />
+          <Column fill>
+            <AppText variant="strong">{name}</AppText>
+            <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+              {[packLabel, manufacturer].filter(Boolean).join(' · ')}
+            </AppText>
+            <Row wrap>
+              <AppText variant="strong">{formatPaise(product.pricePaise)}</AppText>
+              {discountPct > 0 && (
+                <AppText variant="caption" color="secondaryText">
+                  {t('list.discount', { mrp, discountPct })}
+                </AppText>
+              )}
+            </Row>
+          </Column>
+          <Icon name="chevron-right" color="secondaryText" />
+        </Row>
+      </Touchable>
+      <Row justify="space-between" wrap>
+        <Row gap="xs" wrap>
+          {product.active ? (
+            <StockTag stock={product.stock} />
+          ) : (
+            <Tag tone="neutral" label={t('list.filters.inactive')} />
+          )}
+          {drugSchedule !== 'none' && <Tag label={t(`schedules.${drugSchedule}`)} />}
+        </Row>
+        <Button
+          isCompact
+          variant="outlined"
+          icon="plus-minus-variant"
+          label={t('fields.stock')}
+          aria-label={t('stock.adjustLabel', { name })}
+          onPress={() => onAdjustStock(id)}
+        />
+      </Row>
+    </Card>
+  );
+});
