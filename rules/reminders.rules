@@ -48,7 +48,7 @@
           'userId', 'profileId', 'label', 'productId', 'form', 'dose', 'foodTiming', 'times',
           'days', 'startDate', 'endDate', 'supply', 'active', 'activeSince', 'pastSchedules'
         ])
-        && isText(reminder.label, 120)
+        && isText(reminder.label, 200)
         && isOptionalText(reminder.productId, 200)
         && isOptionalText(reminder.form, 30)
         && isText(reminder.dose, 60)

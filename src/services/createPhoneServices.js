@@ -6,6 +6,7 @@ import { PhoneDatePicker } from './PhoneDatePicker.js';
 import { createLazyView } from './createLazyView.js';
 import { createLocation } from './createLocation.js';
 import { createNetworkMonitor } from './createNetworkMonitor.js';
+import { createNotifeeScheduler } from './createNotifeeScheduler.js';
 import { documentPicker } from './documentPicker.js';
 import { fileExporter } from './fileExporter.js';
 import { linking } from './linking.js';
@@ -30,6 +31,7 @@ export const createPhoneServices = ({ crashReporter }) => {
     crashReporter,
     storage: createAsyncStorage('kushal'),
     networkMonitor: createNetworkMonitor(),
+    notificationScheduler: createNotifeeScheduler(),
     permissions,
     location: createLocation(permissions),
     linking,

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { DomainError } from '@kushal/domain/common/DomainError.js';
 
 import { createFakeWebRtc } from './createFakeWebRtc.js';
+import { createTestNotificationScheduler } from './createTestNotificationScheduler.js';
 
 /** The start and end markers of a JPEG, around an empty JFIF segment. */
 export const FAKE_JPEG_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 0xe0, 0x00, 0x02, 0xff, 0xd9);
@@ -76,6 +77,7 @@ export const createFakeDeviceServices = () => ({
   documentPicker: { pickFile: jest.fn(async () => null) },
   imageResizer: { resizeImage: jest.fn(async () => FAKE_JPEG_BYTES) },
   fileExporter: { saveFile: jest.fn(async () => true) },
+  notificationScheduler: createTestNotificationScheduler(),
   webRtc: createFakeWebRtc(),
   CameraView: createFakeCameraView(jest.fn(async () => FAKE_JPEG_BYTES)),
   DatePicker,

@@ -7,6 +7,7 @@ import { browserDocumentPicker, browserFileExporter } from './browserFiles.js';
 import { browserImageResizer } from './browserImageResizer.js';
 import { browserLocation, browserPermissions } from './browserPermissions.js';
 import { browserWebRtc } from './browserWebRtc.js';
+import { createBrowserNotificationScheduler } from './createBrowserNotificationScheduler.js';
 
 const storage = {
   getItem: async key => sessionStorage.getItem(key),
@@ -42,6 +43,7 @@ export const createBrowserServices = () => ({
   networkMonitor,
   crashReporter: consoleCrashReporter,
   linking,
+  notificationScheduler: createBrowserNotificationScheduler(),
   permissions: browserPermissions,
   location: browserLocation,
   documentPicker: browserDocumentPicker,

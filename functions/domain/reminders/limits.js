@@ -3,7 +3,7 @@ import { MINUTE_MS } from '../common/time.js';
 export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 export const FOOD_TIMINGS = ['before', 'with', 'after', 'any'];
 
-export const MAX_LABEL_LENGTH = 120;
+export const MAX_LABEL_LENGTH = 200;
 export const MAX_DOSE_LENGTH = 60;
 export const MAX_TIME_COUNT = 8;
 export const MAX_TABLET_COUNT = 999;

@@ -17,6 +17,15 @@ import {
   WEEKDAYS,
 } from './limits.js';
 
+const TABLET_COUNT_SCHEMA = {
+  type: 'number',
+  minimum: 0,
+  maximum: MAX_TABLET_COUNT,
+  errorMessage: 'invalid_tablet_count',
+};
+
+export const tabletCountFormSchema = buildObjectSchema({ tabletCount: TABLET_COUNT_SCHEMA });
+
 export const reminderFormSchema = buildObjectSchema({
   profileId: ID_SCHEMA,
   label: buildTextSchema(MAX_LABEL_LENGTH),
@@ -42,12 +51,7 @@ export const reminderFormSchema = buildObjectSchema({
   },
   startDate: DATE_SCHEMA,
   endDate: allowNull(DATE_SCHEMA),
-  tabletCount: allowNull({
-    type: 'number',
-    minimum: 0,
-    maximum: MAX_TABLET_COUNT,
-    errorMessage: 'invalid_tablet_count',
-  }),
+  tabletCount: allowNull(TABLET_COUNT_SCHEMA),
   tabletsPerDose: {
     type: 'number',
     minimum: 0.25,
