@@ -40,7 +40,7 @@ export const bookAppointment = async ({ caller, data }, services) => {
     );
     const [existingAppointment, profile] = snapshots.otherSnapshots.map(readSnapshot);
     if (existingAppointment) return null;
-    if (profile?.userId !== caller.id) throw new DomainError('profile_not_found');
+    if (profile?.userId !== caller.id) throw new DomainError('booking_profile_missing');
 
     const now = clock.now();
     const { doctor, slot } = requireFreeSlot(snapshots, data, now);

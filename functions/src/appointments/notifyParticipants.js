@@ -1,7 +1,7 @@
 import { notifyUser } from '../common/notifyUser.js';
 import { buildUrgentText } from './urgentTexts.js';
 
-const PATIENT_ROUTE_NAME = 'AppointmentDetail';
+const PATIENT_ROUTE_NAME = 'Appointment';
 const DOCTOR_ROUTE_NAME = 'DoctorAppointment';
 
 const sendNotification = ({ recipientId, routeName, appointment, type }, services) =>
@@ -10,7 +10,7 @@ const sendNotification = ({ recipientId, routeName, appointment, type }, service
     {
       area: 'appointments',
       type,
-      params: { start: appointment.start },
+      params: { instant: appointment.start },
       route: { name: routeName, params: { appointmentId: appointment.id } },
       urgentText: buildUrgentText(type, appointment.start),
     },

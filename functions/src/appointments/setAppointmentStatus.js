@@ -19,7 +19,8 @@ const getRefusalReason = (appointment, status, now) => {
 export const setAppointmentStatus = ({ caller, data }, services) => {
   const { appointmentId, start, status } = data;
   const statusReason = data.reason?.trim() || null;
-  if (status === 'cancelled' && !statusReason) throw new DomainError('reason_required');
+  if (status === 'cancelled' && !statusReason)
+    throw new DomainError('cancellation_reason_required');
 
   return transitionAppointment(
     appointmentId,

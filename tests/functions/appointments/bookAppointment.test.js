@@ -94,7 +94,7 @@ test('accepts five of seven concurrent requests of one account', async () => {
 test.each([
   ['a past slot', 'slot_expired', '10:30', {}],
   ['a slot 29 minutes away', 'slot_expired', '09:31', {}],
-  ["another user's profile", 'profile_not_found', '08:00', { profileId: 'stranger_self' }],
+  ["another user's profile", 'booking_profile_missing', '08:00', { profileId: 'stranger_self' }],
   ['a time that is no slot', 'slot_taken', '08:00', { start: getMondayTime('10:05') }],
   ['a slot in another mode', 'slot_taken', '08:00', { mode: 'video' }],
   ['an unknown doctor', 'doctor_unavailable', '08:00', { doctorId: 'missing' }],

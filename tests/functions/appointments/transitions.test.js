@@ -111,7 +111,7 @@ describe('setAppointmentStatus', () => {
 
   test.each([
     ['completed', 'not_started'],
-    ['cancelled', 'reason_required'],
+    ['cancelled', 'cancellation_reason_required'],
     ['declined', 'appointment_changed'],
   ])('refuses %s for a confirmed future appointment with %s', async (status, reason) => {
     await clinic.setStatus(doctor, appointmentId, 'confirmed');

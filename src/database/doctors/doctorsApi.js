@@ -1,0 +1,70 @@
+import { DOCTOR_INDEX_SHARD_COUNT, unpackIndexShards } from '@kushal/domain/doctors/doctorIndex.js';
+import { collection, doc, limit, query, where } from 'firebase/firestore';
+
+import { api, defineCallable } from '../api.js';
+import { createReadFn } from '../createQueryFn.js';
+import { defineLiveQuery } from '../defineLiveQuery.js';
+import { definePagedQuery } from '../definePagedQuery.js';
+import { fetchDocuments, fetchRequiredDocument } from '../documents.js';
+
+const MAX_ON_CALL_DOCTORS = 50;
+const REVIEW_PAGE_SIZE = 5;
+
+/** The index is large, so it is fetched again only when it is this old. */
+export const DOCTOR_INDEX_MAX_AGE_SECONDS = 600;
+
+export const doctorsApi = api
+  .enhanceEndpoints({ addTagTypes: ['Doctor', 'DoctorIndex'] })
+  .injectEndpoints({
+    endpoints: builder => ({
+      getDoctorIndex: builder.query({
+        queryFn: createReadFn(async (argument, { firestore }) => {
+          const shards = query(
+            collection(firestore, 'doctorIndex'),
+            limit(DOCTOR_INDEX_SHARD_COUNT)
+          );
+          return unpackIndexShards(await fetchDocuments(shards));
+        }),
+        providesTags: ['DoctorIndex'],
+      }),
+      getDoctor: builder.query({
+        queryFn: createReadFn((doctorId, { firestore }) =>
+          fetchRequiredDocument(firestore, 'doctors', doctorId)
+        ),
+        providesTags: (doctor, error, doctorId) => [{ type: 'Doctor', id: doctorId }],
+      }),
+      watchDoctor: defineLiveQuery(
+        builder,
+        (doctorId, { firestore }) => doc(firestore, 'doctors', doctorId),
+        { keepUnusedDataFor: 60 }
+      ),
+      watchOnCallDoctors: defineLiveQuery(
+        builder,
+        (argument, { firestore }) =>
+          query(
+            collection(firestore, 'doctors'),
+            where('verification', '==', 'verified'),
+            where('pediatricEmergency', '==', true),
+            limit(MAX_ON_CALL_DOCTORS)
+          ),
+        { keepUnusedDataFor: 60 }
+      ),
+      listReviews: definePagedQuery(builder, {
+        buildQuery: (doctorId, { firestore }) =>
+          query(collection(firestore, 'reviews'), where('doctorId', '==', doctorId)),
+        orderField: 'createdAt',
+        direction: 'desc',
+        pageSize: REVIEW_PAGE_SIZE,
+        providesTags: (pages, error, doctorId) => [{ type: 'Doctor', id: doctorId }],
+      }),
+      reportReview: defineCallable(builder, 'reportReview'),
+    }),
+  });
+
+export const {
+  useGetDoctorIndexQuery,
+  useGetDoctorQuery,
+  useReportReviewMutation,
+  useWatchDoctorQuery,
+  useWatchOnCallDoctorsQuery,
+} = doctorsApi;
