@@ -1,1 +1,72 @@
-export const diagnosticsScenarios = [];
+import { listQueryScenarios } from '../listQueryScenarios.js';
+
+const LAB = { facilityId: 'sample-lab-doel' };
+const LAB_TEST = { testId: 'sample-test-doel-lipid' };
+
+const pressButton = name => page => page.getByRole('button', { name, exact: true }).last().click();
+
+const searchFor = text => page =>
+  page.getByRole('textbox', { name: 'Search for a test or lab' }).fill(text);
+
+const openRequest = (route, login, state) => ({
+  route,
+  login,
+  state,
+  params: { requestId: `sample-lab-request-${state}` },
+});
+
+const patientRequest = state => openRequest('LabRequest', 'patient', state);
+const operatorRequest = state => openRequest('OperatorLabRequest', 'operator', state);
+const visitForm = { route: 'LabVisit', login: 'patient', params: LAB_TEST };
+
+export const diagnosticsScenarios = [
+  { route: 'Diagnostics', state: 'filled' },
+  { route: 'Diagnostics', state: 'offline' },
+  { route: 'Diagnostics', state: 'loading', isOnboarded: false },
+  { route: 'Diagnostics', state: 'error', isOnboarded: false },
+  { route: 'Diagnostics', state: 'search', prepare: searchFor('sugar') },
+  { route: 'Diagnostics', state: 'empty', prepare: searchFor('zzz') },
+  ...listQueryScenarios({ route: 'Lab', params: LAB }),
+  ...listQueryScenarios({
+    route: 'TestPrices',
+    params: { testKey: 'lipid profile', name: 'Lipid profile' },
+    empty: { params: { testKey: 'mri brain', name: 'MRI brain' } },
+  }),
+  ...listQueryScenarios(visitForm),
+  { ...visitForm, state: 'invalid', prepare: pressButton('Send request') },
+  {
+    ...visitForm,
+    state: 'homeCollection',
+    prepare: async page => {
+      await page.getByRole('switch').click();
+      await page.getByText('How to prepare').scrollIntoViewIfNeeded();
+    },
+  },
+  ...listQueryScenarios({ route: 'LabRequests', login: 'patient', empty: { login: 'newPatient' } }),
+  ...listQueryScenarios(patientRequest('scheduled')),
+  ...['requested', 'done', 'reported', 'cancelled'].map(patientRequest),
+  ...listQueryScenarios({ route: 'LabRequestQueue', login: 'operator' }),
+  ...listQueryScenarios(operatorRequest('requested')),
+  ...['scheduled', 'done'].map(operatorRequest),
+  { ...operatorRequest('requested'), state: 'scheduling', prepare: pressButton('Schedule') },
+  { ...operatorRequest('requested'), state: 'declining', prepare: pressButton('Cancel request') },
+  {
+    ...operatorRequest('done'),
+    page: 'LabReport',
+    state: 'empty',
+    prepare: pressButton('Attach report'),
+  },
+  ...listQueryScenarios({ route: 'LabTestAdmin', login: 'operator' }),
+  ...listQueryScenarios({
+    route: 'LabPriceList',
+    login: 'operator',
+    params: LAB,
+    empty: { params: { facilityId: 'sample-lab-babui' } },
+  }),
+  ...listQueryScenarios({
+    route: 'LabTestForm',
+    login: 'operator',
+    params: { ...LAB, ...LAB_TEST },
+    empty: { params: LAB },
+  }),
+];

@@ -61,9 +61,13 @@ export const scheduleLabRequestSchema = buildObjectSchema({
   expectedStatus: { enum: OPEN_STATUSES },
 });
 
-export const declineLabRequestSchema = buildObjectSchema({
-  requestId: ID_SCHEMA,
+export const labDeclineFormSchema = buildObjectSchema({
   reason: buildTextSchema(MAX_CANCELLATION_REASON_LENGTH),
+});
+
+export const declineLabRequestSchema = buildObjectSchema({
+  ...labDeclineFormSchema.properties,
+  requestId: ID_SCHEMA,
 });
 
 export const attachLabReportSchema = buildObjectSchema({

@@ -1,0 +1,28 @@
+import { reportAppError } from '../../utilities/toAppError.js';
+import { api } from '../api.js';
+
+const POSITION_LIFETIME_SECONDS = 300;
+
+/** The position lives in the query cache, so it is shared between pages and never persisted. */
+export const positionApi = api.injectEndpoints({
+  endpoints: builder => ({
+    getPosition: builder.query({
+      queryFn: async (_, { extra: { location, crashReporter } }) => {
+        try {
+          return { data: await location.getCurrentPosition() };
+        } catch (error) {
+          return { error: reportAppError(error, crashReporter) };
+        }
+      },
+      keepUnusedDataFor: POSITION_LIFETIME_SECONDS,
+    }),
+  }),
+});
+
+export const { useGetPositionQuery } = positionApi;
+
+export const selectPositionQuery = positionApi.endpoints.getPosition.select();
+
+/** Replaces the device's position, and any pending request for it, with a pin code's `area`. */
+export const overridePosition = area =>
+  api.util.upsertQueryEntries([{ endpointName: 'getPosition', arg: undefined, value: area }]);

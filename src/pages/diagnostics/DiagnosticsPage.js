@@ -1,0 +1,99 @@
+import { buildNameKey } from '@kushal/domain/facilities/buildNameKey.js';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { DIAGNOSTIC_ROUTES } from '../../routes/diagnostics.js';
+import { selectNearbyFacilities, selectPosition } from '../../selectors/facilities.js';
+import { SPACING } from '../../styles/tokens.js';
+import { AppText } from '../../widgets/AppText.js';
+import { Button } from '../../widgets/Button.js';
+import { EmptyState } from '../../widgets/EmptyState.js';
+import { LastUpdated } from '../../widgets/LastUpdated.js';
+import { Page } from '../../widgets/Page.js';
+import { PagedList } from '../../widgets/PagedList.js';
+import { Row } from '../../widgets/Row.js';
+import { SearchField } from '../../widgets/SearchField.js';
+import { PinCodeCard } from '../facilities/PinCodeCard.js';
+import { PositionChip } from '../facilities/PositionChip.js';
+import { useFacilityCache } from '../facilities/useFacilityCache.js';
+import { useLocateUser } from '../facilities/useLocateUser.js';
+import { useWeekTime } from '../facilities/useWeekTime.js';
+import { LabCard } from './LabCard.js';
+import { TestNameMatches } from './TestNameMatches.js';
+
+const getEntryKey = ({ facility }) => facility.id;
+
+export const DiagnosticsPage = ({ navigation }) => {
+  const { t } = useTranslation('diagnostics');
+  const locator = useLocateUser();
+  const { isAvailable, isStale, updatedAt, toListQuery } = useFacilityCache();
+  const position = useSelector(selectPosition);
+  const entries = useSelector(selectNearbyFacilities);
+  const weekTime = useWeekTime();
+  const [text, setText] = useState('');
+  const searchText = buildNameKey(useDeferredValue(text));
+
+  const labs = useMemo(
+    () =>
+      entries.filter(
+        ({ facility }) =>
+          facility.type === 'lab' && buildNameKey(facility.name).includes(searchText)
+      ),
+    [entries, searchText]
+  );
+  const renderLab = useCallback(
+    ({ item }) => <LabCard {...item} weekTime={weekTime} routeName={DIAGNOSTIC_ROUTES.LAB} />,
+    [weekTime]
+  );
+
+  return (
+    <Page
+      title={t('title')}
+      isScrollable={false}
+      actions={
+        <Button
+          variant="text"
+          icon="clipboard-text-clock-outline"
+          label={t('requests.title')}
+          onPress={() => navigation.navigate(DIAGNOSTIC_ROUTES.LAB_REQUESTS)}
+          style={styles.requestsButton}
+        />
+      }
+      toolbar={
+        <SearchField value={text} onChangeText={setText} placeholder={t('search.placeholder')} />
+      }
+    >
+      <PagedList
+        query={toListQuery(labs)}
+        keyExtractor={getEntryKey}
+        renderItem={renderLab}
+        header={
+          <>
+            <TestNameMatches searchText={searchText} hasLabMatches={labs.length > 0} />
+            {isAvailable && labs.length > 0 && (
+              <Row wrap justify="space-between">
+                <AppText variant="subheading">{t('labs.title')}</AppText>
+                {position && <PositionChip locator={locator} />}
+              </Row>
+            )}
+            {!position && searchText === '' && labs.length > 0 && <PinCodeCard locator={locator} />}
+          </>
+        }
+        footer={isStale && updatedAt && <LastUpdated instant={updatedAt} />}
+        emptyState={
+          searchText === '' ? (
+            <EmptyState
+              pictogram="labFlask"
+              title={t('labs.emptyTitle')}
+              message={t('labs.emptyMessage')}
+            />
+          ) : null
+        }
+      />
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({ requestsButton: { maxWidth: '45%', marginRight: SPACING.sm } });

@@ -1,0 +1,58 @@
+import { LAB_REQUEST_STATUSES } from '@kushal/domain/diagnostics/labRequestRules.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { labRequestsApi } from '../../database/diagnostics/labRequestsApi.js';
+import { usePagedLiveQuery } from '../../hooks/usePagedLiveQuery.js';
+import { DIAGNOSTIC_ROUTES } from '../../routes/diagnostics.js';
+import { Chip } from '../../widgets/Chip.js';
+import { ChipRow } from '../../widgets/ChipRow.js';
+import { EmptyState } from '../../widgets/EmptyState.js';
+import { Page } from '../../widgets/Page.js';
+import { PagedList } from '../../widgets/PagedList.js';
+import { Skeleton } from '../../widgets/Skeleton.js';
+import { LabRequestCard } from './LabRequestCard.js';
+
+const renderRequest = ({ item }) => (
+  <LabRequestCard request={item} routeName={DIAGNOSTIC_ROUTES.OPERATOR_LAB_REQUEST} />
+);
+
+export const LabRequestQueuePage = () => {
+  const { t } = useTranslation('diagnostics');
+  const [status, setStatus] = useState('requested');
+  const requestsQuery = usePagedLiveQuery(labRequestsApi.endpoints.watchLabRequestQueue, {
+    status,
+  });
+
+  return (
+    <Page
+      title={t('queue.title')}
+      isScrollable={false}
+      toolbar={
+        <ChipRow>
+          {LAB_REQUEST_STATUSES.map(option => (
+            <Chip
+              key={option}
+              label={t(`queue.statuses.${option}`)}
+              isSelected={option === status}
+              onPress={() => setStatus(option)}
+            />
+          ))}
+        </ChipRow>
+      }
+    >
+      <PagedList
+        query={requestsQuery}
+        renderItem={renderRequest}
+        skeleton={<Skeleton leading="none" hasFooter />}
+        emptyState={
+          <EmptyState
+            pictogram="checklist"
+            title={t('queue.emptyTitle')}
+            message={t('queue.emptyMessage')}
+          />
+        }
+      />
+    </Page>
+  );
+};
