@@ -1,4 +1,5 @@
 import { accountArea } from './account/area.js';
+import { createUserDataCallables } from './account/createUserDataCallables.js';
 import { appointmentsArea } from './appointments/area.js';
 import { catalogueArea } from './catalogue/area.js';
 import { chatArea } from './chat/area.js';
@@ -38,6 +39,6 @@ export const AREAS = [
 
 const mergeDefinitions = kind => Object.assign({}, ...AREAS.map(area => area[kind]));
 
-export const CALLABLES = mergeDefinitions('callables');
+export const CALLABLES = { ...mergeDefinitions('callables'), ...createUserDataCallables(AREAS) };
 export const JOBS = mergeDefinitions('jobs');
 export const TRIGGERS = mergeDefinitions('triggers');

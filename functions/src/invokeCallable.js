@@ -18,7 +18,10 @@ export const invokeCallable = async ({ name, data, auth, ipAddress }, services) 
   assertValid(schema, data);
   if (caller) {
     const key = `${name}_${caller.id}`;
-    const isWithinLimit = await consumeRateLimit({ key, ...rateLimit }, services);
+    const isWithinLimit = await consumeRateLimit(
+      { key, userId: caller.id, ...rateLimit },
+      services
+    );
     if (!isWithinLimit) throw new DomainError('rate_limited');
   }
   return handle({ caller, data, ipAddress }, services);

@@ -11,6 +11,8 @@ import { FAMILY_RELATIONS, SEXES, SIGN_IN_CODE_LENGTH } from './constants.js';
 
 const NAME_SCHEMA = buildTextSchema(80);
 
+export const IDENTIFIER_SCHEMA = buildTextSchema(300);
+
 export const SIGN_IN_CODE_SCHEMA = buildPatternSchema(
   `^\\d{${SIGN_IN_CODE_LENGTH}}$`,
   'invalid_code'

@@ -1,1 +1,3 @@
-export const tipsArea = { callables: {} };
+import { saveTip } from './saveTip.js';
+
+export const tipsArea = { callables: { saveTip } };
