@@ -1,5 +1,5 @@
 // Runs the steps of a release build that need no SDK: autolinking, codegen, Metro and hermesc.
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 
@@ -14,12 +14,16 @@ const HERMESC_PATHS = {
   win32: 'win64-bin/hermesc.exe',
 };
 
-const runCommand = (command, commandArguments) =>
-  execFileSync(command, commandArguments, {
+const runCommand = (command, commandArguments) => {
+  const { status, stdout, error } = spawnSync(command, commandArguments, {
     encoding: 'utf8',
     maxBuffer: 64 * 1024 * 1024,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
+  if (status === 0) return stdout;
+  throw new Error(`${[command, ...commandArguments].join(' ')} failed:
+${error?.message ?? stdout}`);
+};
 
 const runReactNative = (command, options) =>
   runCommand(process.execPath, [
