@@ -1,0 +1,173 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Profiler as MockProfiler } from 'react';
+
+import { setUpClient } from '../../../tests/support/setUpClient.js';
+import { api } from '../../database/api.js';
+import { CATALOGUE_ROUTES } from '../../routes/catalogue.js';
+
+const mockRenderedIds = [];
+const mockDelaysByKey = new Map();
+
+// The profiler reports a render of the control, and of the row that holds it.
+jest.mock('../../widgets/CartQuantityControl.js', () => {
+  const { CartQuantityControl } = jest.requireActual('../../widgets/CartQuantityControl.js');
+  return {
+    CartQuantityControl: ({ product }) => (
+      <MockProfiler id={product.id} onRender={id => mockRenderedIds.push(id)}>
+        <CartQuantityControl product={product} />
+      </MockProfiler>
+    ),
+  };
+});
+
+// The real data source, with a delay that a test can put before the products of one key.
+jest.mock('../../database/catalogue/createFirestoreSearchSource.js', () => {
+  const actual = jest.requireActual('../../database/catalogue/createFirestoreSearchSource.js');
+  const createFirestoreSearchSource = firestore => {
+    const source = actual.createFirestoreSearchSource(firestore);
+    const listProducts = async request => {
+      await mockDelaysByKey.get(request.key)?.();
+      return source.listProducts(request);
+    };
+    return { ...source, listProducts };
+  };
+  return { ...actual, createFirestoreSearchSource };
+});
+
+const { renderApp } = setUpClient();
+
+const openSearch = params => renderApp({ route: { name: CATALOGUE_ROUTES.SEARCH, params } });
+const typeText = text =>
+  fireEvent.changeText(screen.getByPlaceholderText('Search medicines'), text);
+const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
+
+afterEach(() => mockDelaysByKey.clear());
+
+test('finds a salt despite a typo, and shows the term that it used', async () => {
+  await openSearch();
+
+  typeText('paracitamol 650');
+
+  expect(await screen.findByText('Parasure 650 Tablet')).toBeOnTheScreen();
+  expect(screen.getByText('Showing results for paracetamol 650')).toBeOnTheScreen();
+});
+
+test('applies every filter together', async () => {
+  await openSearch({ query: 'telmisartan' });
+
+  await pressButton('Filters');
+  for (const label of [
+    'Medicine',
+    'Under ₹100',
+    '20% or more',
+    'Prescription only',
+    'Show results',
+  ]) {
+    await pressButton(label);
+  }
+
+  await waitFor(() => {
+    expect(screen.getAllByText(/ Tablet$/).map(name => name.props.children)).toEqual([
+      'Sartanil 20 Tablet',
+      'Telvora 20 Tablet',
+      'Telvora 40 Tablet',
+    ]);
+  });
+});
+
+test('offers to clear filters that leave no product', async () => {
+  await openSearch({ query: 'telvora', category: 'cosmetic' });
+
+  await pressButton('Clear filters');
+
+  expect(await screen.findByText('Telvora 40 Tablet')).toBeOnTheScreen();
+});
+
+test('appends the next page of a category at the end of the list', async () => {
+  await openSearch({ category: 'medicine' });
+  await screen.findAllByText('Add');
+  const getList = () =>
+    screen.UNSAFE_getByProps({ keyboardDismissMode: 'on-drag', strictMode: true });
+
+  fireEvent(getList(), 'endReached');
+
+  await waitFor(() => expect(getList().props.data).toHaveLength(24));
+});
+
+test('reports no connection, and not "no products", when offline', async () => {
+  const { services } = await openSearch();
+  act(() => services.networkMonitor.setOnline(false));
+
+  typeText('telvora');
+
+  expect(await screen.findByText('No connection')).toBeOnTheScreen();
+});
+
+test('opens a listed product while offline', async () => {
+  const { services } = await openSearch({ query: 'telvora 40' });
+  const name = await screen.findByText('Telvora 40 Tablet');
+  act(() => services.networkMonitor.setOnline(false));
+
+  fireEvent.press(name);
+
+  expect(await screen.findByRole('button', { name: 'Add to cart' })).toBeOnTheScreen();
+});
+
+test('lists a used search as recent after a restart', async () => {
+  const { restart } = await openSearch({ query: 'telvora 40' });
+  fireEvent.press(await screen.findByText('Telvora 40 Tablet'));
+  await screen.findByText('Similar composition');
+
+  await restart({ route: { name: CATALOGUE_ROUTES.SEARCH } });
+
+  expect(await screen.findByRole('button', { name: 'telvora 40' })).toBeOnTheScreen();
+});
+
+test('keeps the newer results when an older response arrives late', async () => {
+  let releaseResponse;
+  mockDelaysByKey.set(
+    'telvora',
+    () =>
+      new Promise(resolve => {
+        releaseResponse = resolve;
+      })
+  );
+  const { store } = await openSearch({ query: 'telvora' });
+  await waitFor(() => expect(releaseResponse).toBeDefined());
+  typeText('parasure');
+  await screen.findByText('Parasure 650 Tablet');
+
+  await act(async () => {
+    releaseResponse();
+    await Promise.all(store.dispatch(api.util.getRunningQueriesThunk()));
+  });
+
+  expect(screen.getByText('Parasure 650 Tablet')).toBeOnTheScreen();
+  expect(screen.queryByText('Telvora 40 Tablet')).not.toBeOnTheScreen();
+});
+
+describe('row renders', () => {
+  const openResults = async query => {
+    await openSearch({ query });
+    await screen.findByText('Parasure 650 Tablet');
+    mockRenderedIds.length = 0;
+  };
+
+  test('a cart change renders only its row', async () => {
+    await openResults('parasure');
+
+    await pressButton('Add Parasure 650 Tablet to cart');
+    await screen.findByText('View cart');
+
+    expect(new Set(mockRenderedIds)).toEqual(new Set(['sample-parasure-650']));
+  });
+
+  test('a keystroke that keeps the products renders no row', async () => {
+    await openResults('parasure');
+
+    typeText('parasuree');
+    await screen.findByText('Showing results for parasure');
+
+    expect(mockRenderedIds).toEqual([]);
+  });
+});
