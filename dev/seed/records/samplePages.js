@@ -12,6 +12,9 @@ export const SAMPLE_PAGE_PATHS = {
   discharge: 'dev/seed/records/pages/discharge.pdf',
 };
 
+/** discharge.pdf, encrypted with Ghostscript's `-sUserPassword`. */
+export const LOCKED_PDF = { path: 'dev/seed/records/pages/locked.pdf', password: 'rina1959' };
+
 /** Stores the sample page `pageName` as a file with the `fields` of `storeFile`. */
 export const storeSamplePage = async (pageName, fields, services) => {
   const bytes = await readFile(SAMPLE_PAGE_PATHS[pageName]);
