@@ -111,6 +111,8 @@ export default [
     files: ['src/**'],
     ignores: ['src/services/**', ...TEST_FILES],
     rules: {
+      // These browser globals share a name with a React Native export, and hide a missing import.
+      'no-restricted-globals': ['error', 'Image', 'Keyboard', 'StyleSheet', 'Text', 'window'],
       'no-restricted-imports': [
         'error',
         {

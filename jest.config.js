@@ -50,7 +50,7 @@ export default {
       testMatch: [
         '<rootDir>/{functions,scripts,benchmarks}/**/*.test.js',
         '<rootDir>/dev/{seed,servers}/**/*.test.js',
-        '<rootDir>/tests/{functions,rules,browser,project}/**/*.test.js',
+        '<rootDir>/tests/{functions,rules,project}/**/*.test.js',
       ],
     },
     {
@@ -62,6 +62,7 @@ export default {
         '<rootDir>/tests/{acceptance,contracts}/**/*.test.js',
       ],
     },
+    { ...server, displayName: 'browser', testMatch: ['<rootDir>/tests/browser/**/*.test.js'] },
     { ...app, displayName: 'system', testMatch: ['<rootDir>/tests/system/**/*.test.js'] },
   ],
 };

@@ -24,10 +24,11 @@ await runWithBackend({ ports }, async ({ addCleanup }) => {
   const jestArguments = process.argv.slice(2);
   if (jestArguments.length > 0) return runJest(jestArguments, addCleanup);
 
-  // System tests replace the shared database, so they run last and one at a time.
+  // Browser tests share the preview's port, and system tests replace the shared database.
   const exitCodes = [
-    await runJest(['--ignoreProjects', 'system'], addCleanup),
-    await runJest(['--selectProjects', 'system', '--runInBand', '--passWithNoTests'], addCleanup),
+    await runJest(['--selectProjects', 'server', 'app'], addCleanup),
+    await runJest(['--selectProjects', 'browser', '--runInBand'], addCleanup),
+    await runJest(['--selectProjects', 'system', '--runInBand'], addCleanup),
   ];
   return Math.max(...exitCodes);
 });

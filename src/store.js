@@ -1,6 +1,7 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { createMigrate, persistReducer, persistStore } from 'redux-persist';
 
+import { startNotifications } from './actions/startNotifications.js';
 import { api } from './database/api.js';
 import { applyLanguage } from './localization/i18n.js';
 import { appointmentsReducer } from './reducers/appointments.js';
@@ -85,6 +86,9 @@ export const createAppStore = services => {
   const rehydration = new Promise(resolve => {
     persistor = persistStore(store, null, resolve);
   });
+
+  // A notification's button can start the app with no component mounted.
+  store.dispatch(startNotifications(rehydration));
 
   return { store, persistor, rehydration };
 };

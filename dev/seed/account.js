@@ -1,3 +1,5 @@
+import { DAY_MS, HOUR_MS } from '@kushal/domain/common/time.js';
+
 import { LOGINS, SAMPLE_IDS } from '../logins.js';
 import { createAccount } from './createAccount.js';
 import { writeDocuments } from './writeDocuments.js';
@@ -8,6 +10,7 @@ const SERVED_PIN_CODES = Array.from({ length: 160 }, (_, index) => String(700001
 export const seedAccount = async services => {
   await Promise.all(Object.values(LOGINS).map(login => createAccount(login, services)));
 
+  const now = services.clock.now();
   const userId = LOGINS.patient.id;
   await writeDocuments(services.firestore, {
     ...Object.fromEntries(
@@ -27,7 +30,35 @@ export const seedAccount = async services => {
       dob: '2021-06-02',
       relation: 'child',
       sex: 'female',
-      guardianConsentAt: services.clock.now(),
+      guardianConsentAt: now,
+    },
+    'notifications/sample-notification-order': {
+      userId,
+      area: 'orders',
+      type: 'order_out_for_delivery',
+      params: { number: 'K-20418' },
+      route: { name: 'Orders' },
+      createdAt: now - HOUR_MS,
+      readAt: null,
+    },
+    'notifications/sample-notification-visit': {
+      userId,
+      area: 'appointments',
+      type: 'completed',
+      params: {},
+      route: { name: 'Appointment', params: { appointmentId: 'sample-appointment-completed' } },
+      createdAt: now - DAY_MS,
+      readAt: now,
+    },
+    'auditEvents/sample-audit-event': {
+      actorId: LOGINS.operator.id,
+      actorContact: LOGINS.operator.email,
+      action: 'save_service_areas',
+      targetPath: 'serviceAreas',
+      before: { active: false },
+      after: { active: true, pinCodes: ['700019', '700029'] },
+      subjectUserId: null,
+      createdAt: now - DAY_MS,
     },
     [`addresses/${SAMPLE_IDS.address}`]: {
       userId,

@@ -11,7 +11,7 @@ export const LANGUAGE_NAMES = { en: 'English', bn: 'বাংলা', hi: 'ह�
 /** Metro evaluates an import at its first use, so only the languages in use are loaded. */
 const STRING_LOADERS = { en: () => enStrings, bn: () => bnStrings, hi: () => hiStrings };
 
-const NAMESPACES = Object.keys(enStrings);
+export const NAMESPACES = Object.keys(enStrings);
 
 export const i18n = createInstance();
 

@@ -12,6 +12,7 @@ import { RoleTabs } from './RoleTabs.js';
 import { SCREENS } from './screenTable.js';
 import { listTabRoles } from './tabTable.js';
 import { useRequestedRoute } from './useRequestedRoute.js';
+import { useResetAfterSignOut } from './useResetAfterSignOut.js';
 
 const Stack = createStackNavigator();
 
@@ -34,6 +35,7 @@ export const RootNavigator = () => {
   const [isReady, setIsReady] = useState(false);
   const animation = useReducedMotion() ? 'none' : 'default';
   useRequestedRoute(navigationRef, isReady);
+  useResetAfterSignOut(navigationRef);
 
   const screens = STACK_SCREENS.filter(({ access }) =>
     ['public', 'account', role].includes(access)

@@ -3,6 +3,6 @@ export const TIP_ROUTES = {
   /** Params: tipId. */
   TIP: 'Tip',
   TIP_ADMIN: 'TipAdmin',
-  /** Params: tipId? to edit. */
+  /** Params: articleId, language. */
   TIP_FORM: 'TipForm',
 };

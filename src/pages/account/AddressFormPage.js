@@ -4,12 +4,13 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { saveAddress } from '../../actions/account.js';
+import { deleteAddress, saveAddress } from '../../actions/account.js';
 import { validateAddressForm } from '../../generated/accountValidators.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { selectAddresses, selectAddressesById } from '../../selectors/account.js';
 import { selectUser } from '../../selectors/session.js';
 import { selectArea } from '../../selectors/settings.js';
+import { DeleteButton } from '../../widgets/DeleteButton.js';
 import { FormPage } from '../../widgets/form/FormPage.js';
 import { FormTextField } from '../../widgets/form/FormTextField.js';
 import { ServiceAreaNotice } from './ServiceAreaNotice.js';
@@ -50,6 +51,11 @@ export const AddressFormPage = ({ navigation, route }) => {
     navigation.goBack();
   };
 
+  const deleteAndClose = async () => {
+    await dispatch(deleteAddress(addressId));
+    navigation.goBack();
+  };
+
   return (
     <FormPage
       title={t(address ? 'address.editTitle' : 'address.addTitle')}
@@ -85,6 +91,14 @@ export const AddressFormPage = ({ navigation, route }) => {
         label={t('address.label')}
         hint={t('address.labelHint')}
       />
+      {address && (
+        <DeleteButton
+          label={t('address.delete')}
+          title={t('deleteTitle', { name: address.label })}
+          message={t('address.deleteMessage')}
+          onDelete={deleteAndClose}
+        />
+      )}
     </FormPage>
   );
 };

@@ -9,6 +9,7 @@ import { CATALOGUE_ROUTES } from '../../routes/catalogue.js';
 import { selectArea } from '../../selectors/settings.js';
 import { COLORS, RADII, SPACING } from '../../styles/tokens.js';
 import { AppText } from '../../widgets/AppText.js';
+import { CartButton } from '../../widgets/CartButton.js';
 import { Column } from '../../widgets/Column.js';
 import { Icon } from '../../widgets/Icon.js';
 import { InboxButton } from '../../widgets/InboxButton.js';
@@ -50,6 +51,7 @@ export const HomeHeader = () => {
           </Touchable>
         </Column>
         <InboxButton color="surface" />
+        <CartButton color="surface" />
       </Row>
       <Touchable
         aria-label={t('home.search')}

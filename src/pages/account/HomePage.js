@@ -1,9 +1,13 @@
 import { Page } from '../../widgets/Page.js';
+import { RecentOrderSection } from '../orders/RecentOrderSection.js';
+import { DueTodaySection } from '../reminders/DueTodaySection.js';
 import { HomeHeader } from './HomeHeader.js';
 import { HomeTiles } from './HomeTiles.js';
 
 export const HomePage = () => (
   <Page header={<HomeHeader />}>
     <HomeTiles />
+    <DueTodaySection />
+    <RecentOrderSection />
   </Page>
 );

@@ -5,10 +5,11 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { saveProfile } from '../../actions/account.js';
+import { deleteProfile, saveProfile } from '../../actions/account.js';
 import { validateProfileForm } from '../../generated/accountValidators.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { selectProfilesById } from '../../selectors/account.js';
+import { DeleteButton } from '../../widgets/DeleteButton.js';
 import { ChoiceField } from '../../widgets/form/ChoiceField.js';
 import { DateField } from '../../widgets/form/DateField.js';
 import { FormField } from '../../widgets/form/FormField.js';
@@ -40,6 +41,11 @@ export const ProfileFormPage = ({ navigation, route }) => {
 
   const saveAndClose = async data => {
     await dispatch(saveProfile({ ...data, id: profileId }));
+    navigation.goBack();
+  };
+
+  const deleteAndClose = async () => {
+    await dispatch(deleteProfile(profileId));
     navigation.goBack();
   };
 
@@ -84,6 +90,14 @@ export const ProfileFormPage = ({ navigation, route }) => {
       />
       {relation === 'child' && (
         <Notice icon="shield-account-outline" message={t('profile.guardianConsent')} />
+      )}
+      {profile && relation !== 'self' && (
+        <DeleteButton
+          label={t('profile.delete')}
+          title={t('deleteTitle', { name: profile.name })}
+          message={t('profile.deleteMessage')}
+          onDelete={deleteAndClose}
+        />
       )}
     </FormPage>
   );

@@ -1,0 +1,3 @@
+import { AreaForm } from './AreaForm.js';
+
+export const DeliveryAreaPage = ({ navigation }) => <AreaForm onDone={navigation.goBack} />;
