@@ -11,6 +11,7 @@ export const DOCTOR_ROUTES = {
   /** Params: isExtra? for one date, session? to edit. */
   SESSION_FORM: 'SessionForm',
   LEAVE_FORM: 'LeaveForm',
+  /** Params: segment?, doctors or facilities. */
   VERIFICATION: 'Verification',
   /** For an operator. Params: doctorId. */
   DOCTOR_VERIFICATION: 'DoctorVerification',

@@ -38,7 +38,7 @@ const REVIEWS = [
 
 /** Columns: name, specialization, qualifications, locality, pin code, fee, template, reviews. */
 const ROWS = [
-  'Ananya Sen|cardiologist|MBBS, MD, DM|Gariahat|700019|700|allDay|5',
+  'Ananya Sen|cardiologist|MBBS, MD, DM|Gariahat|700029|700|allDay|5',
   'Ritwik Bhaduri|paediatrician|MBBS, DCH|Jodhpur Park|700068|500|onCall|4',
   'Farida Molla|paediatrician|MBBS, MD|Park Circus|700017|600|onCall|3',
   'Subir Majumdar|general_physician|MBBS|Kalighat|700026|300|allDay|6',

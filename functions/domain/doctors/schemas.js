@@ -39,10 +39,6 @@ export const clinicFormSchema = buildObjectSchema({
   clinicPinCode: PIN_CODE_SCHEMA,
   clinicPhone: CONTACT_NUMBER_SCHEMA,
   feePaise: { ...buildIntegerSchema(0, MAX_FEE_PAISE), errorMessage: 'invalid_fee' },
-});
-
-export const clinicSchema = buildObjectSchema({
-  ...clinicFormSchema.properties,
   lat: LATITUDE_SCHEMA,
   lng: LONGITUDE_SCHEMA,
 });
@@ -50,7 +46,7 @@ export const clinicSchema = buildObjectSchema({
 /** With `certificateFileIds` empty, a resubmission keeps the previous certificate. */
 export const applicationSchema = buildObjectSchema({
   credentials: credentialsFormSchema,
-  clinic: clinicSchema,
+  clinic: clinicFormSchema,
   certificateFileIds: { ...buildListSchema(ID_SCHEMA, 10), uniqueItems: true },
 });
 
@@ -61,6 +57,16 @@ const SESSION_PROPERTIES = {
   mode: MODE_SCHEMA,
   emergency: BOOLEAN_SCHEMA,
 };
+
+/** The form has either `weekdays` or a `date`. */
+export const sessionFormSchema = buildObjectSchema(
+  {
+    ...SESSION_PROPERTIES,
+    weekdays: { ...buildListSchema(buildIntegerSchema(0, 6), 7), minItems: 1 },
+    date: DATE_SCHEMA,
+  },
+  ['weekdays', 'date']
+);
 
 const weeklySessionSchema = buildObjectSchema({
   weekday: buildIntegerSchema(0, 6),
@@ -73,7 +79,7 @@ const extraSessionSchema = buildObjectSchema({
   ...SESSION_PROPERTIES,
 });
 
-const leaveSchema = buildObjectSchema({
+export const leaveFormSchema = buildObjectSchema({
   kind: { const: 'leave' },
   date: DATE_SCHEMA,
   endDate: DATE_SCHEMA,
@@ -85,7 +91,7 @@ const leaveSchema = buildObjectSchema({
 export const scheduleChangeSchema = buildObjectSchema(
   {
     template: buildListSchema(weeklySessionSchema, 56),
-    exceptions: buildListSchema({ anyOf: [leaveSchema, extraSessionSchema] }, 60),
+    exceptions: buildListSchema({ anyOf: [leaveFormSchema, extraSessionSchema] }, 60),
     keptAppointmentIds: buildListSchema(ID_SCHEMA, 800),
     cancelledAppointmentIds: buildListSchema(ID_SCHEMA, 800),
   },

@@ -1,5 +1,8 @@
 import { calculateDistanceKm } from '../common/distance.js';
+import { memoize } from '../common/memoize.js';
 import { DAY_MS, getKolkataDate, getKolkataInstant, MINUTE_MS } from '../common/time.js';
+import { getSkeleton } from '../search/phonetics.js';
+import { isIndic, transliterate } from '../search/transliterate.js';
 import { BOOKING_CUTOFF_MS } from './freeSlots.js';
 
 export const DOCTOR_SORT_ORDERS = ['distance', 'nextSlot', 'rating', 'fee'];
@@ -19,13 +22,31 @@ const estimateNextSlotStart = ({ freeRanges }, now) => {
   return range ? Math.max(range[0], earliestMinute) * MINUTE_MS : Number.MAX_SAFE_INTEGER;
 };
 
-const createTextMatcher = (text, specializationTerms) => {
+/** A shorter consonant skeleton sounds like too many names. */
+const MIN_SKELETON_LENGTH = 2;
+
+const listSearchWords = ({ name, locality, specialization }, specializationTerms) =>
+  splitWords(`${name} ${locality} ${specializationTerms[specialization] ?? ''}`);
+
+const getSound = memoize(word => getSkeleton(isIndic(word) ? transliterate(word) : word));
+
+/** Returns the entries that match every word by prefix or, when there are none, by sound. */
+const filterByText = (entries, text, specializationTerms) => {
   const queryWords = splitWords(text).filter(word => !TITLES.includes(word));
-  if (queryWords.length === 0) return () => true;
-  return ({ name, locality, specialization }) => {
-    const words = splitWords(`${name} ${locality} ${specializationTerms[specialization] ?? ''}`);
-    return queryWords.every(queryWord => words.some(word => word.startsWith(queryWord)));
-  };
+  if (queryWords.length === 0) return entries;
+
+  const filterEntries = isMatch =>
+    entries.filter(entry => {
+      const words = listSearchWords(entry, specializationTerms);
+      return queryWords.every(queryWord => words.some(word => isMatch(word, queryWord)));
+    });
+  const isPrefixMatch = (word, queryWord) => word.startsWith(queryWord);
+  const isSoundMatch = (word, queryWord) =>
+    isPrefixMatch(word, queryWord) ||
+    (getSound(queryWord).length >= MIN_SKELETON_LENGTH && getSound(word) === getSound(queryWord));
+
+  const prefixMatches = filterEntries(isPrefixMatch);
+  return prefixMatches.length > 0 ? prefixMatches : filterEntries(isSoundMatch);
 };
 
 const SORT_KEY_GETTERS = {
@@ -41,11 +62,10 @@ const SORT_KEY_GETTERS = {
  */
 export const searchDoctors = (entries, criteria, { now, position, specializationTerms = {} }) => {
   const { text = '', specialization, locality, isAvailableToday, sortOrder } = criteria;
-  const matchesText = createTextMatcher(text, specializationTerms);
   const endOfToday = getKolkataInstant(getKolkataDate(now)) + DAY_MS;
   const getSortKey = SORT_KEY_GETTERS[sortOrder ?? 'distance'];
 
-  return entries
+  return filterByText(entries, text, specializationTerms)
     .filter(
       entry =>
         (!specialization || entry.specialization === specialization) &&
@@ -53,8 +73,7 @@ export const searchDoctors = (entries, criteria, { now, position, specialization
         entry.feePaise >= (criteria.minFeePaise ?? 0) &&
         entry.feePaise <= (criteria.maxFeePaise ?? Infinity) &&
         entry.ratingAvg >= (criteria.minRating ?? 0) &&
-        (!isAvailableToday || estimateNextSlotStart(entry, now) < endOfToday) &&
-        matchesText(entry)
+        (!isAvailableToday || estimateNextSlotStart(entry, now) < endOfToday)
     )
     .map(entry => ({ entry, sortKey: getSortKey(entry, { now, position }) }))
     .sort((a, b) => a.sortKey - b.sortKey || b.entry.ratingCount - a.entry.ratingCount)

@@ -32,6 +32,8 @@ test.each([
   [{ text: 'Dr. sen' }, ['Subir', 'Ananya']],
   [{ text: 'heart gariahat' }, ['Ananya']],
   [{ text: 'হৃদ' }, ['Farida', 'Ananya']],
+  [{ text: 'ফরিদা' }, ['Farida']],
+  [{ text: 'shubir' }, ['Subir']],
   [{ text: '(*' }, []],
   [{ specialization: 'dentist' }, ['Subir', 'Joseph']],
   [{ locality: 'Salt Lake' }, ['Subir', 'Farida']],

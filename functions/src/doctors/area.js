@@ -2,7 +2,7 @@ import { BOOLEAN_SCHEMA, buildObjectSchema, ID_SCHEMA } from '@kushal/domain/com
 import { HOUR_MS } from '@kushal/domain/common/time.js';
 import {
   applicationSchema,
-  clinicSchema,
+  clinicFormSchema,
   INSTANT_SCHEMA,
   REASON_SCHEMA,
   scheduleChangeSchema,
@@ -34,7 +34,7 @@ export const doctorsArea = {
       handle: submitApplication,
     },
     saveSchedule: { access: 'doctor', schema: scheduleChangeSchema, handle: saveSchedule },
-    updateClinic: { access: 'doctor', schema: clinicSchema, handle: updateClinic },
+    updateClinic: { access: 'doctor', schema: clinicFormSchema, handle: updateClinic },
     updateDoctorSettings: {
       access: 'doctor',
       schema: buildObjectSchema(SETTING_PROPERTIES, Object.keys(SETTING_PROPERTIES)),

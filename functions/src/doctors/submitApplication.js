@@ -4,6 +4,7 @@ import { buildDoctor, removeDoctorTitle } from '@kushal/domain/doctors/buildDoct
 import { commitWithRetry, updateIfUnchanged } from '../common/commitWithRetry.js';
 import { copyFiles } from '../records/copyFiles.js';
 import { deleteFiles } from '../records/deleteFiles.js';
+import { assertClinicInRegion } from './assertClinicInRegion.js';
 import { updateDoctor } from './updateDoctor.js';
 
 const normalizeCredentials = credentials => ({
@@ -56,6 +57,7 @@ const commitApplication = ({ userId, credentials, clinic, newFileIds }, services
 /** Submits a first application, a resubmission, or a verified doctor's change of credentials. */
 export const submitApplication = async ({ caller, data }, services) => {
   if (caller.role === 'operator') throw new DomainError('operator_cannot_apply');
+  assertClinicInRegion(data.clinic);
   const userId = caller.id;
   const newFileIds = await copyFiles(
     { fileIds: data.certificateFileIds, sourceUserId: userId, userId, kind: 'application' },

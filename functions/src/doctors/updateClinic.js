@@ -4,6 +4,7 @@ import { notifyPatient } from '../appointments/notifyParticipants.js';
 import { queryFutureAppointments } from '../appointments/queryFutureAppointments.js';
 import { commitWithRetry, updateIfUnchanged } from '../common/commitWithRetry.js';
 import { readSnapshot } from '../common/documents.js';
+import { assertClinicInRegion } from './assertClinicInRegion.js';
 import { updateDoctor } from './updateDoctor.js';
 
 /**
@@ -12,6 +13,7 @@ import { updateDoctor } from './updateDoctor.js';
  */
 export const updateClinic = async ({ caller, data }, services) => {
   const { firestore } = services;
+  assertClinicInRegion(data);
   const relocatedAppointments = await commitWithRetry(firestore, async batch => {
     const doctorSnapshot = await firestore.doc(`doctors/${caller.id}`).get();
     const { docs } = await queryFutureAppointments({ doctorId: caller.id }, services).get();

@@ -56,6 +56,12 @@ describe('an application', () => {
     });
   });
 
+  test('is refused with a clinic far from Kolkata', async () => {
+    await expect(
+      submitApplication(applicant, { clinic: { ...CLINIC, lat: 28.6, lng: 77.2 } })
+    ).rejects.toMatchObject({ reason: 'clinic_outside_region' });
+  });
+
   test('is refused to an operator', async () => {
     await expect(submitApplication(operator)).rejects.toMatchObject({
       reason: 'operator_cannot_apply',

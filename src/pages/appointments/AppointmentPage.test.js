@@ -1,0 +1,69 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createClinicFixtures } from '../../../tests/support/createClinicFixtures.js';
+import { pressButton } from '../../../tests/support/pressButton.js';
+import { setUpClient } from '../../../tests/support/setUpClient.js';
+import { APPOINTMENT_ROUTES } from '../../routes/appointments.js';
+
+const { server, renderApp } = setUpClient();
+const clinic = createClinicFixtures(server);
+
+let doctor;
+let patient;
+let appointment;
+
+const openAppointment = () =>
+  renderApp({
+    user: patient,
+    route: { name: APPOINTMENT_ROUTES.APPOINTMENT, params: { appointmentId: appointment.id } },
+  });
+
+beforeEach(async () => {
+  [doctor, patient] = await Promise.all([clinic.createDoctorUser(), server.createUser()]);
+  appointment = await clinic.createAppointment(patient, doctor, { status: 'requested' });
+});
+
+test("shows the doctor's confirmation live", async () => {
+  await openAppointment();
+  await screen.findByText('Request sent');
+
+  const { id: appointmentId, start } = appointment;
+  await server.call(doctor, 'setAppointmentStatus', { appointmentId, start, status: 'confirmed' });
+
+  expect(await screen.findByText('Appointment confirmed')).toBeOnTheScreen();
+});
+
+test('cancels after asking', async () => {
+  await openAppointment();
+
+  fireEvent.press(await screen.findByText('Cancel appointment'));
+  await pressButton('Yes, cancel it');
+
+  expect(await screen.findByText('You cancelled this appointment.')).toBeOnTheScreen();
+});
+
+test('moves the appointment to another time', async () => {
+  await openAppointment();
+
+  fireEvent.press(await screen.findByText('Change time'));
+  await pressButton('10:40 am');
+  await pressButton(/^Move to/);
+
+  await waitFor(async () => {
+    expect(await server.getDocument(`appointments/${appointment.id}`)).toMatchObject({
+      start: clinic.getSlotStart('10:40'),
+    });
+  });
+});
+
+test('lists an appointment under Past, and not Upcoming, once it is declined', async () => {
+  await renderApp({ user: patient, route: { name: APPOINTMENT_ROUTES.APPOINTMENTS } });
+  await screen.findByText('Requested');
+
+  const { id: appointmentId, start } = appointment;
+  await server.call(doctor, 'setAppointmentStatus', { appointmentId, start, status: 'declined' });
+  await screen.findByText('Nothing booked');
+  fireEvent.press(screen.getByRole('tab', { name: 'Past' }));
+
+  expect(await screen.findByText('Declined')).toBeOnTheScreen();
+});

@@ -1,0 +1,125 @@
+import { getKolkataDate, SECOND_MS } from '@kushal/domain/common/time.js';
+import { PAEDIATRICIAN } from '@kushal/domain/doctors/specializations.js';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import {
+  useWatchDoctorDayQuery,
+  useWatchDoctorRequestsQuery,
+  useWatchUnclosedAppointmentsQuery,
+} from '../../database/appointments/appointmentsApi.js';
+import { useNow } from '../../hooks/useNow.js';
+import { APPOINTMENT_ROUTES } from '../../routes/appointments.js';
+import { DOCTOR_ROUTES } from '../../routes/doctors.js';
+import { selectUserId } from '../../selectors/session.js';
+import { Button } from '../../widgets/Button.js';
+import { Card } from '../../widgets/Card.js';
+import { EmptyState } from '../../widgets/EmptyState.js';
+import { ErrorNotice } from '../../widgets/ErrorNotice.js';
+import { InboxButton } from '../../widgets/InboxButton.js';
+import { Page } from '../../widgets/Page.js';
+import { QueryView } from '../../widgets/QueryView.js';
+import { SectionHeader } from '../../widgets/SectionHeader.js';
+import { Skeleton } from '../../widgets/Skeleton.js';
+import { DayStrip } from '../doctors/DayStrip.js';
+import { FigureRow } from '../doctors/FigureRow.js';
+import { OnCallSwitch } from '../doctors/OnCallSwitch.js';
+import { useLiveDoctor } from '../doctors/useLiveDoctor.js';
+import { RequestCard } from './RequestCard.js';
+import { ScheduleRow } from './ScheduleRow.js';
+
+const SCHEDULED_STATUSES = ['confirmed', 'completed', 'no_show'];
+
+const listScheduled = appointments =>
+  appointments.filter(({ status }) => SCHEDULED_STATUSES.includes(status));
+
+const ScheduleCard = ({ appointments, ...rowProps }) => (
+  <Card isList>
+    {appointments.map(appointment => (
+      <ScheduleRow key={appointment.id} appointment={appointment} {...rowProps} />
+    ))}
+  </Card>
+);
+
+const DayFigures = ({ appointments, requestCount }) => {
+  const { t } = useTranslation('appointments');
+  const seenCount = appointments.filter(({ status }) => status === 'completed').length;
+  const figures = [
+    { value: listScheduled(appointments).length, label: t('dashboard.booked') },
+    { value: seenCount, label: t('dashboard.seen') },
+    {
+      value: requestCount,
+      label: t('dashboard.toConfirm'),
+      color: requestCount ? 'primary' : 'text',
+    },
+  ];
+  return <FigureRow figures={figures} />;
+};
+
+/** The doctor's Today tab: requests for any day, and one day's schedule. */
+export const DoctorDashboardPage = ({ navigation }) => {
+  const { t } = useTranslation('appointments');
+  const now = useNow(15 * SECOND_MS);
+  const today = getKolkataDate(now);
+  const [chosenDate, setChosenDate] = useState(today);
+  const date = chosenDate < today ? today : chosenDate;
+  const { currentData: doctor } = useLiveDoctor(useSelector(selectUserId));
+  const { currentData: todayAppointments } = useWatchDoctorDayQuery(today);
+  const dayQuery = useWatchDoctorDayQuery(date);
+  const requestsQuery = useWatchDoctorRequestsQuery();
+  const requests = requestsQuery.currentData ?? [];
+  const { currentData: unclosedAppointments = [] } = useWatchUnclosedAppointmentsQuery(today);
+
+  const openAppointment = useCallback(
+    appointmentId => navigation.navigate(APPOINTMENT_ROUTES.DOCTOR_APPOINTMENT, { appointmentId }),
+    [navigation]
+  );
+  const rowProps = { now, onOpen: openAppointment };
+
+  const renderSchedule = appointments =>
+    listScheduled(appointments).length > 0 ? (
+      <ScheduleCard appointments={listScheduled(appointments)} {...rowProps} />
+    ) : (
+      <EmptyState
+        pictogram="calendar"
+        title={t('dashboard.emptyTitle')}
+        message={t('dashboard.emptyMessage')}
+        actionLabel={t('dashboard.openSlots')}
+        onAction={() => navigation.navigate(DOCTOR_ROUTES.SLOTS)}
+      />
+    );
+
+  return (
+    <Page title={t('tabs.DoctorDashboard')} actions={<InboxButton />}>
+      {todayAppointments && (
+        <DayFigures appointments={todayAppointments} requestCount={requests.length} />
+      )}
+      {doctor?.specialization === PAEDIATRICIAN && (
+        <Card isList>
+          <OnCallSwitch doctor={doctor} />
+        </Card>
+      )}
+      {requests.length > 0 && <SectionHeader title={t('dashboard.requests')} />}
+      {requests.map(appointment => (
+        <RequestCard key={appointment.id} appointment={appointment} {...rowProps} />
+      ))}
+      {!dayQuery.error && (
+        <ErrorNotice error={requestsQuery.error}>
+          <Button variant="outlined" label={t('actions.retry')} onPress={requestsQuery.refetch} />
+        </ErrorNotice>
+      )}
+      <SectionHeader title={t('dashboard.schedule')} />
+      <DayStrip today={today} selectedDate={date} onSelect={setChosenDate} />
+      <QueryView query={dayQuery} skeleton={<Skeleton leading="circle" />}>
+        {renderSchedule}
+      </QueryView>
+      {unclosedAppointments.length > 0 && (
+        <>
+          <SectionHeader title={t('dashboard.unclosed')} subtitle={t('dashboard.unclosedHint')} />
+          <ScheduleCard appointments={unclosedAppointments} hasDate {...rowProps} />
+        </>
+      )}
+    </Page>
+  );
+};

@@ -1,0 +1,51 @@
+import { formatPaise } from '@kushal/domain/common/money.js';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { useLinks } from '../../hooks/useLinks.js';
+import { AppText } from '../../widgets/AppText.js';
+import { Button } from '../../widgets/Button.js';
+import { Card } from '../../widgets/Card.js';
+import { Column } from '../../widgets/Column.js';
+import { Row } from '../../widgets/Row.js';
+import { Tag } from '../../widgets/Tag.js';
+import { DoctorIdentity } from '../doctors/DoctorIdentity.js';
+import { joinDetails } from '../doctors/joinDetails.js';
+import { MODE_ICONS } from '../doctors/modes.js';
+import { useDistanceText } from '../doctors/useDistanceText.js';
+
+/** An on-call paediatrician with their first emergency `slot`. */
+export const OnCallDoctorCard = ({ doctor, slot, onBook }) => {
+  const { t } = useTranslation('appointments');
+  const { formatDateTime } = useFormatters();
+  const { dialNumber } = useLinks();
+  const distanceText = useDistanceText(doctor);
+
+  return (
+    <Card>
+      <DoctorIdentity
+        name={doctor.name}
+        specialization={doctor.specialization}
+        detail={doctor.qualifications}
+      >
+        <Tag tone="success" icon="check-decagram" label={t('emergency.onCall')} />
+        <Tag icon={MODE_ICONS[slot.mode]} label={t(`shortModes.${slot.mode}`)} />
+      </DoctorIdentity>
+      <Column>
+        <AppText variant="strong">{formatDateTime(slot.start)}</AppText>
+        <AppText variant="caption" color="secondaryText">
+          {joinDetails(doctor.clinicLocality, distanceText, formatPaise(doctor.feePaise))}
+        </AppText>
+      </Column>
+      <Row align="stretch">
+        <Button
+          variant="outlined"
+          icon="phone-outline"
+          label={t('actions.call')}
+          onPress={() => dialNumber(doctor.clinicPhone)}
+        />
+        <Button fill label={t('emergency.book')} onPress={onBook} />
+      </Row>
+    </Card>
+  );
+};

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../styles/tokens.js';
+import { AppText } from '../../widgets/AppText.js';
+import { Avatar } from '../../widgets/Avatar.js';
+import { Column } from '../../widgets/Column.js';
+import { Row } from '../../widgets/Row.js';
+import { joinDetails } from './joinDetails.js';
+
+/** A doctor's avatar, name and specialization. `detail` follows it, and children go below. */
+export const DoctorIdentity = ({ name, specialization, detail, isLarge, children }) => {
+  const { t } = useTranslation('doctors');
+
+  return (
+    <Row gap="md">
+      <Avatar name={name ?? t('formerDoctor')} size={isLarge ? 72 : 52} />
+      <Column fill>
+        <AppText variant={isLarge ? 'heading' : 'subheading'}>
+          {name ? t('doctorName', { name }) : t('formerDoctor')}
+        </AppText>
+        <AppText variant="caption" color="secondaryText">
+          {joinDetails(t(`specializations.${specialization}`), detail)}
+        </AppText>
+        {children && (
+          <Row wrap style={styles.tags}>
+            {children}
+          </Row>
+        )}
+      </Column>
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  tags: { marginTop: SPACING.xs, rowGap: SPACING.xs },
+});

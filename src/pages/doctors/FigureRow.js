@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native';
+
+import { COLORS, SPACING } from '../../styles/tokens.js';
+import { AppText } from '../../widgets/AppText.js';
+import { Card } from '../../widgets/Card.js';
+import { Column } from '../../widgets/Column.js';
+import { Icon } from '../../widgets/Icon.js';
+import { Row } from '../../widgets/Row.js';
+
+/** Figures side by side. Each is `{ value, label, icon?, color? }`. */
+export const FigureRow = ({ figures, style }) => (
+  <Card style={[styles.card, style]}>
+    {figures.map(({ value, label, icon, color }, index) => (
+      <Column
+        key={label}
+        fill
+        align="center"
+        accessible
+        style={[styles.cell, index > 0 && styles.divided]}
+      >
+        <Row gap="xs">
+          {icon && <Icon name={icon} size={18} color="star" />}
+          <AppText variant="emphasis" color={color} align="center">
+            {value}
+          </AppText>
+        </Row>
+        <AppText variant="caption" color="secondaryText" align="center">
+          {label}
+        </AppText>
+      </Column>
+    ))}
+  </Card>
+);
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: 0, paddingHorizontal: 0, paddingVertical: SPACING.sm },
+  cell: { paddingHorizontal: SPACING.xs },
+  divided: { borderLeftWidth: 1, borderLeftColor: COLORS.divider },
+});

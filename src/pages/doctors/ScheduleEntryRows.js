@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { DOCTOR_ROUTES } from '../../routes/doctors.js';
+import { ConfirmSheet } from '../../widgets/ConfirmSheet.js';
+import { IconButton } from '../../widgets/IconButton.js';
+import { ListRow } from '../../widgets/ListRow.js';
+import { joinDetails } from './joinDetails.js';
+import { MODE_ICONS } from './modes.js';
+
+export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
+
+/** A weekly group of sessions, or an extra session on one date. It opens the session's form. */
+export const SessionRow = ({ session }) => {
+  const { t } = useTranslation('doctors');
+  const navigation = useNavigation();
+  const { formatClockTime, formatDay, formatWeekday } = useFormatters();
+  const { weekdays, date, startTime, endTime, durationMin, mode, emergency } = session;
+
+  const formatDays = () => {
+    if (date) return formatDay(date);
+    if (weekdays.length === WEEKDAYS_FROM_MONDAY.length) return t('slots.everyDay');
+    return WEEKDAYS_FROM_MONDAY.filter(day => weekdays.includes(day))
+      .map(formatWeekday)
+      .join(', ');
+  };
+
+  return (
+    <ListRow
+      icon={emergency ? 'alarm-light-outline' : MODE_ICONS[mode]}
+      overline={formatDays()}
+      title={`${formatClockTime(startTime)} – ${formatClockTime(endTime)}`}
+      subtitle={joinDetails(
+        emergency && t('appointments:emergency.tag'),
+        t(`modes.${mode}`),
+        t('minutes', { count: durationMin })
+      )}
+      onPress={() =>
+        navigation.navigate(DOCTOR_ROUTES.SESSION_FORM, { session, isExtra: Boolean(date) })
+      }
+    />
+  );
+};
+
+export const LeaveRow = ({ leave, onRemove }) => {
+  const { t } = useTranslation('doctors');
+  const { formatClockTime, formatDay } = useFormatters();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { date, endDate, startTime, endTime } = leave;
+
+  return (
+    <>
+      <ListRow
+        icon="beach"
+        overline={t('slots.leave')}
+        title={date === endDate ? formatDay(date) : `${formatDay(date)} – ${formatDay(endDate)}`}
+        subtitle={startTime && `${formatClockTime(startTime)} – ${formatClockTime(endTime)}`}
+        trailing={
+          <IconButton
+            icon="trash-can-outline"
+            color="secondaryText"
+            label={t('actions.remove')}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        }
+      />
+      <ConfirmSheet
+        isVisible={isSheetOpen}
+        title={t('slots.removeLeave')}
+        message={t('slots.removeLeaveMessage')}
+        confirmLabel={t('actions.remove')}
+        onConfirm={onRemove}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </>
+  );
+};

@@ -1,0 +1,2 @@
+/** Joins the non-empty `details` into one line. */
+export const joinDetails = (...details) => details.filter(Boolean).join(' · ');

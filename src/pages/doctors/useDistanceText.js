@@ -1,0 +1,12 @@
+import { calculateDistanceKm } from '@kushal/domain/common/distance.js';
+import { useSelector } from 'react-redux';
+
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { selectPosition } from '../../selectors/facilities.js';
+
+/** Returns the formatted distance from the user to `{ lat, lng }`, or null when it is unknown. */
+export const useDistanceText = destination => {
+  const position = useSelector(selectPosition);
+  const { formatDistance } = useFormatters();
+  return position && formatDistance(calculateDistanceKm(position, destination));
+};
