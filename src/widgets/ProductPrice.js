@@ -1,9 +1,8 @@
 import { formatPaise } from '@kushal/domain/common/money.js';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText.js';
-import { Row } from './Row.js';
 
 /** The price of `product`, then its struck MRP and discount. `variant` sizes the price. */
 export const ProductPrice = ({
@@ -14,7 +13,7 @@ export const ProductPrice = ({
   const mrp = formatPaise(mrpPaise);
 
   return (
-    <Row wrap align="baseline" style={styles.row}>
+    <View style={styles.row}>
       <AppText variant={variant}>{formatPaise(pricePaise)}</AppText>
       {discountPct > 0 && (
         <>
@@ -31,11 +30,17 @@ export const ProductPrice = ({
           </AppText>
         </>
       )}
-    </Row>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { flexShrink: 1, columnGap: 6, rowGap: 0 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    flexShrink: 1,
+    columnGap: 6,
+  },
   mrp: { textDecorationLine: 'line-through' },
 });

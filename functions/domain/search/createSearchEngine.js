@@ -24,26 +24,28 @@ export const createSearchEngine = ({ dataSource, clock = Date }) => {
   const planTiers = async query =>
     query ? planSearch(query, await vocabulary.loadShards(listQueryShardIds(query))) : BROWSE_TIERS;
 
-  return {
-    /**
-     * Resolves to `{ products, correctedTerm, nextCursor }`. A `text` too short to search lists
-     * every product that passes `filters`. `cursor` is the previous page's `nextCursor`.
-     */
-    fetchPage: async ({ text = '', filters, cursor = null }) => {
-      const query = parseQuery(text);
-      const tiers = cursor ?? (await planTiers(query));
-      if (tiers.length === 0) return { products: [], correctedTerm: null, nextCursor: null };
+  /**
+   * Resolves to `{ products, correctedTerm, nextCursor }`. A `text` too short to search lists
+   * every product that passes `filters`. `cursor` is the previous page's `nextCursor`. Only the
+   * last page can be empty.
+   */
+  const fetchPage = async ({ text = '', filters, cursor = null }) => {
+    const query = parseQuery(text);
+    const tiers = cursor ?? (await planTiers(query));
+    if (tiers.length === 0) return { products: [], correctedTerm: null, nextCursor: null };
 
-      const { matches, remainingTiers } = await fetchTiers(tiers, {
-        dataSource,
-        conditions: listFilterConditions(filters),
-        otherTokens: query?.otherTokens ?? [],
-      });
-      return {
-        products: removeDuplicateProducts(matches.map(({ product }) => product)),
-        correctedTerm: matches[0]?.correctedTerm ?? null,
-        nextCursor: remainingTiers.length > 0 ? remainingTiers : null,
-      };
-    },
+    const { matches, remainingTiers } = await fetchTiers(tiers, {
+      dataSource,
+      conditions: listFilterConditions(filters),
+      otherTokens: query?.otherTokens ?? [],
+    });
+    if (matches.length === 0) return fetchPage({ text, filters, cursor: remainingTiers });
+    return {
+      products: removeDuplicateProducts(matches.map(({ product }) => product)),
+      correctedTerm: matches[0].correctedTerm,
+      nextCursor: remainingTiers.length > 0 ? remainingTiers : null,
+    };
   };
+
+  return { fetchPage };
 };

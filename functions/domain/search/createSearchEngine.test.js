@@ -105,6 +105,15 @@ test('corrects a rare name when only the correction goes with the second word', 
   expect((await searchNames('ion sucrose', products))[0]).toBe('Fero 0');
 });
 
+test('continues with the completions when the exact name ends with a full page', async () => {
+  const engine = createEngine([...createVariants('Telma', 12), ...createVariants('Telmax', 1)]);
+  const { nextCursor } = await engine.fetchPage({ text: 'telma' });
+
+  const { products } = await engine.fetchPage({ text: 'telma', cursor: nextCursor });
+
+  expect(products.map(product => product.name)).toEqual(['Telmax 1 Tablet']);
+});
+
 test('interleaves the products of several corrections', async () => {
   const names = await searchNames('telmo', [
     ...createVariants('Telma', 20),

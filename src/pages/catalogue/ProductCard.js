@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { CATALOGUE_ROUTES } from '../../routes/catalogue.js';
@@ -17,18 +17,12 @@ import { Tag } from '../../widgets/Tag.js';
 import { Touchable } from '../../widgets/Touchable.js';
 import { StockLabel } from './StockLabel.js';
 
-const PICTOGRAM_SIZE = 56;
-
-/** Below this width in dp, divided by the font scale, the price also runs under the pictogram. */
-const MIN_INDENTED_WIDTH = 360;
-
 /** Two searches return equal products as different objects. */
 const haveEqualProducts = (previous, next) => shallowEqual(previous.product, next.product);
 
 const ProductCard = memo(({ product }) => {
   const { t } = useTranslation('catalogue');
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
 
   return (
     <Card style={styles.card}>
@@ -36,7 +30,7 @@ const ProductCard = memo(({ product }) => {
         onPress={() => navigation.navigate(CATALOGUE_ROUTES.PRODUCT, { productId: product.id })}
       >
         <Row gap="md" align="flex-start">
-          <ProductPictogram product={product} size={PICTOGRAM_SIZE} />
+          <ProductPictogram product={product} size={60} />
           <Column fill>
             <Row>
               <AppText variant="strong">{product.name}</AppText>
@@ -51,10 +45,7 @@ const ProductCard = memo(({ product }) => {
           </Column>
         </Row>
       </Touchable>
-      <Row
-        justify="space-between"
-        style={[styles.priceRow, width / fontScale >= MIN_INDENTED_WIDTH && styles.indented]}
-      >
+      <Row justify="space-between" style={styles.priceRow}>
         <ProductPrice product={product} />
         <CartQuantityControl product={product} />
       </Row>
@@ -66,7 +57,6 @@ const ProductCard = memo(({ product }) => {
 export const renderProductCard = ({ item }) => <ProductCard product={item} />;
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.xs },
+  card: { gap: SPACING.sm },
   priceRow: { minHeight: COMPACT_CONTROL_HEIGHT },
-  indented: { paddingLeft: PICTOGRAM_SIZE + SPACING.md },
 });
