@@ -1,0 +1,107 @@
+import { MINUTE_MS } from '@kushal/domain/common/time.js';
+
+import { createDevServerServices } from '../../dev/createDevServerServices.js';
+import { getPorts } from '../../dev/environment.js';
+import { launchChromium } from '../../dev/preview/launchChromium.js';
+import { openPreview, openRoute } from '../../dev/preview/openPreview.js';
+import { startPreview } from '../../dev/preview/startPreview.js';
+import { VIDEO_ROUTES } from '../../src/routes/video.js';
+import { createConsultation } from '../support/createConsultation.js';
+import { createServerDriver } from '../support/createServerDriver.js';
+
+const MIN_FRAME_COUNT = 10;
+
+const services = createDevServerServices();
+const port = getPorts().preview;
+let stopPreview;
+let browser;
+
+/** Runs in the page. It records each connection, and lets it use only the peer's loopback address. */
+const restrictToLoopback = () => {
+  const { webRtc } = window.kushal.services;
+  const { createPeerConnection } = webRtc;
+  webRtc.createPeerConnection = configuration => {
+    const connection = createPeerConnection(configuration);
+    const addIceCandidate = connection.addIceCandidate.bind(connection);
+    connection.addIceCandidate = async init =>
+      init.candidate.includes(' 127.0.0.1 ') && addIceCandidate(init);
+    window.connection = connection;
+    return connection;
+  };
+};
+
+/** Runs in the page. */
+const readCallStats = async () => {
+  const report = await window.connection.getStats();
+  const stats = [...report.values()];
+  const pair = report.get(stats.find(({ type }) => type === 'transport').selectedCandidatePairId);
+  const video = stats.find(({ type, kind }) => type === 'inbound-rtp' && kind === 'video');
+  return {
+    framesDecoded: video.framesDecoded,
+    peerAddress: report.get(pair.remoteCandidateId).address,
+  };
+};
+
+/** Waits until the peer's video, the one that is not muted, has played some frames. */
+const waitForPeerVideo = page =>
+  page.waitForFunction(
+    frameCount =>
+      [...document.querySelectorAll('video')].some(
+        video => !video.muted && video.getVideoPlaybackQuality().totalVideoFrames >= frameCount
+      ),
+    MIN_FRAME_COUNT
+  );
+
+const startCall = async () => {
+  const { patient, doctor, createVideoVisit } = await createConsultation(
+    createServerDriver(services)
+  );
+  const appointment = await createVideoVisit(Date.now() - MINUTE_MS);
+  const route = { name: VIDEO_ROUTES.VIDEO_VISIT, params: { appointmentId: appointment.id } };
+  const pages = await Promise.all(
+    [patient, doctor].map(async user => {
+      const page = await openPreview(browser, { port, services, user });
+      await page.evaluate(restrictToLoopback);
+      await openRoute(page, route);
+      await waitForPeerVideo(page);
+      return page;
+    })
+  );
+  return { pages, route };
+};
+
+beforeAll(async () => {
+  stopPreview = await startPreview({ port });
+  browser = await launchChromium([
+    '--allow-loopback-in-peer-connection',
+    '--disable-features=WebRtcHideLocalIpsWithMdns',
+  ]);
+});
+
+afterEach(() => Promise.all(browser.contexts().map(context => context.close())));
+
+afterAll(() => Promise.all([browser.close(), stopPreview(), services.firestore.terminate()]));
+
+test('a patient and a doctor exchange video frames over loopback', async () => {
+  const { pages } = await startCall();
+
+  for (const page of pages) {
+    const { framesDecoded, peerAddress } = await page.evaluate(readCallStats);
+    expect(framesDecoded).toBeGreaterThanOrEqual(MIN_FRAME_COUNT);
+    expect(peerAddress).toBe('127.0.0.1');
+  }
+});
+
+test('video resumes after the patient hangs up and rejoins', async () => {
+  const { pages, route } = await startCall();
+  const [patientPage, doctorPage] = pages;
+  await patientPage.getByRole('button', { name: 'End call' }).click();
+  await doctorPage.getByText('Waiting for Rina Das').waitFor();
+
+  await openRoute(patientPage, route);
+
+  await Promise.all(pages.map(waitForPeerVideo));
+  expect((await doctorPage.evaluate(readCallStats)).framesDecoded).toBeGreaterThanOrEqual(
+    MIN_FRAME_COUNT
+  );
+});
