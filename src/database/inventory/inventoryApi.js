@@ -23,12 +23,12 @@ const queryByNamePrefix = (documents, text, constraints = []) => {
   return query(documents, ...constraints, ...range);
 };
 
-const defineDocumentQuery = (builder, collectionName, tagType) =>
+const defineDocumentQuery = (builder, collectionName, options) =>
   builder.query({
     queryFn: createReadFn((id, { firestore }) =>
       fetchRequiredDocument(firestore, collectionName, id)
     ),
-    providesTags: [tagType],
+    ...options,
   });
 
 const PRODUCT_WRITE = { invalidatesTags: ['Product'] };
@@ -63,8 +63,14 @@ export const inventoryApi = api
         orderField: 'nameKey',
         providesTags: ['Supplier'],
       }),
-      getInventoryProduct: defineDocumentQuery(builder, 'products', 'Product'),
-      getInventorySupplier: defineDocumentQuery(builder, 'suppliers', 'Supplier'),
+      // The editor never starts from a cached product, whose values may be out of date.
+      getInventoryProduct: defineDocumentQuery(builder, 'products', {
+        providesTags: ['Product'],
+        keepUnusedDataFor: 0,
+      }),
+      getInventorySupplier: defineDocumentQuery(builder, 'suppliers', {
+        providesTags: ['Supplier'],
+      }),
 
       createProduct: defineCallable(builder, 'createProduct', PRODUCT_WRITE),
       updateProduct: defineCallable(builder, 'updateProduct', PRODUCT_WRITE),

@@ -21,7 +21,10 @@ import { SwitchRow } from '../../widgets/SwitchRow.js';
 
 const DEFAULT_OPTIONS = { defaultStock: '0', defaultDiscountPct: '0', confirmCompositions: false };
 
-const LIMITS = { megabytes: MAX_IMPORT_BYTES / 1024 / 1024, rowCount: MAX_IMPORT_ROW_COUNT };
+const LIMITS = {
+  megabytes: MAX_IMPORT_BYTES / 1024 / 1024,
+  rowThousands: MAX_IMPORT_ROW_COUNT / 1000,
+};
 
 /** Other uploads share these reasons, but have other limits and columns. */
 const PRICE_LIST_REASONS = {

@@ -1,4 +1,3 @@
-import { formatPaise } from '@kushal/domain/common/money.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +8,7 @@ import { Card } from '../../widgets/Card.js';
 import { Column } from '../../widgets/Column.js';
 import { Icon } from '../../widgets/Icon.js';
 import { ProductPictogram } from '../../widgets/ProductPictogram.js';
+import { ProductPrice } from '../../widgets/ProductPrice.js';
 import { Row } from '../../widgets/Row.js';
 import { Tag } from '../../widgets/Tag.js';
 import { Touchable } from '../../widgets/Touchable.js';
@@ -16,8 +16,7 @@ import { Touchable } from '../../widgets/Touchable.js';
 /** A product in the operator's list. Both callbacks get the product's id. */
 export const InventoryRow = memo(({ product, onEdit, onAdjustStock }) => {
   const { t } = useTranslation('inventory');
-  const { id, name, packLabel, manufacturer, discountPct, drugSchedule } = product;
-  const mrp = formatPaise(product.mrpPaise);
+  const { id, name, packLabel, manufacturer, drugSchedule } = product;
 
   return (
     <Card>
@@ -29,14 +28,7 @@ export const InventoryRow = memo(({ product, onEdit, onAdjustStock }) => {
             <AppText variant="caption" color="secondaryText" numberOfLines={1}>
               {[packLabel, manufacturer].filter(Boolean).join(' · ')}
             </AppText>
-            <Row wrap>
-              <AppText variant="strong">{formatPaise(product.pricePaise)}</AppText>
-              {discountPct > 0 && (
-                <AppText variant="caption" color="secondaryText">
-                  {t('list.discount', { mrp, discountPct })}
-                </AppText>
-              )}
-            </Row>
+            <ProductPrice product={product} />
           </Column>
           <Icon name="chevron-right" color="secondaryText" />
         </Row>

@@ -10,10 +10,7 @@ import { Skeleton } from '../../widgets/Skeleton.js';
 export const ProductEditorPage = ({ route }) => {
   const { productId } = route.params ?? {};
   const { t } = useTranslation('inventory');
-  const query = useGetInventoryProductQuery(productId, {
-    skip: !productId,
-    refetchOnMountOrArgChange: true,
-  });
+  const query = useGetInventoryProductQuery(productId, { skip: !productId });
 
   if (!productId || query.currentData) return <ProductForm product={query.currentData} />;
   return (

@@ -1,6 +1,7 @@
 import { PRODUCT_CATEGORIES } from '@kushal/domain/catalogue/limits.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { pickChangedFields, toProductData, toProductFormValues } from './formValues.js';
@@ -33,7 +34,13 @@ export const ProductForm = ({ product }) => {
     defaultValues: toProductFormValues(initialProduct),
     toData: toProductData,
   });
-  const { control } = form;
+  const { control, setValue } = form;
+  const category = useWatch({ control, name: 'category' });
+
+  const changeCategory = nextCategory => {
+    setValue('category', nextCategory, { shouldDirty: true });
+    if (!product) setValue('rxRequired', nextCategory === 'medicine');
+  };
 
   const saveAndClose = async data => {
     const request = product
@@ -58,10 +65,9 @@ export const ProductForm = ({ product }) => {
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <FormField
-        component={ChoiceField}
-        control={control}
-        name="category"
+      <ChoiceField
+        value={category}
+        onChange={changeCategory}
         label={t('fields.category')}
         options={PRODUCT_CATEGORIES.map(value => ({
           value,

@@ -20,6 +20,8 @@ export const SupplierField = ({ value, onChange, error }) => {
   const [isOpen, setIsOpen] = useState(false);
   const [searchText, setSearchText] = useState('');
   const { currentData: supplier } = useGetInventorySupplierQuery(value, { skip: !value });
+  const label = t('fields.supplierId');
+  const valueText = supplier?.name ?? t(value ? 'loading' : 'suppliers.choose');
 
   const selectSupplier = useCallback(
     selectedSupplier => {
@@ -30,10 +32,14 @@ export const SupplierField = ({ value, onChange, error }) => {
   );
 
   return (
-    <Field label={t('fields.supplierId')} error={error} isOptional>
-      <Touchable style={inputStyles.box} onPress={() => setIsOpen(true)}>
+    <Field label={label} error={error} isOptional>
+      <Touchable
+        aria-label={`${label}: ${valueText}`}
+        style={inputStyles.box}
+        onPress={() => setIsOpen(true)}
+      >
         <AppText color={supplier ? 'text' : 'secondaryText'} style={styles.name}>
-          {supplier?.name ?? t(value ? 'loading' : 'suppliers.choose')}
+          {valueText}
         </AppText>
         <Icon name="chevron-down" color="secondaryText" />
       </Touchable>
