@@ -22,8 +22,8 @@ const toHttpsError = ({ reason, details, message }) =>
   });
 
 /** Google's front end appends the client address, so only the last entry is trustworthy. */
-const getIpAddress = ({ headers, socket }) =>
-  headers['x-forwarded-for']?.split(',').at(-1).trim() ?? socket.remoteAddress;
+const getIpAddress = ({ headers }) =>
+  headers['x-forwarded-for']?.split(',').at(-1).trim() ?? 'unknown';
 
 const mapDefinitions = (definitions, createFunction) =>
   Object.fromEntries(

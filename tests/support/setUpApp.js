@@ -2,11 +2,17 @@ import 'react-native-gesture-handler/jestSetup.js';
 
 import { configure } from '@testing-library/react-native';
 import { setLogLevel } from 'firebase/firestore';
+import { Platform } from 'react-native';
+import { version } from 'react-native/package.json';
 
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 );
+
+// The preset reports version 1000.0.0, which makes libraries choose deprecated APIs.
+const [major, minor, patch] = version.split('.').map(Number);
+Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
 
 // Pages wait for the emulators, where a function's first call starts a worker process.
 configure({ asyncUtilTimeout: 30000 });

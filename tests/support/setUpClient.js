@@ -75,6 +75,8 @@ export const setUpClient = () => {
       persistor.pause();
       store.dispatch(api.util.resetApiState());
       await deleteApp(services.auth.app);
+      // Redux Toolkit notifies its subscribers in the next frame, which must precede the teardown.
+      await new Promise(requestAnimationFrame);
     };
     stopFunctions.push(stop);
 
