@@ -1,5 +1,5 @@
 import { addDays, getKolkataDate, getWeekday } from '../common/time.js';
-import { isClosedOnWeekday } from '../facilities/openingHours.js';
+import { getOpeningStatus, getWeekTime, isClosedOnWeekday } from '../facilities/openingHours.js';
 import { MAX_DAYS_AHEAD } from './limits.js';
 
 export const LAB_REQUEST_STATUSES = ['requested', 'scheduled', 'done', 'cancelled'];
@@ -23,6 +23,16 @@ export const findDateError = (date, now) => {
   return date > addDays(today, MAX_DAYS_AHEAD) ? 'lab_date_too_far' : null;
 };
 
-/** As `findDateError`, and also refuses a weekday on which `lab` is closed. */
-export const findVisitDateError = ({ date, lab }, now) =>
-  findDateError(date, now) ?? (isClosedOnWeekday(lab, getWeekday(date)) ? 'lab_closed' : null);
+const isClosedForRestOfDay = (lab, now) => {
+  const { state, nextOpening } = getOpeningStatus(lab, getWeekTime(now));
+  return state === 'closed' && nextOpening.dayOffset > 0;
+};
+
+/** As `findDateError`, and also refuses a date on which `lab` has no opening hours left. */
+export const findVisitDateError = ({ date, lab }, now) => {
+  const isClosed =
+    date === getKolkataDate(now)
+      ? isClosedForRestOfDay(lab, now)
+      : isClosedOnWeekday(lab, getWeekday(date));
+  return findDateError(date, now) ?? (isClosed ? 'lab_closed' : null);
+};

@@ -28,3 +28,9 @@ test.each([
 test('refuses a report for an anonymised request', () => {
   expect(canAttachReport({ status: 'done', reportRecordId: null, userId: null })).toBe(false);
 });
+
+test('refuses today once the lab has closed', () => {
+  const now = Date.parse('2027-01-11T20:00:00+05:30');
+
+  expect(findVisitDateError({ date: '2027-01-11', lab: LAB }, now)).toBe('lab_closed');
+});

@@ -61,13 +61,9 @@ export const scheduleLabRequestSchema = buildObjectSchema({
   expectedStatus: { enum: OPEN_STATUSES },
 });
 
-export const labDeclineFormSchema = buildObjectSchema({
-  reason: buildTextSchema(MAX_CANCELLATION_REASON_LENGTH),
-});
-
 export const declineLabRequestSchema = buildObjectSchema({
-  ...labDeclineFormSchema.properties,
   requestId: ID_SCHEMA,
+  reason: buildTextSchema(MAX_CANCELLATION_REASON_LENGTH),
 });
 
 export const attachLabReportSchema = buildObjectSchema({

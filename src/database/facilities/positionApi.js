@@ -7,12 +7,14 @@ const POSITION_LIFETIME_SECONDS = 300;
 export const positionApi = api.injectEndpoints({
   endpoints: builder => ({
     getPosition: builder.query({
-      queryFn: async (_, { extra: { location, crashReporter } }) => {
-        try {
-          return { data: await location.getCurrentPosition() };
-        } catch (error) {
-          return { error: reportAppError(error, crashReporter) };
-        }
+      queryFn: async (_, { extra: { location, crashReporter }, getState }) => {
+        const outcome = await location.getCurrentPosition().then(
+          position => ({ data: position }),
+          error => ({ error: reportAppError(error, crashReporter) })
+        );
+        // An area that was chosen during the search is newer than the device's answer.
+        const { isSuccess, data } = selectPositionQuery(getState());
+        return isSuccess ? { data } : outcome;
       },
       keepUnusedDataFor: POSITION_LIFETIME_SECONDS,
     }),

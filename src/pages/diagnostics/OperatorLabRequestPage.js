@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useWatchLabRequestQuery } from '../../database/diagnostics/labRequestsApi.js';
 import { useLinks } from '../../hooks/useLinks.js';
 import { useNow } from '../../hooks/useNow.js';
+import { formatPhoneNumber } from '../../utilities/formatPhoneNumber.js';
 import { ListRow } from '../../widgets/ListRow.js';
 import { Page } from '../../widgets/Page.js';
 import { QueryView } from '../../widgets/QueryView.js';
@@ -37,7 +38,7 @@ export const OperatorLabRequestPage = ({
         <ListRow
           icon={contact.phone ? 'phone-outline' : 'email-outline'}
           overline={t('queue.patientContact')}
-          title={contact.phone ?? contact.email}
+          title={contact.phone ? formatPhoneNumber(contact.phone) : contact.email}
           subtitle={describePatient(patient)}
           onPress={() =>
             contact.phone ? dialNumber(contact.phone) : openUrl(`mailto:${contact.email}`)
@@ -47,7 +48,7 @@ export const OperatorLabRequestPage = ({
       <ListRow
         icon="phone-outline"
         overline={t('request.callLab')}
-        title={lab.phone}
+        title={formatPhoneNumber(lab.phone)}
         onPress={() => dialNumber(lab.phone)}
       />
     </LabRequestDetails>

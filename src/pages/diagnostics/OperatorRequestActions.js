@@ -3,13 +3,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCompleteLabRequestMutation } from '../../database/diagnostics/labRequestsApi.js';
+import {
+  useCompleteLabRequestMutation,
+  useDeclineLabRequestMutation,
+} from '../../database/diagnostics/labRequestsApi.js';
 import { useNow } from '../../hooks/useNow.js';
 import { DIAGNOSTIC_ROUTES } from '../../routes/diagnostics.js';
 import { Button } from '../../widgets/Button.js';
 import { ConfirmSheet } from '../../widgets/ConfirmSheet.js';
+import { ReasonSheet } from '../../widgets/ReasonSheet.js';
 import { Row } from '../../widgets/Row.js';
-import { DeclineSheet } from './DeclineSheet.js';
 import { ScheduleSheet } from './ScheduleSheet.js';
 
 /** The actions that are due on a request that is open or awaits its report. */
@@ -17,6 +20,7 @@ export const OperatorRequestActions = ({ request }) => {
   const { t } = useTranslation('diagnostics');
   const navigation = useNavigation();
   const [completeLabRequest] = useCompleteLabRequestMutation();
+  const [declineLabRequest] = useDeclineLabRequestMutation();
   const [openSheet, setOpenSheet] = useState(null);
   const canComplete = canCompleteRequest(request, useNow());
   const { id: requestId, patient, test, status } = request;
@@ -54,7 +58,15 @@ export const OperatorRequestActions = ({ request }) => {
         />
       </Row>
       {openSheet === 'schedule' && <ScheduleSheet request={request} onClose={closeSheet} />}
-      {openSheet === 'decline' && <DeclineSheet request={request} onClose={closeSheet} />}
+      {openSheet === 'decline' && (
+        <ReasonSheet
+          title={t('request.cancelTitle')}
+          message={t('queue.reasonHint')}
+          confirmLabel={t('request.cancelConfirm')}
+          onConfirm={reason => declineLabRequest({ requestId, reason }).unwrap()}
+          onClose={closeSheet}
+        />
+      )}
       <ConfirmSheet
         isVisible={openSheet === 'complete'}
         isDestructive={false}

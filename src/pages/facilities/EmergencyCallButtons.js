@@ -38,7 +38,7 @@ export const EmergencyCallButtons = () => {
         onPress={() => dialNumber(ambulance?.phone ?? NATIONAL_EMERGENCY_NUMBER)}
         style={[styles.button, styles.ambulanceButton]}
       >
-        <Icon name="car-emergency" size={28} color="surface" />
+        <Icon name="ambulance" size={28} color="surface" />
         <Column style={styles.labels}>
           <AppText variant="emphasis" color="surface" maxFontSizeMultiplier={1.4}>
             {t('emergency.callAmbulance')}

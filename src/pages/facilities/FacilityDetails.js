@@ -6,6 +6,7 @@ import { useSelector } from 'react-redux';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useLinks } from '../../hooks/useLinks.js';
 import { selectPosition } from '../../selectors/facilities.js';
+import { formatPhoneNumber } from '../../utilities/formatPhoneNumber.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Card } from '../../widgets/Card.js';
 import { Column } from '../../widgets/Column.js';
@@ -90,7 +91,7 @@ export const FacilityDetails = ({ facility, children }) => {
         <ListRow
           icon="phone-outline"
           overline={t('fields.phone')}
-          title={facility.phone}
+          title={formatPhoneNumber(facility.phone)}
           onPress={() => dialNumber(facility.phone)}
         />
       </Card>

@@ -29,6 +29,10 @@ export const ImportPreview = ({ fileName, preview }) => {
       reason,
       details: { ...details, field: details.field && t(`fields.${details.field}`) },
     });
+  const describeColumn = (header, field) => {
+    const meaning = t(field ? `fields.${field}` : 'import.unusedColumn');
+    return meaning === header ? header : `${header}: ${meaning}`;
+  };
   const describeTruncation = (rows, total) =>
     rows.length < total ? t('import.firstRows', { shown: rows.length, total }) : null;
 
@@ -59,7 +63,7 @@ export const ImportPreview = ({ fileName, preview }) => {
           <Tag
             key={header}
             tone={field ? 'info' : 'warning'}
-            label={`${header}: ${t(field ? `fields.${field}` : 'import.unusedColumn')}`}
+            label={describeColumn(header, field)}
           />
         ))}
       </Row>

@@ -3,7 +3,7 @@ import { SERVICES, SPECIALIZATIONS } from '@kushal/domain/facilities/vocabulary.
 export const FACILITY_ICONS = {
   hospital: 'hospital-building',
   lab: 'flask-outline',
-  ambulance: 'car-emergency',
+  ambulance: 'ambulance',
   blood_bank: 'water-outline',
 };
 
