@@ -35,6 +35,15 @@ export const changeReminderActive = (reminder, active) => (dispatch, getState) =
   );
 };
 
+/** Like `saveReminder`, and resumes the reminder `id` when it exists but is paused. */
+export const startCourse =
+  ({ id, form }) =>
+  async (dispatch, getState) => {
+    await dispatch(saveReminder({ id, form }));
+    const reminder = selectRemindersById(getState())[id];
+    if (reminder?.active === false) await dispatch(changeReminderActive(reminder, true));
+  };
+
 export const saveTabletCount = ({ id, supply }, tabletCount) =>
   queueUpdate('reminders', id, { supply: { ...supply, tabletCount, countedAt: Date.now() } });
 

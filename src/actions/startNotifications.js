@@ -4,8 +4,11 @@ import { addListener } from '@reduxjs/toolkit';
 import { reconciliationFinished, reconciliationRequested } from '../reducers/reminders.js';
 import { routeRequested } from '../reducers/runtime.js';
 import { selectNotificationSources } from '../selectors/reminders.js';
+import { selectAuthenticatedUserId, selectUserId } from '../selectors/session.js';
 import { buildNotificationLabels, describeSubject } from '../sync/describeNotifications.js';
 import { reconcileTriggers } from '../sync/reconcileTriggers.js';
+import { runOutbox } from '../sync/runOutbox.js';
+import { waitForOutbox } from '../sync/writes.js';
 import { answerDoses } from './reminders.js';
 
 /** Never rejects: a failure is stored, and the pages show it. */
@@ -43,6 +46,20 @@ const applyNotificationEvent =
     );
   };
 
+/** With no screen mounted the outbox is not running, and another phone would ask for the dose. */
+const sendAnswersInBackground =
+  () =>
+  async (dispatch, getState, { auth }) => {
+    const userId = selectUserId(getState());
+    if (!userId || selectAuthenticatedUserId(getState())) return;
+    await auth.authStateReady();
+    if (auth.currentUser?.uid !== userId) return;
+    const stopOutbox = dispatch(runOutbox());
+    // After a timeout the answers stay queued until the next attempt.
+    await Promise.allSettled([dispatch(waitForOutbox())]);
+    stopOutbox();
+  };
+
 /**
  * Keeps the phone's triggers equal to the store's state and handles notification events, for the
  * life of the store. It needs no mounted component, so it also serves the background handler.
@@ -77,5 +94,6 @@ export const startNotifications =
       await rehydration;
       await dispatch(applyNotificationEvent(event));
       await queueReconciliation();
+      if (event.type === 'action') await dispatch(sendAnswersInBackground());
     });
   };

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@kushal/domain/common/time.js';
 import { listDosesInRange } from '@kushal/domain/reminders/doses.js';
+import { getLocalTime } from '@kushal/domain/reminders/localTime.js';
 
 import {
   buildTestDoseLogs,
@@ -121,6 +122,14 @@ test('a start after a force stop sets a repeating alarm again', async () => {
   await simulation.startProcess();
 
   expect(simulation.device.listAlarmTimes()).toEqual([parseLocalTime('2027-01-12 08:00')]);
+});
+
+test('a repeating Android alarm keeps its time of day when the UTC offset changes', async () => {
+  const simulation = await startWith('android', [{}]);
+
+  const deliveryTimes = await listDeliveryTimes(simulation, '2027-04-01 00:00');
+
+  expect(new Set(deliveryTimes.map(getLocalTime))).toEqual(new Set(['08:00']));
 });
 
 test('deliveries extend a long course on Android without the app being opened', async () => {

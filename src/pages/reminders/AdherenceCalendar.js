@@ -22,7 +22,8 @@ const CELL_PERCENT = 14.28;
 
 const getLevel = doses => {
   const { takenCount, expectedCount } = summarizeAdherence(doses);
-  if (expectedCount === 0) return null;
+  if (doses.length === 0) return 'nothingDue';
+  if (takenCount === expectedCount && expectedCount < doses.length) return 'inProgress';
   if (takenCount === 0) return 'none';
   return takenCount === expectedCount ? 'all' : 'some';
 };
@@ -35,7 +36,7 @@ const DayCell = ({ day, isSelected, onSelect }) => {
 
   return (
     <Touchable
-      aria-label={`${formatDate(day.date)}, ${t(`adherence.levels.${level ?? 'nothingDue'}`)}`}
+      aria-label={`${formatDate(day.date)}, ${t(`adherence.levels.${level}`)}`}
       aria-selected={isSelected}
       onPress={() => onSelect(day.date)}
       style={styles.cell}

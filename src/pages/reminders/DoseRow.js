@@ -8,7 +8,6 @@ import { describeDose, joinDetails } from '../../localization/describeReminder.j
 import { SPACING } from '../../styles/tokens.js';
 import { Button } from '../../widgets/Button.js';
 import { Column } from '../../widgets/Column.js';
-import { IconButton } from '../../widgets/IconButton.js';
 import { ListRow } from '../../widgets/ListRow.js';
 import { Row } from '../../widgets/Row.js';
 import { isDoseOpen } from './doseStatuses.js';
@@ -44,23 +43,26 @@ export const DoseRow = ({ dose, onSelect }) => {
         onPress={() => onSelect(dose.id)}
       />
       {isDoseOpen(dose) && (
-        <Row style={styles.actions}>
+        <Column gap="xs" style={styles.actions}>
+          <Row align="stretch">
+            <Button
+              fill
+              variant="outlined"
+              label={t('skip')}
+              onPress={() => answerDose(dose, 'skipped')}
+            />
+            <Button fill label={t('markTaken')} onPress={() => answerDose(dose, 'taken')} />
+          </Row>
           {status === 'due' && (
-            <IconButton
+            <Button
+              variant="text"
+              isCompact
               icon="alarm-snooze"
-              color="primary"
               label={t('snooze', { minutes: SNOOZE_MINUTES })}
               onPress={() => answerDose(dose, 'snoozed')}
             />
           )}
-          <Button
-            fill
-            variant="outlined"
-            label={t('skip')}
-            onPress={() => answerDose(dose, 'skipped')}
-          />
-          <Button fill label={t('markTaken')} onPress={() => answerDose(dose, 'taken')} />
-        </Row>
+        </Column>
       )}
     </Column>
   );

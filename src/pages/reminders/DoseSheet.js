@@ -1,6 +1,6 @@
 import { SNOOZE_MINUTES } from '@kushal/domain/reminders/limits.js';
 import { getLocalDate, getLocalTime } from '@kushal/domain/reminders/localTime.js';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
@@ -22,6 +22,7 @@ export const DoseSheet = ({ dose, now, onClose }) => {
   const { formatClockTime, formatDay } = useFormatters();
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const isOnReminderPage = useRoute().name === REMINDER_ROUTES.REMINDER;
   const answerDose = useDoseAnswer();
   const { reminder, status, log } = dose;
   const familyName = useFamilyName(reminder.profileId);
@@ -78,7 +79,9 @@ export const DoseSheet = ({ dose, now, onClose }) => {
           />
         </>
       )}
-      <Button variant="text" label={t('openReminder')} onPress={closeAfter(openReminder)} />
+      {!isOnReminderPage && (
+        <Button variant="text" label={t('openReminder')} onPress={closeAfter(openReminder)} />
+      )}
     </BottomSheet>
   );
 };

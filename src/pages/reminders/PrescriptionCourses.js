@@ -1,13 +1,13 @@
 import { addDays } from '@kushal/domain/common/time.js';
 import { findRunningReminder } from '@kushal/domain/reminders/findRunningReminder.js';
 import { WEEKDAYS } from '@kushal/domain/reminders/limits.js';
-import { getLocalDate } from '@kushal/domain/reminders/localTime.js';
+import { getLocalDate, getLocalTime } from '@kushal/domain/reminders/localTime.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { saveReminder } from '../../actions/reminders.js';
+import { startCourse } from '../../actions/reminders.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useToast } from '../../hooks/useToast.js';
 import { describeDose, describeTimes } from '../../localization/describeReminder.js';
@@ -34,20 +34,26 @@ const FORM_BY_DOSE_UNIT = {
   application: 'cream',
 };
 
-const buildCourseForm = ({ item, profileId, startDate }, t) => ({
-  profileId,
-  label: item.name,
-  productId: item.productId,
-  form: FORM_BY_DOSE_UNIT[item.doseUnit],
-  dose: formatDose(item, t),
-  foodTiming: item.foodTiming,
-  times: item.times,
-  days: WEEKDAYS,
-  startDate,
-  endDate: addDays(startDate, item.dayCount - 1),
-  tabletCount: null,
-  tabletsPerDose: 1,
-});
+const buildCourseForm = ({ item, profileId, firstDate, now }, t) => {
+  // A medicine whose times have all passed today would otherwise lose a day of its course.
+  const hasPassed =
+    firstDate === getLocalDate(now) && item.times.every(time => time <= getLocalTime(now));
+  const startDate = hasPassed ? addDays(firstDate, 1) : firstDate;
+  return {
+    profileId,
+    label: item.name,
+    productId: item.productId,
+    form: FORM_BY_DOSE_UNIT[item.doseUnit],
+    dose: formatDose(item, t),
+    foodTiming: item.foodTiming,
+    times: item.times,
+    days: WEEKDAYS,
+    startDate,
+    endDate: addDays(startDate, item.dayCount - 1),
+    tabletCount: null,
+    tabletsPerDose: 1,
+  };
+};
 
 /**
  * Sets reminders for the medicines of a doctor's prescription with one confirmation. A medicine
@@ -60,13 +66,13 @@ export const PrescriptionCourses = ({ record }) => {
   const navigation = useNavigation();
   const showToast = useToast();
   const { reminders, now } = useReminders();
-  const [startDate, setStartDate] = useState(getLocalDate(now));
+  const [firstDate, setFirstDate] = useState(getLocalDate(now));
   const [choices, setChoices] = useState({});
   const { items, doctor, patient } = record.prescription;
 
   const courses = items.map((item, index) => {
     const id = `${record.id}_${index}`;
-    const form = buildCourseForm({ item, profileId: record.profileId, startDate }, t);
+    const form = buildCourseForm({ item, profileId: record.profileId, firstDate, now }, t);
     const isRunning = Boolean(findRunningReminder(reminders, form, now));
     return { id, form, isRunning, isSelected: choices[id] ?? !isRunning };
   });
@@ -75,7 +81,7 @@ export const PrescriptionCourses = ({ record }) => {
   const saveCourses = () => {
     navigation.popTo(REMINDER_ROUTES.REMINDERS);
     showToast({ message: t('prescription.saved', { count: selectedCourses.length }) });
-    return Promise.all(selectedCourses.map(({ id, form }) => dispatch(saveReminder({ id, form }))));
+    return Promise.all(selectedCourses.map(({ id, form }) => dispatch(startCourse({ id, form }))));
   };
 
   return (
@@ -109,7 +115,7 @@ export const PrescriptionCourses = ({ record }) => {
             subtitle={[
               describeDose(form, t),
               describeTimes(form, t),
-              t('detail.until', { date: formatDate(form.endDate) }),
+              `${formatDate(form.startDate)} – ${formatDate(form.endDate)}`,
             ].join('\n')}
             trailing={
               <Icon
@@ -125,8 +131,8 @@ export const PrescriptionCourses = ({ record }) => {
       <DateField
         label={t('form.startDate')}
         hint={t('prescription.hint')}
-        value={startDate}
-        onChange={setStartDate}
+        value={firstDate}
+        onChange={setFirstDate}
       />
     </Page>
   );

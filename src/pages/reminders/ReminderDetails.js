@@ -52,7 +52,7 @@ export const ReminderDetails = ({ reminder, doseLogs, now }) => {
             title={t('supply.left', { count: supply.tabletsLeft })}
             subtitle={
               supply.daysLeft > 0
-                ? t('supply.lasts', { count: supply.daysLeft })
+                ? t('supply.runsOut', { count: supply.daysLeft })
                 : t('supply.update')
             }
             onPress={() => setIsCounting(true)}

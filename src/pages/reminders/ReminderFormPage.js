@@ -18,7 +18,6 @@ export const ReminderFormPage = ({ route }) => {
   // When the product cannot be loaded, the form still opens and takes a typed name.
   const { currentData: product, isLoading } = useGetProductQuery(productId, {
     skip: !productId,
-    refetchOnReconnect: false,
   });
 
   if (reminderId) {

@@ -2,7 +2,7 @@ import { MAX_TIME_COUNT } from '@kushal/domain/reminders/limits.js';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../widgets/Button.js';
-import { Column } from '../../widgets/Column.js';
+import { Card } from '../../widgets/Card.js';
 import { DateField } from '../../widgets/form/DateField.js';
 import { Field } from '../../widgets/form/Field.js';
 import { IconButton } from '../../widgets/IconButton.js';
@@ -28,7 +28,7 @@ export const TimeListField = ({ value: times, onChange, ...fieldProps }) => {
 
   return (
     <Field {...fieldProps}>
-      <Column gap="sm">
+      <Card>
         {rows.map(({ time, index, label }) => (
           <Row key={label} align="flex-end">
             <DateField
@@ -49,7 +49,7 @@ export const TimeListField = ({ value: times, onChange, ...fieldProps }) => {
         {times.length < MAX_TIME_COUNT && (
           <Button variant="outlined" icon="plus" label={t('form.addTime')} onPress={addTime} />
         )}
-      </Column>
+      </Card>
     </Field>
   );
 };
