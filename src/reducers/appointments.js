@@ -4,9 +4,10 @@ import { sessionEnded } from './session.js';
 
 /**
  * `pendingBooking` is `{ bookingKey, idempotencyKey }` of a booking with no answer yet, so that a
- * retry after a restart is the same request. `nextAppointment` lets Home paint without a connection.
+ * retry after a restart is the same request. `upcoming` is `{ appointments, receivedAt }`, so that
+ * Home and the clinic's address open without a connection.
  */
-const initialState = { pendingBooking: null, nextAppointment: null };
+const initialState = { pendingBooking: null, upcoming: null };
 
 const slice = createSlice({
   name: 'appointments',
@@ -18,12 +19,12 @@ const slice = createSlice({
     bookingSucceeded: state => {
       state.pendingBooking = null;
     },
-    nextAppointmentReceived: (state, { payload: appointment }) => {
-      state.nextAppointment = appointment;
+    upcomingAppointmentsReceived: (state, { payload: upcoming }) => {
+      state.upcoming = upcoming;
     },
   },
   extraReducers: builder => builder.addCase(sessionEnded, () => initialState),
 });
 
-export const { bookingStarted, bookingSucceeded, nextAppointmentReceived } = slice.actions;
+export const { bookingStarted, bookingSucceeded, upcomingAppointmentsReceived } = slice.actions;
 export const appointmentsReducer = slice.reducer;

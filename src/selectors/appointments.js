@@ -1,4 +1,4 @@
 export const selectPendingBooking = state => state.appointments.pendingBooking;
 
-/** The last known next appointment. It may have passed since. */
-export const selectNextAppointment = state => state.appointments.nextAppointment;
+/** The last `{ appointments, receivedAt }` from the server, or null. Some may have passed. */
+export const selectStoredUpcoming = state => state.appointments.upcoming;

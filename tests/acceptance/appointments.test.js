@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { APPOINTMENT_ROUTES } from '../../src/routes/appointments.js';
 import { createClinicFixtures } from '../support/createClinicFixtures.js';
-import { pressButton } from '../support/pressButton.js';
+import { pressControl } from '../support/interactions.js';
 import { setUpClient } from '../support/setUpClient.js';
 
 const { server, renderApp } = setUpClient();
@@ -40,7 +40,7 @@ test('acceptance check 6: of two accounts that confirm one slot, the second sees
     idempotencyKey: 'first',
   });
 
-  await pressButton('Confirm booking');
+  await pressControl('Confirm booking');
 
   expect(await screen.findByText('Slot just taken')).toBeOnTheScreen();
   expect(await server.listOwnDocuments('appointments', otherPatient.id)).toHaveLength(1);
@@ -51,9 +51,9 @@ test('acceptance check 7: four stars raise ratingCount by 1, and the Rate button
   const visit = { status: 'completed', start: Date.now() - DAY_MS };
   await openAppointment(await clinic.createAppointment(patient, doctor, visit));
 
-  await pressButton('Rate');
+  await pressControl('Rate');
   fireEvent.press(await screen.findByLabelText('4 stars'));
-  await pressButton('Send review');
+  await pressControl('Send review');
 
   expect(await screen.findByText('Your rating')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Rate' })).toBeNull();

@@ -1,4 +1,5 @@
-import { getKolkataDate, getKolkataInstant, MINUTE_MS } from '../common/time.js';
+import { getKolkataDate, MINUTE_MS } from '../common/time.js';
+import { unpackFreeSlots } from './freeSlots.js';
 
 /** Opening the doctor list reads this many index documents, whatever the number of doctors. */
 export const DOCTOR_INDEX_SHARD_COUNT = 8;
@@ -6,30 +7,34 @@ export const DOCTOR_INDEX_SHARD_COUNT = 8;
 /** Each entry is rewritten daily, so two days of availability always include the next slot. */
 const INDEXED_DAY_COUNT = 2;
 
+const MAX_RANGE_GAP_MIN = 60;
+
 export const getIndexShardId = doctorId => {
   const checksum = [...doctorId].reduce((sum, character) => sum + character.charCodeAt(0), 0);
   return `shard-${checksum % DOCTOR_INDEX_SHARD_COUNT}`;
 };
 
-/** Returns `[firstStart, lastStart]`, in epoch minutes, for the next days with an ordinary slot. */
+/** Returns `[firstStart, lastStart]`, in epoch minutes, for each run of ordinary free slots. */
 const listFreeRanges = (freeSlots, now) => {
   const today = getKolkataDate(now);
-  const groups = freeSlots.filter(({ date, emergency }) => !emergency && date >= today);
-  const dates = [...new Set(groups.map(({ date }) => date))].sort().slice(0, INDEXED_DAY_COUNT);
-  return dates.map(date => {
-    const times = groups
-      .filter(group => group.date === date)
-      .flatMap(group => group.times.split(' '))
-      .sort();
-    return [times[0], times[times.length - 1]].map(
-      time => getKolkataInstant(date, time) / MINUTE_MS
-    );
-  });
+  const slots = unpackFreeSlots(freeSlots).filter(
+    ({ date, emergency }) => !emergency && date >= today
+  );
+  const dates = [...new Set(slots.map(({ date }) => date))].slice(0, INDEXED_DAY_COUNT);
+
+  const ranges = [];
+  for (const { start } of slots.filter(({ date }) => dates.includes(date))) {
+    const minute = start / MINUTE_MS;
+    const lastRange = ranges[ranges.length - 1];
+    if (lastRange && minute - lastRange[1] <= MAX_RANGE_GAP_MIN) lastRange[1] = minute;
+    else ranges.push([minute, minute]);
+  }
+  return ranges;
 };
 
 const roundTo = (value, digitCount) => Number(value.toFixed(digitCount));
 
-/** Packs a doctor's searchable fields into one string of about 100 bytes. */
+/** Packs a doctor's searchable fields into one string of about 150 bytes. */
 export const packIndexEntry = (doctor, now) =>
   JSON.stringify([
     doctor.name,

@@ -9,26 +9,30 @@ export const DOCTOR_SORT_ORDERS = ['distance', 'nextSlot', 'rating', 'fee'];
 
 const TITLES = ['dr', 'doctor', 'ডা', 'ডাঃ', 'ডাক্তার', 'डॉ', 'डॉक्टर'];
 
-const splitWords = text =>
+const splitWords = memoize(text =>
   text
     .toLowerCase()
     .split(/[\s.,;:()/-]+/)
-    .filter(Boolean);
+    .filter(Boolean)
+);
 
-/** A day's range has gaps, so within it the result is a lower bound of the next free slot. */
+/** A range has short gaps, so within one the result is up to an hour early. */
 const estimateNextSlotStart = ({ freeRanges }, now) => {
   const earliestMinute = (now + BOOKING_CUTOFF_MS) / MINUTE_MS;
   const range = freeRanges.find(([, lastMinute]) => lastMinute >= earliestMinute);
   return range ? Math.max(range[0], earliestMinute) * MINUTE_MS : Number.MAX_SAFE_INTEGER;
 };
 
-/** A shorter consonant skeleton sounds like too many names. */
-const MIN_SKELETON_LENGTH = 2;
-
-const listSearchWords = ({ name, locality, specialization }, specializationTerms) =>
-  splitWords(`${name} ${locality} ${specializationTerms[specialization] ?? ''}`);
-
 const getSound = memoize(word => getSkeleton(isIndic(word) ? transliterate(word) : word));
+
+const isPrefixMatch = (word, queryWord) => word.startsWith(queryWord);
+
+/** Two consonants sound like too many words, but a name in another script has no other match. */
+const isSoundMatch = (word, queryWord) =>
+  isPrefixMatch(word, queryWord) ||
+  (getSound(word) === getSound(queryWord) &&
+    !isIndic(word) &&
+    getSound(word).length >= (isIndic(queryWord) ? 2 : 3));
 
 /** Returns the entries that match every word by prefix or, when there are none, by sound. */
 const filterByText = (entries, text, specializationTerms) => {
@@ -36,14 +40,12 @@ const filterByText = (entries, text, specializationTerms) => {
   if (queryWords.length === 0) return entries;
 
   const filterEntries = isMatch =>
-    entries.filter(entry => {
-      const words = listSearchWords(entry, specializationTerms);
-      return queryWords.every(queryWord => words.some(word => isMatch(word, queryWord)));
+    entries.filter(({ name, locality, specialization }) => {
+      const fields = [name, locality, specializationTerms[specialization] ?? ''];
+      return queryWords.every(queryWord =>
+        fields.some(field => splitWords(field).some(word => isMatch(word, queryWord)))
+      );
     });
-  const isPrefixMatch = (word, queryWord) => word.startsWith(queryWord);
-  const isSoundMatch = (word, queryWord) =>
-    isPrefixMatch(word, queryWord) ||
-    (getSound(queryWord).length >= MIN_SKELETON_LENGTH && getSound(word) === getSound(queryWord));
 
   const prefixMatches = filterEntries(isPrefixMatch);
   return prefixMatches.length > 0 ? prefixMatches : filterEntries(isSoundMatch);

@@ -34,6 +34,7 @@ test.each([
   [{ text: 'হৃদ' }, ['Farida', 'Ananya']],
   [{ text: 'ফরিদা' }, ['Farida']],
   [{ text: 'shubir' }, ['Subir']],
+  [{ text: 'sun' }, []],
   [{ text: '(*' }, []],
   [{ specialization: 'dentist' }, ['Subir', 'Joseph']],
   [{ locality: 'Salt Lake' }, ['Subir', 'Farida']],
@@ -52,6 +53,19 @@ test.each([
   ['nextSlot', ['Subir', 'Ananya', 'Farida', 'Joseph']],
 ])('sorts by %s', (sortOrder, expectedNames) => {
   expect(listFirstNames({ sortOrder })).toEqual(expectedNames);
+});
+
+test('sorts a doctor with a break at noon by the first slot after it', () => {
+  const afternoonRow = ['Uma Roy', 'dentist', 'Behala', 22.5, 500, 0, '2027-01-11', '15:00'];
+  const shard = { entries: Object.fromEntries([ROWS[1], afternoonRow].map(buildEntry)) };
+
+  const matches = searchDoctors(
+    unpackIndexShards([shard]),
+    { sortOrder: 'nextSlot' },
+    { now: NOW }
+  );
+
+  expect(matches.map(({ name }) => name)).toEqual(['Uma Roy', 'Subir Sengupta']);
 });
 
 test('lists each locality once, whatever its case', () => {

@@ -3,7 +3,7 @@ import { DomainError } from '@kushal/domain/common/DomainError.js';
 import { commitWithRetry, updateIfUnchanged } from '../common/commitWithRetry.js';
 import { readSnapshot } from '../common/documents.js';
 import { updateDoctor } from '../doctors/updateDoctor.js';
-import { notifyStatusChange } from './notifyParticipants.js';
+import { notifyStatusChanges } from './notifyParticipants.js';
 import { releaseSlot } from './releaseSlot.js';
 
 const RELEASING_STATUSES = ['declined', 'cancelled'];
@@ -41,6 +41,6 @@ export const transitionAppointment = async (appointmentId, getChange, services) 
     return appointment;
   });
 
-  if (changedAppointment) await notifyStatusChange(changedAppointment, services);
+  if (changedAppointment) await notifyStatusChanges([changedAppointment], services);
   return {};
 };

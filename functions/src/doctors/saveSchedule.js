@@ -5,7 +5,7 @@ import {
   removeExpiredExceptions,
 } from '@kushal/domain/doctors/schedule.js';
 
-import { notifyStatusChange } from '../appointments/notifyParticipants.js';
+import { notifyStatusChanges } from '../appointments/notifyParticipants.js';
 import { queryFutureAppointments } from '../appointments/queryFutureAppointments.js';
 import { addStatusChange } from '../appointments/transitionAppointment.js';
 import { commitWithRetry } from '../common/commitWithRetry.js';
@@ -62,8 +62,6 @@ export const saveSchedule = async ({ caller, data }, services) => {
     return appointments;
   });
 
-  await Promise.all(
-    cancelledAppointments.map(appointment => notifyStatusChange(appointment, services))
-  );
+  await notifyStatusChanges(cancelledAppointments, services);
   return { cancelledCount: cancelledAppointments.length };
 };

@@ -1,24 +1,11 @@
 import { DomainError } from '@kushal/domain/common/DomainError.js';
 
-import { cancelFutureAppointments } from '../appointments/cancelFutureAppointments.js';
+import { notifyStatusChanges } from '../appointments/notifyParticipants.js';
 import { addAuditEvent } from '../common/addAuditEvent.js';
 import { commitWithRetry, updateIfUnchanged } from '../common/commitWithRetry.js';
-import { deleteDocuments } from '../common/documents.js';
 import { notifyApplicant } from './notifyApplicant.js';
 import { publishDoctor } from './publishDoctor.js';
-import { updateDoctor } from './updateDoctor.js';
-
-export const UNLISTED_FIELDS = {
-  verification: 'suspended',
-  pediatricEmergency: false,
-  freeSlots: [],
-};
-
-/** Cancels the future appointments of a doctor who is no longer verified, and deletes the slots. */
-export const clearCalendar = async (doctorId, services) => {
-  await cancelFutureAppointments({ doctorId }, 'system', services);
-  await deleteDocuments(services.firestore.collection('slots').where('doctorId', '==', doctorId));
-};
+import { unpublishDoctor } from './unpublishDoctor.js';
 
 /** Adds the new status to the application, where the doctor reads the reason, and to the audit. */
 const addVerificationChange = (batch, { caller, action, doctorSnapshot, after }, services) => {
@@ -32,30 +19,28 @@ const addVerificationChange = (batch, { caller, action, doctorSnapshot, after },
   addAuditEvent(batch, { caller, action, targetPath, before, after, subjectUserId }, services);
 };
 
-/** Hides a doctor, ends the role and cancels bookings. A repeat finishes an interrupted call. */
+/** Hides a doctor, ends the role and cancels future appointments, in one commit. */
 export const suspendDoctor = async ({ caller, data: { doctorId, reason } }, services) => {
   const { firestore } = services;
-  const isChanged = await commitWithRetry(firestore, async batch => {
+  const cancelledAppointments = await commitWithRetry(firestore, async batch => {
     const [doctorSnapshot, userSnapshot] = await firestore.getAll(
       firestore.doc(`doctors/${doctorId}`),
       firestore.doc(`users/${doctorId}`)
     );
-    if (doctorSnapshot.get('verification') === 'suspended') return false;
     if (doctorSnapshot.get('verification') !== 'verified') {
       throw new DomainError('application_changed');
     }
-    updateDoctor(batch, doctorSnapshot, UNLISTED_FIELDS, services);
     if (userSnapshot.get('role') === 'doctor') {
       updateIfUnchanged(batch, userSnapshot, { role: 'patient' });
     }
     const after = { verification: 'suspended', reason };
     const change = { caller, action: 'suspend_doctor', doctorSnapshot, after };
     addVerificationChange(batch, change, services);
-    return true;
+    return unpublishDoctor(batch, doctorSnapshot, services);
   });
 
-  if (isChanged) await notifyApplicant(doctorId, 'doctor_suspended', services);
-  await clearCalendar(doctorId, services);
+  await notifyApplicant(doctorId, 'doctor_suspended', services);
+  await notifyStatusChanges(cancelledAppointments, services);
   return {};
 };
 

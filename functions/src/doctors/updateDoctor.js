@@ -7,7 +7,7 @@ const getIndexEntry = (doctor, now) =>
   doctor.verification === 'verified' ? packIndexEntry(doctor, now) : null;
 
 /** Adds the write of a doctor's `doctorIndex` entry. A null `entry` removes it. */
-export const setIndexEntry = (batch, { doctorId, entry }, { firestore }) =>
+const setIndexEntry = (batch, { doctorId, entry }, { firestore }) =>
   batch.set(
     firestore.doc(`doctorIndex/${getIndexShardId(doctorId)}`),
     { entries: { [doctorId]: entry ?? FieldValue.delete() } },

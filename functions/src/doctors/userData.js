@@ -1,7 +1,7 @@
+import { notifyStatusChanges } from '../appointments/notifyParticipants.js';
 import { commitWithRetry } from '../common/commitWithRetry.js';
 import { deleteDocuments, getDocument, writeEachDocument } from '../common/documents.js';
-import { clearCalendar, UNLISTED_FIELDS } from './suspendDoctor.js';
-import { updateDoctor } from './updateDoctor.js';
+import { unpublishDoctor } from './unpublishDoctor.js';
 
 /** Each of these holds at most one document of a user, with the user's id. */
 const COLLECTION_NAMES = ['doctors', 'doctorApplications', 'slotTemplates'];
@@ -31,15 +31,14 @@ export const exportUserData = async (userId, { firestore }) => {
  */
 export const deleteUserData = async (userId, services) => {
   const { firestore } = services;
-  const isDoctor = await commitWithRetry(firestore, async batch => {
+  const cancelledAppointments = await commitWithRetry(firestore, async batch => {
     const doctorSnapshot = await firestore.doc(`doctors/${userId}`).get();
-    if (doctorSnapshot.exists) updateDoctor(batch, doctorSnapshot, UNLISTED_FIELDS, services);
-    return doctorSnapshot.exists;
+    return doctorSnapshot.exists ? unpublishDoctor(batch, doctorSnapshot, services) : null;
   });
-  if (!isDoctor) return;
+  if (!cancelledAppointments) return;
+  await notifyStatusChanges(cancelledAppointments, services);
 
   const queryByDoctor = name => firestore.collection(name).where('doctorId', '==', userId);
-  await clearCalendar(userId, services);
   await deleteDocuments(queryByDoctor('reviews'));
   await writeEachDocument(queryByDoctor('appointments').select(), (batch, { ref }) =>
     batch.update(ref, ANONYMOUS_DOCTOR_FIELDS)

@@ -26,6 +26,10 @@ export const doctorsApi = api
           return unpackIndexShards(await fetchDocuments(shards));
         }),
         providesTags: ['DoctorIndex'],
+        // A refresh of the list also refreshes the next slot on its cards.
+        onQueryStarted: (argument, { dispatch }) => {
+          dispatch(api.util.invalidateTags(['Doctor']));
+        },
       }),
       getDoctor: builder.query({
         queryFn: createReadFn((doctorId, { firestore }) =>

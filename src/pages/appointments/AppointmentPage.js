@@ -8,7 +8,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useWatchAppointmentQuery } from '../../database/appointments/appointmentsApi.js';
 import { useLinks } from '../../hooks/useLinks.js';
 import { useNow } from '../../hooks/useNow.js';
 import { APPOINTMENT_ROUTES } from '../../routes/appointments.js';
@@ -30,6 +29,7 @@ import { FeeRow } from './FeeRow.js';
 import { JoinVideoButton } from './JoinVideoButton.js';
 import { StatusCard } from './StatusCard.js';
 import { TimeRow } from './TimeRow.js';
+import { usePatientAppointment } from './usePatientAppointment.js';
 
 const SharedRecordsCard = ({ appointment: { userId, doctorId } }) => {
   const { t } = useTranslation('appointments');
@@ -74,7 +74,7 @@ const AppointmentDetails = ({ appointment, now }) => {
           style={styles.callButton}
         />
       )}
-      <StatusCard appointment={appointment} />
+      <StatusCard appointment={appointment} isUpcoming={isUpcoming} />
       <Card
         onPress={
           doctorId && (() => navigation.navigate(DOCTOR_ROUTES.DOCTOR_PROFILE, { doctorId }))
@@ -140,7 +140,7 @@ const AppointmentFooter = ({ appointment, now }) => {
 export const AppointmentPage = ({ route }) => {
   const { t } = useTranslation('appointments');
   const now = useNow(5 * SECOND_MS);
-  const appointmentQuery = useWatchAppointmentQuery(route.params.appointmentId);
+  const appointmentQuery = usePatientAppointment(route.params.appointmentId);
   const appointment = appointmentQuery.currentData;
 
   return (

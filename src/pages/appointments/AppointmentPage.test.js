@@ -1,7 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createClinicFixtures } from '../../../tests/support/createClinicFixtures.js';
-import { pressButton } from '../../../tests/support/pressButton.js';
+import { pressControl } from '../../../tests/support/interactions.js';
 import { setUpClient } from '../../../tests/support/setUpClient.js';
 import { APPOINTMENT_ROUTES } from '../../routes/appointments.js';
 
@@ -37,7 +37,7 @@ test('cancels after asking', async () => {
   await openAppointment();
 
   fireEvent.press(await screen.findByText('Cancel appointment'));
-  await pressButton('Yes, cancel it');
+  await pressControl('Yes, cancel it');
 
   expect(await screen.findByText('You cancelled this appointment.')).toBeOnTheScreen();
 });
@@ -46,14 +46,25 @@ test('moves the appointment to another time', async () => {
   await openAppointment();
 
   fireEvent.press(await screen.findByText('Change time'));
-  await pressButton('10:40 am');
-  await pressButton(/^Move to/);
+  await pressControl('10:40 am');
+  await pressControl(/^Move to/);
 
   await waitFor(async () => {
     expect(await server.getDocument(`appointments/${appointment.id}`)).toMatchObject({
       start: clinic.getSlotStart('10:40'),
     });
   });
+});
+
+test("opens the next appointment's address from Home after a restart without a connection", async () => {
+  const { services, restart } = await renderApp({ user: patient });
+  await screen.findByText(`Dr ${doctor.name}`);
+  act(() => services.networkMonitor.setOnline(false));
+  await restart();
+
+  fireEvent.press(await screen.findByText(`Dr ${doctor.name}`));
+
+  expect(await screen.findByText(appointment.clinic.address)).toBeOnTheScreen();
 });
 
 test('lists an appointment under Past, and not Upcoming, once it is declined', async () => {

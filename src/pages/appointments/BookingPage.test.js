@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createClinicFixtures } from '../../../tests/support/createClinicFixtures.js';
-import { pressButton } from '../../../tests/support/pressButton.js';
+import { enterText, pressControl } from '../../../tests/support/interactions.js';
 import { setUpClient } from '../../../tests/support/setUpClient.js';
 import { APPOINTMENT_ROUTES } from '../../routes/appointments.js';
 import { DOCTOR_ROUTES } from '../../routes/doctors.js';
@@ -35,9 +35,9 @@ test('books in four taps from the Doctors tab, in Kolkata time on a device in an
   });
 
   fireEvent.press(await screen.findByText(`Dr ${doctor.name}`));
-  await pressButton('10:20 am');
-  await pressButton(/^Book .*10:20 am$/);
-  await pressButton('Confirm booking');
+  await pressControl('10:20 am');
+  await pressControl(/^Book .*10:20 am$/);
+  await pressControl('Confirm booking');
 
   expect(await screen.findByText('Request sent')).toBeOnTheScreen();
   expect(await listAppointments()).toMatchObject([{ start: clinic.getSlotStart('10:20') }]);
@@ -47,10 +47,10 @@ test('books the nearest free slot with the typed reason after "Slot just taken"'
   await clinic.createAppointment(await server.createUser(), doctor);
   await openBooking();
   await screen.findByText(`Dr ${doctor.name}`);
-  fireEvent.changeText(screen.getByLabelText('Reason for the visit'), 'Dizzy');
-  await pressButton('Confirm booking');
+  await enterText('Reason for the visit', 'Dizzy');
+  await pressControl('Confirm booking');
 
-  await pressButton(/^Book .*10:20 am$/);
+  await pressControl(/^Book .*10:20 am$/);
 
   await screen.findByText('Request sent');
   expect(await listAppointments()).toMatchObject([
@@ -62,7 +62,7 @@ test('fails at once offline, and shows the first booking when its key is sent ag
   const { services, store, restart } = await openBooking();
   await screen.findByText(`Dr ${doctor.name}`);
   act(() => services.networkMonitor.setOnline(false));
-  await pressButton('Confirm booking');
+  await pressControl('Confirm booking');
   await screen.findByText(/We could not reach Kushal/);
   // The server gets the request, as it does when only the response is lost.
   const params = { doctorId: doctor.id, start: clinic.getSlotStart('10:00'), mode: 'clinic' };
@@ -76,7 +76,7 @@ test('fails at once offline, and shows the first booking when its key is sent ag
   act(() => services.networkMonitor.setOnline(true));
   await restart({ route: { name: APPOINTMENT_ROUTES.BOOKING, params } });
 
-  await pressButton('Confirm booking');
+  await pressControl('Confirm booking');
 
   expect(await screen.findByText('Request sent')).toBeOnTheScreen();
   expect(await listAppointments()).toHaveLength(1);

@@ -2,7 +2,7 @@ import { DAY_MS } from '@kushal/domain/common/time.js';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createClinicFixtures } from '../../../tests/support/createClinicFixtures.js';
-import { pressButton } from '../../../tests/support/pressButton.js';
+import { enterText, pressControl } from '../../../tests/support/interactions.js';
 import { setUpClient } from '../../../tests/support/setUpClient.js';
 import { APPOINTMENT_ROUTES } from '../../routes/appointments.js';
 
@@ -25,7 +25,7 @@ test('confirms a request for another day in one tap', async () => {
   const appointment = await clinic.createAppointment(patient, doctor, { status: 'requested' });
   await renderApp({ user: doctor });
 
-  await pressButton('Confirm');
+  await pressControl('Confirm');
 
   await waitForAppointment(appointment, { status: 'confirmed' });
 });
@@ -36,7 +36,7 @@ test('completes a visit that was left open on an earlier day', async () => {
   });
   await renderApp({ user: doctor });
 
-  await pressButton('Complete');
+  await pressControl('Complete');
 
   await waitForAppointment(appointment, { status: 'completed' });
 });
@@ -47,10 +47,10 @@ test('cancels a confirmed appointment only with a reason', async () => {
   await renderApp({ user: doctor, route: { name: APPOINTMENT_ROUTES.DOCTOR_APPOINTMENT, params } });
   fireEvent.press(await screen.findByText('Cancel appointment'));
 
-  await pressButton('Yes, cancel it');
+  await pressControl('Yes, cancel it');
   await screen.findByText('Please fill this in.');
-  fireEvent.changeText(screen.getByLabelText('Reason'), 'In surgery');
-  await pressButton('Yes, cancel it');
+  await enterText('Reason', 'In surgery');
+  await pressControl('Yes, cancel it');
 
   await waitForAppointment(appointment, { status: 'cancelled', statusReason: 'In surgery' });
 });

@@ -26,8 +26,10 @@ import { SectionHeader } from '../../widgets/SectionHeader.js';
 import { Skeleton } from '../../widgets/Skeleton.js';
 import { EmergencyCallButtons } from '../facilities/EmergencyCallButtons.js';
 import { NearestHospitals } from '../facilities/NearestHospitals.js';
+import { AppointmentCard } from './AppointmentCard.js';
 import { ChildProfileSheet } from './ChildProfileSheet.js';
 import { OnCallDoctorCard } from './OnCallDoctorCard.js';
+import { useUpcomingAppointments } from './useUpcomingAppointments.js';
 
 /** Returns `[{ doctor, slot }]` with each doctor's first slot, nearest or else earliest first. */
 const listEmergencyOffers = (doctors, position, now) => {
@@ -49,6 +51,7 @@ export const PaediatricEmergencyPage = ({ navigation }) => {
   const [chosenProfileId, setChosenProfileId] = useState(null);
   const childPrompt = usePrompt();
   const doctorsQuery = useWatchOnCallDoctorsQuery();
+  const { currentData: upcomingAppointments = [] } = useUpcomingAppointments();
   const { status, error } = useQueryStatus(doctorsQuery);
   const offers = listEmergencyOffers(doctorsQuery.currentData ?? [], position, now);
   const profileId = chosenProfileId ?? childProfiles[0]?.id;
@@ -74,6 +77,11 @@ export const PaediatricEmergencyPage = ({ navigation }) => {
   return (
     <Page title={t('emergency.title')} toolbar={<EmergencyCallButtons />}>
       <Notice tone="error" message={t('emergency.dangerSigns')} />
+      {upcomingAppointments
+        .filter(({ emergency }) => emergency)
+        .map(appointment => (
+          <AppointmentCard key={appointment.id} appointment={appointment} />
+        ))}
       <SectionHeader
         title={t('emergency.doctorsTitle')}
         subtitle={t('emergency.doctorsSubtitle')}

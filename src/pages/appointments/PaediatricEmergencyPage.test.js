@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildSessions } from '../../../dev/seed/doctors/sampleDoctors.js';
 import { createClinicFixtures } from '../../../tests/support/createClinicFixtures.js';
-import { pressButton } from '../../../tests/support/pressButton.js';
+import { enterText, pressControl } from '../../../tests/support/interactions.js';
 import { setUpClient } from '../../../tests/support/setUpClient.js';
 import { APPOINTMENT_ROUTES } from '../../routes/appointments.js';
 
@@ -18,7 +18,7 @@ let doctor;
 const bookNearestDoctor = async () =>
   fireEvent.press((await screen.findAllByRole('button', { name: 'Book now' }))[0]);
 
-beforeAll(async () => {
+beforeEach(async () => {
   const sessionFields = { durationMin: 60, emergency: true };
   doctor = await clinic.createDoctorUser({
     specialization: 'paediatrician',
@@ -30,7 +30,7 @@ beforeAll(async () => {
   });
 });
 
-afterAll(() => server.call(doctor, 'updateDoctorSettings', { pediatricEmergency: false }));
+afterEach(() => server.call(doctor, 'updateDoctorSettings', { pediatricEmergency: false }));
 
 test('books the nearest paediatrician for a child in three taps from Home', async () => {
   const user = await server.createUser();
@@ -38,8 +38,8 @@ test('books the nearest paediatrician for a child in three taps from Home', asyn
   await server.writeDocuments({ [`profiles/${user.id}_child`]: child });
   await renderApp({ user, pinCode: PIN_CODE });
 
-  await pressButton(/^Emergency/);
-  await pressButton('For a child');
+  await pressControl(/^Emergency/);
+  await pressControl('For a child');
   await screen.findByText('Mishti');
   await bookNearestDoctor();
 
@@ -58,8 +58,8 @@ test("creates the child's profile in place, then books", async () => {
   });
 
   await bookNearestDoctor();
-  fireEvent.changeText(await screen.findByLabelText("Child's name"), 'Tito');
-  await pressButton('Save and book');
+  await enterText("Child's name", 'Tito');
+  await pressControl('Save and book');
 
   expect(await screen.findByText('Appointment confirmed')).toBeOnTheScreen();
   expect(screen.getByText('Tito')).toBeOnTheScreen();

@@ -1,4 +1,3 @@
-import { isActiveAppointment } from '@kushal/domain/appointments/appointmentRules.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -13,13 +12,14 @@ import { STATUS_STYLES } from './StatusTag.js';
 
 const PROGRESS_STATUSES = ['requested', 'confirmed', 'completed'];
 
-const getMessageKey = ({ status, changedBy, emergency, mode }) => {
+const getMessageKey = ({ status, changedBy, emergency, mode }, isUpcoming) => {
+  if (status === 'confirmed' && !isUpcoming) return 'confirmed.past';
   if (status === 'confirmed') return `confirmed.${emergency ? 'emergency' : mode}`;
   return ['declined', 'cancelled'].includes(status) ? `${status}.${changedBy}` : status;
 };
 
 /** Tells the patient where an appointment stands and what happens next. */
-export const StatusCard = ({ appointment }) => {
+export const StatusCard = ({ appointment, isUpcoming }) => {
   const { t } = useTranslation('appointments');
   const { status, statusReason } = appointment;
   const { tone, icon } = STATUS_STYLES[status];
@@ -30,13 +30,13 @@ export const StatusCard = ({ appointment }) => {
         <Column fill gap="xs">
           <AppText variant="heading">{t(`statusTitles.${status}`)}</AppText>
           <AppText variant="caption" color={tone}>
-            {t(`statusMessages.${getMessageKey(appointment)}`)}
+            {t(`statusMessages.${getMessageKey(appointment, isUpcoming)}`)}
           </AppText>
         </Column>
         <Icon name={icon} size={40} color={tone} />
       </Row>
       {statusReason && <AppText>{t('quotedReason', { reason: statusReason })}</AppText>}
-      {isActiveAppointment(appointment) && !appointment.emergency && (
+      {isUpcoming && !appointment.emergency && (
         <StepIndicator
           labels={PROGRESS_STATUSES.map(name => t(`progress.${name}`))}
           currentIndex={PROGRESS_STATUSES.indexOf(status) + 1}

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createClinicFixtures } from '../../../tests/support/createClinicFixtures.js';
 import { FAKE_JPEG_BYTES } from '../../../tests/support/createFakeDeviceServices.js';
-import { pressButton } from '../../../tests/support/pressButton.js';
+import { enterText, pressControl } from '../../../tests/support/interactions.js';
 import { setUpClient } from '../../../tests/support/setUpClient.js';
 import { DOCTOR_ROUTES } from '../../routes/doctors.js';
 
@@ -13,7 +13,7 @@ const route = { name: DOCTOR_ROUTES.DOCTOR_APPLICATION };
 
 const fillFields = async textsByLabel => {
   for (const [label, text] of Object.entries(textsByLabel)) {
-    fireEvent.changeText(await screen.findByLabelText(label), text);
+    await enterText(label, text);
   }
 };
 
@@ -21,7 +21,7 @@ test('submits an application with a certificate, and shows it as pending', async
   const user = await server.createUser();
   const { services } = await renderApp({ user, route });
   services.documentPicker.pickFile.mockResolvedValue({ name: 'scan.jpg', bytes: FAKE_JPEG_BYTES });
-  await pressButton('Apply as a doctor');
+  await pressControl('Apply as a doctor');
 
   await fillFields({
     'Full name': 'Dr. Uma Roy',
@@ -29,8 +29,8 @@ test('submits an application with a certificate, and shows it as pending', async
     'Medical council': 'WBMC',
     'Registration number': '৪৫৬',
   });
-  await pressButton('Dentist');
-  await pressButton('Continue');
+  await pressControl('Dentist');
+  await pressControl('Continue');
   await fillFields({
     'Clinic name and street': '4 Lake Road',
     'Pin code': '700084',
@@ -38,10 +38,10 @@ test('submits an application with a certificate, and shows it as pending', async
     'Fee in rupees': '500',
   });
   fireEvent(screen.getByTestId('map-view'), 'pressPosition', { lat: 22.46, lng: 88.38 });
-  await pressButton('Continue');
-  await pressButton('Choose a file');
+  await pressControl('Continue');
+  await pressControl('Choose a file');
   await screen.findByLabelText('Page 1');
-  await pressButton('Send for verification');
+  await pressControl('Send for verification');
 
   expect(await screen.findByText('We are checking your details')).toBeOnTheScreen();
   expect(await server.getDocument(`doctors/${user.id}`)).toMatchObject({
@@ -72,9 +72,9 @@ test('lets an operator reject an application from the queue with a reason', asyn
   });
 
   fireEvent.press(await screen.findByText(`Dr ${applicant.name}`));
-  await pressButton('Reject');
-  fireEvent.changeText(await screen.findByLabelText('Reason'), 'Blurred');
-  await pressButton('Reject application');
+  await pressControl('Reject');
+  await enterText('Reason', 'Blurred');
+  await pressControl('Reject application');
 
   expect(await screen.findByText('“Blurred”')).toBeOnTheScreen();
 });
@@ -86,10 +86,10 @@ test('lists a suspended doctor for an operator, who can lift the suspension', as
     route: { name: DOCTOR_ROUTES.VERIFICATION },
   });
 
-  await pressButton('Suspended');
+  await pressControl('Suspended');
   fireEvent.press(await screen.findByText(`Dr ${doctor.name}`));
-  await pressButton('Lift suspension');
-  await pressButton('Yes, list the doctor');
+  await pressControl('Lift suspension');
+  await pressControl('Yes, list the doctor');
 
   expect(await screen.findByRole('button', { name: 'Suspend doctor' })).toBeOnTheScreen();
 });

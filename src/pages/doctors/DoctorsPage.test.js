@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createClinicFixtures } from '../../../tests/support/createClinicFixtures.js';
-import { pressButton } from '../../../tests/support/pressButton.js';
+import { enterText, pressControl } from '../../../tests/support/interactions.js';
 import { setUpClient } from '../../../tests/support/setUpClient.js';
 import { DOCTOR_ROUTES } from '../../routes/doctors.js';
 
@@ -14,7 +14,7 @@ const openProfile = (doctorId, user) =>
 test('finds a cardiologist by a Bengali word for the heart', async () => {
   await renderApp({ language: 'bn', route: { name: DOCTOR_ROUTES.DOCTORS } });
 
-  fireEvent.changeText(await screen.findByLabelText('নাম বা রোগের বিভাগ'), 'হার্ট salt');
+  await enterText('নাম বা রোগের বিভাগ', 'হার্ট salt');
 
   expect(await screen.findByText('1 জন ডাক্তার')).toBeOnTheScreen();
   expect(screen.getByText(/Harpreet Sandhu/)).toBeOnTheScreen();
@@ -24,10 +24,10 @@ test('combines the locality and fee filters', async () => {
   await renderApp({ route: { name: DOCTOR_ROUTES.DOCTORS } });
   await screen.findByText('Nearest first');
 
-  await pressButton('Locality');
-  fireEvent.press(await screen.findByRole('radio', { name: 'Salt Lake' }));
-  await pressButton('Fee');
-  fireEvent.press(await screen.findByRole('radio', { name: '₹700 – ₹1,000' }));
+  await pressControl('Locality');
+  await pressControl('Salt Lake', 'radio');
+  await pressControl('Fee');
+  await pressControl('₹700 – ₹1,000', 'radio');
 
   expect(await screen.findByText('1 doctor')).toBeOnTheScreen();
   expect(screen.getByText('Dr Kaustav Lahiri')).toBeOnTheScreen();
@@ -36,7 +36,7 @@ test('combines the locality and fee filters', async () => {
 test('removes a selected slot from the open profile when someone else books it', async () => {
   const doctor = await clinic.createDoctorUser();
   await openProfile(doctor.id);
-  await pressButton('10:00 am');
+  await pressControl('10:00 am');
 
   await clinic.createAppointment(await server.createUser(), doctor);
 
@@ -56,9 +56,9 @@ test('sends a report about a review to the operators', async () => {
   await server.writeDocuments({ [`reviews/${doctor.id}`]: review });
   await openProfile(doctor.id, user);
 
-  await pressButton('Report this review');
-  fireEvent.changeText(await screen.findByLabelText('Reason'), 'An advertisement');
-  await pressButton('Send report');
+  await pressControl('Report this review');
+  await enterText('Reason', 'An advertisement');
+  await pressControl('Send report');
 
   await screen.findByText(/We will look at this review/);
   expect(await server.listDocuments('abuseReports')).toContainEqual(

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildSessions } from '../../../dev/seed/doctors/sampleDoctors.js';
 import { createClinicFixtures } from '../../../tests/support/createClinicFixtures.js';
-import { pressButton } from '../../../tests/support/pressButton.js';
+import { pressControl } from '../../../tests/support/interactions.js';
 import { setUpClient } from '../../../tests/support/setUpClient.js';
 import { DOCTOR_ROUTES } from '../../routes/doctors.js';
 
@@ -14,9 +14,9 @@ const route = { name: DOCTOR_ROUTES.SLOTS };
 test("lists a new doctor's first hours after saving them", async () => {
   await renderApp({ user: await clinic.createDoctorUser({ template: [] }), route });
 
-  await pressButton('Add hours');
-  await pressButton('Wed');
-  await pressButton('Save');
+  await pressControl('Add hours');
+  await pressControl('Wed');
+  await pressControl('Save');
 
   expect(await screen.findByText('10:00 am – 1:00 pm')).toBeOnTheScreen();
 });
@@ -26,8 +26,8 @@ test('explains that new hours overlap the stored ones', async () => {
   await renderApp({ user: await clinic.createDoctorUser({ template }), route });
 
   fireEvent.press(await screen.findByText('Add hours'));
-  await pressButton('Wed');
-  await pressButton('Save');
+  await pressControl('Wed');
+  await pressControl('Save');
 
   expect(await screen.findByText(/These hours overlap/)).toBeOnTheScreen();
 });
@@ -40,12 +40,12 @@ test('lists the booking that leave affects, and cancels it when the doctor says 
   );
   await renderApp({ user: doctor, route });
   fireEvent.press(await screen.findByText('Add leave'));
-  await pressButton('First day');
+  await pressControl('First day');
   fireEvent(screen.getByTestId('date-picker'), 'confirm', new Date(`${clinic.workingDate}T12:00`));
 
-  await pressButton('Save');
+  await pressControl('Save');
   await screen.findByText('Gopal Saha');
-  await pressButton('Save and cancel the bookings');
+  await pressControl('Save and cancel the bookings');
 
   await screen.findByText('Leave');
   expect(await server.getDocument(`appointments/${id}`)).toMatchObject({ status: 'cancelled' });
