@@ -1,14 +1,18 @@
 import { DOCTOR_INDEX_SHARD_COUNT, unpackIndexShards } from '@kushal/domain/doctors/doctorIndex.js';
 import { collection, doc, limit, query, where } from 'firebase/firestore';
 
+import { withTimeout } from '../../utilities/withTimeout.js';
 import { api, defineCallable } from '../api.js';
-import { createReadFn } from '../createQueryFn.js';
+import { createQueryFn, createReadFn } from '../createQueryFn.js';
 import { defineLiveQuery } from '../defineLiveQuery.js';
 import { definePagedQuery } from '../definePagedQuery.js';
 import { fetchDocuments, fetchRequiredDocument } from '../documents.js';
 
 const MAX_ON_CALL_DOCTORS = 50;
 const REVIEW_PAGE_SIZE = 5;
+
+/** On a weak signal, the index takes longer to download than any other read. */
+const INDEX_TIMEOUT_FACTOR = 5;
 
 /** The index is large, so it is fetched again only when it is this old. */
 export const DOCTOR_INDEX_MAX_AGE_SECONDS = 600;
@@ -18,12 +22,13 @@ export const doctorsApi = api
   .injectEndpoints({
     endpoints: builder => ({
       getDoctorIndex: builder.query({
-        queryFn: createReadFn(async (argument, { firestore }) => {
+        queryFn: createQueryFn(async (argument, { firestore, timeouts }) => {
           const shards = query(
             collection(firestore, 'doctorIndex'),
             limit(DOCTOR_INDEX_SHARD_COUNT)
           );
-          return unpackIndexShards(await fetchDocuments(shards));
+          const timeoutMs = INDEX_TIMEOUT_FACTOR * timeouts.readMs;
+          return unpackIndexShards(await withTimeout(fetchDocuments(shards), timeoutMs));
         }),
         providesTags: ['DoctorIndex'],
         // A refresh of the list also refreshes the next slot on its cards.
