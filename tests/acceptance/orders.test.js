@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { ORDER_ROUTES } from '../../src/routes/orders.js';
-import { pressButton, setUpShop } from '../support/setUpShop.js';
+import { pressControl } from '../support/interactions.js';
+import { setUpShop } from '../support/setUpShop.js';
 
 const { server, renderApp, createShopper } = setUpShop();
 
@@ -20,7 +21,7 @@ test('acceptance check 3: an address outside the service area blocks checkout', 
   const { user } = await createShopper({ pinCode: '110001' });
   await renderApp({ user, route });
 
-  await pressButton('Checkout');
+  await pressControl('Checkout');
 
   expect(await screen.findByText('Not yet available here')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Deliver here' })).toBeDisabled();
@@ -30,7 +31,7 @@ test('acceptance check 4: a prescription-only item with no prescription asks for
   const { user } = await createShopper({ rxRequired: true });
   await renderApp({ user, route });
 
-  await pressButton('Checkout');
+  await pressControl('Checkout');
 
   expect(await screen.findByText(/Please attach a prescription/)).toBeOnTheScreen();
   expect(screen.queryByText('Delivery address')).toBeNull();

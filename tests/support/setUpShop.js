@@ -1,20 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
 import { buildTestProduct } from './buildTestProduct.js';
 import { createTestRecord } from './createTestRecord.js';
+import { pressControl } from './interactions.js';
 import { setUpClient } from './setUpClient.js';
-
-export const pressButton = async name =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 /** Goes from the cart through the address to "Place order". */
 export const checkOut = async (payMethodName = /Cash on delivery/) => {
-  await pressButton('Checkout');
-  await pressButton('Deliver here');
-  fireEvent.press(await screen.findByRole('radio', { name: payMethodName }));
-  await pressButton('Place order');
+  await pressControl('Checkout');
+  await pressControl('Deliver here');
+  await pressControl(payMethodName, 'radio');
+  await pressControl('Place order');
 };
 
 /** Extends `setUpClient` with patients who have their own product, cart and orders. */

@@ -3,12 +3,7 @@ import { SAMPLE_PRODUCTS } from '../../seed/catalogue.js';
 import { LOGINS, SAMPLE_IDS } from '../../logins.js';
 import { getDocument } from '../../../functions/src/common/documents.js';
 import { listQueryScenarios } from '../listQueryScenarios.js';
-
-const pressButtons =
-  (...names) =>
-  async page => {
-    for (const name of names) await page.getByRole('button', { name }).last().click();
-  };
+import { pressButtons, scrollToEnd } from '../scenarioSteps.js';
 
 /** Fills the cart on the device only, so that the seeded account's cart stays empty. */
 const fillCart =
@@ -48,11 +43,6 @@ const fillCartWithUnservedAddress = async page => {
 const openWithOrder = (name, orderId) => async (page, services) => {
   const order = await getDocument(services.firestore.doc(`orders/${orderId}`));
   await dispatchAction(page, 'runtime/routeRequested', { name, params: { order } });
-};
-
-const scrollToEnd = async page => {
-  await page.mouse.move(180, 400);
-  await page.mouse.wheel(0, 5000);
 };
 
 const buildOrderScenario = (route, login) => (orderName, state, prepare) => ({

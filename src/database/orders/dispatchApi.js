@@ -6,12 +6,7 @@ import { createReadFn } from '../createQueryFn.js';
 import { defineLiveQuery } from '../defineLiveQuery.js';
 
 /** The board's queues: each status, and the orders with a payment task. */
-export const QUEUE_NAMES = [
-  ...FULFILMENT_STATUSES.slice(0, -1),
-  'payments',
-  'delivered',
-  'cancelled',
-];
+export const QUEUE_NAMES = ['placed', 'payments', ...FULFILMENT_STATUSES.slice(1), 'cancelled'];
 
 /** Firestore bills one read for a count of up to 1,000 documents. */
 export const MAX_QUEUE_COUNT = 1000;

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { useReplicaQuery } from '../../hooks/useReplicaQuery.js';
 import { navigateToTab } from '../../routes/app.js';
 import { CATALOGUE_ROUTES } from '../../routes/catalogue.js';
 import { ORDER_ROUTES } from '../../routes/orders.js';
@@ -13,11 +14,13 @@ import {
   selectCheckoutBlocker,
   selectHasUnknownProducts,
 } from '../../selectors/cart.js';
+import { selectUserId } from '../../selectors/session.js';
 import { Card } from '../../widgets/Card.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
 import { ErrorNotice } from '../../widgets/ErrorNotice.js';
 import { ErrorState } from '../../widgets/ErrorState.js';
 import { Page } from '../../widgets/Page.js';
+import { QueryView } from '../../widgets/QueryView.js';
 import { Skeleton } from '../../widgets/Skeleton.js';
 import { BillCard } from './BillCard.js';
 import { CartLineRow } from './cart/CartLineRow.js';
@@ -26,6 +29,25 @@ import { PlacedOrderNotice } from './cart/PlacedOrderNotice.js';
 import { useCartRefresh } from './cart/useCartRefresh.js';
 import { CheckoutActionRow } from './checkout/CheckoutActionRow.js';
 import { CheckoutSteps } from './checkout/CheckoutSteps.js';
+
+/** An account's cart counts as empty only after the server has answered once. */
+const EmptyCart = () => {
+  const { t } = useTranslation('orders');
+  const navigation = useNavigation();
+  const userId = useSelector(selectUserId);
+  const query = useReplicaQuery('cartItems', []);
+
+  const emptyState = (
+    <EmptyState
+      pictogram="cart"
+      title={t('cart.emptyTitle')}
+      message={t('cart.emptyMessage')}
+      actionLabel={t('cart.findMedicines')}
+      onAction={() => navigateToTab(navigation, CATALOGUE_ROUTES.MEDICINES)}
+    />
+  );
+  return userId ? <QueryView query={query}>{() => emptyState}</QueryView> : emptyState;
+};
 
 const CartContent = () => {
   const lines = useSelector(selectCartLines);
@@ -71,7 +93,7 @@ const CartFooter = ({ refusalReason }) => {
 };
 
 /** The first checkout step. It opens from the device's copy, then refreshes prices and stock. */
-export const CartPage = ({ navigation, route }) => {
+export const CartPage = ({ route }) => {
   const { t } = useTranslation('orders');
   const lineCount = useSelector(selectCartLineCount);
   const hasUnknownProducts = useSelector(selectHasUnknownProducts);
@@ -81,13 +103,7 @@ export const CartPage = ({ navigation, route }) => {
   if (lineCount === 0) {
     return (
       <Page title={title}>
-        <EmptyState
-          pictogram="cart"
-          title={t('cart.emptyTitle')}
-          message={t('cart.emptyMessage')}
-          actionLabel={t('cart.findMedicines')}
-          onAction={() => navigateToTab(navigation, CATALOGUE_ROUTES.MEDICINES)}
-        />
+        <EmptyCart />
       </Page>
     );
   }

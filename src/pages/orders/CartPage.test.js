@@ -2,7 +2,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { signInWithCustomToken } from 'firebase/auth';
 
 import { createTestRecord } from '../../../tests/support/createTestRecord.js';
-import { checkOut, pressButton, setUpShop } from '../../../tests/support/setUpShop.js';
+import { pressControl } from '../../../tests/support/interactions.js';
+import { checkOut, setUpShop } from '../../../tests/support/setUpShop.js';
 import { setCartQuantity } from '../../actions/cart.js';
 import { ORDER_ROUTES } from '../../routes/orders.js';
 
@@ -30,7 +31,7 @@ test('stops the quantity at 10', async () => {
   const { user } = await createShopper({ qty: 10 });
   await renderApp({ user, route });
 
-  await pressButton('One more Testora 10 Tablet');
+  await pressControl('One more Testora 10 Tablet');
 
   expect(await screen.findByText('10 is the most for one order.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Quantity 10')).toBeOnTheScreen();
@@ -43,7 +44,7 @@ test.each([
   const { user } = await createShopper(fields);
   await renderApp({ user, route });
 
-  await pressButton('Checkout');
+  await pressControl('Checkout');
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
   expect(screen.getByText(/Fix the marked ones/)).toBeOnTheScreen();
@@ -67,7 +68,7 @@ test('keeps an offline edit across a restart, and sends it after reconnecting', 
   const { services, restart } = await renderApp({ user, route });
   await screen.findByLabelText('Total ₹160');
   act(() => services.networkMonitor.setOnline(false));
-  await pressButton('One more Testora 10 Tablet');
+  await pressControl('One more Testora 10 Tablet');
 
   await restart({ route });
   expect(await screen.findByLabelText('Total ₹240')).toBeOnTheScreen();
@@ -81,8 +82,8 @@ test('places an order with a prescription from the records, and empties the cart
   const record = await createTestRecord({ userId: user.id }, server.services);
   await renderApp({ user, route });
 
-  await pressButton('From records');
-  await pressButton(new RegExp(record.title));
+  await pressControl('From records');
+  await pressControl(new RegExp(record.title));
   await checkOut();
 
   expect(await screen.findByText('Order placed')).toBeOnTheScreen();
@@ -95,12 +96,12 @@ test('places an order with a prescription from the records, and empties the cart
 test('shows the new price, and places no order, when the total changed during checkout', async () => {
   const { user, product } = await createShopper();
   await renderApp({ user, route });
-  await pressButton('Checkout');
-  await pressButton('Deliver here');
+  await pressControl('Checkout');
+  await pressControl('Deliver here');
   await screen.findByText('How will you pay?');
   await updateProduct(product, { discountPct: 10 });
 
-  await pressButton('Place order');
+  await pressControl('Place order');
 
   expect(await screen.findByText('The price changed from ₹80 to ₹90 each.')).toBeOnTheScreen();
   expect(screen.getByText(/no order was placed/)).toBeOnTheScreen();

@@ -4,16 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useIsPinCodeServedQuery } from '../../database/account/serviceAreasApi.js';
+import { useReplicaQuery } from '../../hooks/useReplicaQuery.js';
 import { ACCOUNT_ROUTES } from '../../routes/account.js';
 import { ORDER_ROUTES } from '../../routes/orders.js';
 import { selectAddresses } from '../../selectors/account.js';
-import { selectReplicaTime } from '../../selectors/replica.js';
 import { Button } from '../../widgets/Button.js';
 import { Card } from '../../widgets/Card.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
 import { ErrorNotice } from '../../widgets/ErrorNotice.js';
 import { Notice } from '../../widgets/Notice.js';
 import { Page } from '../../widgets/Page.js';
+import { QueryView } from '../../widgets/QueryView.js';
 import { RadioRow } from '../../widgets/RadioRow.js';
 import { Skeleton } from '../../widgets/Skeleton.js';
 import { CheckoutActionRow } from './checkout/CheckoutActionRow.js';
@@ -69,7 +70,7 @@ const AddressFooter = ({ address: { id: addressId, pinCode } }) => {
 export const CheckoutAddressPage = ({ navigation }) => {
   const { t } = useTranslation('orders');
   const addresses = useSelector(selectAddresses);
-  const isLoaded = useSelector(state => selectReplicaTime(state, 'addresses') !== null);
+  const query = useReplicaQuery('addresses', addresses);
   const { address, selectAddress, selectNextAdded } = useAddressChoice(addresses);
   const pageProps = { title: t('address.title'), toolbar: <CheckoutSteps stepName="address" /> };
 
@@ -81,18 +82,18 @@ export const CheckoutAddressPage = ({ navigation }) => {
   if (!address) {
     return (
       <Page {...pageProps}>
-        {isLoaded ? (
-          <EmptyState
-            pictogram="location"
-            title={t('address.emptyTitle')}
-            message={t('address.emptyMessage')}
-            actionLabel={t('address.add')}
-            actionIcon="plus"
-            onAction={addAddress}
-          />
-        ) : (
-          <Skeleton count={2} />
-        )}
+        <QueryView query={query} skeleton={<Skeleton count={2} />}>
+          {() => (
+            <EmptyState
+              pictogram="location"
+              title={t('address.emptyTitle')}
+              message={t('address.emptyMessage')}
+              actionLabel={t('address.add')}
+              actionIcon="plus"
+              onAction={addAddress}
+            />
+          )}
+        </QueryView>
       </Page>
     );
   }

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { checkOut, pressButton, setUpShop } from '../../../tests/support/setUpShop.js';
+import { pressControl } from '../../../tests/support/interactions.js';
+import { checkOut, setUpShop } from '../../../tests/support/setUpShop.js';
 import { ORDER_ROUTES } from '../../routes/orders.js';
 
 const { server, renderApp, createShopper } = setUpShop();
@@ -48,12 +49,12 @@ test('tells the patient in the cart that the attempt with a lost response placed
 test('fails an offline order and does not queue it', async () => {
   const { user } = await createShopper();
   const { services, store } = await renderApp({ user, route });
-  await pressButton('Checkout');
-  await pressButton('Deliver here');
+  await pressControl('Checkout');
+  await pressControl('Deliver here');
   await screen.findByText('How will you pay?');
   act(() => services.networkMonitor.setOnline(false));
 
-  await pressButton('Place order');
+  await pressControl('Place order');
 
   expect(await screen.findByText(/We could not reach Kushal/)).toBeOnTheScreen();
   expect(store.getState().outbox.entries).toEqual([]);

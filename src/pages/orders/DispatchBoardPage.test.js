@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { LOGINS } from '../../../dev/logins.js';
-import { pressButton, setUpShop } from '../../../tests/support/setUpShop.js';
+import { enterText, pressControl } from '../../../tests/support/interactions.js';
+import { setUpShop } from '../../../tests/support/setUpShop.js';
 
 const { renderApp, createOrder } = setUpShop();
 
@@ -22,7 +23,7 @@ test.each([
   await renderApp({ user: LOGINS.operator });
   await screen.findByText('K-2041832');
 
-  await pressButton(chipName);
+  await pressControl(chipName);
 
   expect(await screen.findByText(expectedNumber)).toBeOnTheScreen();
   expect(screen.queryByText('K-2041832')).toBeNull();
@@ -35,7 +36,7 @@ test.each([
   const { order } = await createOrder();
   await renderApp({ user: LOGINS.operator });
 
-  fireEvent.changeText(await screen.findByLabelText('Order number or phone'), getSearchText(order));
+  await enterText('Order number or phone', getSearchText(order));
 
   await screen.findByText(order.number);
   expect(listOrderNumbers()).toEqual([order.number]);

@@ -1,8 +1,9 @@
 import { randomInt } from 'node:crypto';
 
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pressButton, setUpShop } from '../../../tests/support/setUpShop.js';
+import { enterText, pressControl } from '../../../tests/support/interactions.js';
+import { setUpShop } from '../../../tests/support/setUpShop.js';
 import { ORDER_ROUTES } from '../../routes/orders.js';
 
 const { server, renderApp, createOrder, callAsOperator, getOrder, waitForOrder } = setUpShop();
@@ -17,10 +18,10 @@ const packWithExpiry = async expiry => {
   const { order } = await createOrder();
   await callAsOperator('advanceOrder', order, { batches: [] });
   await openAsOperator(order);
-  await pressButton('Pack order');
-  fireEvent.changeText(await screen.findByLabelText('Batch number'), 'hl2291');
-  fireEvent.changeText(screen.getByLabelText('Expiry (MMYY)'), expiry);
-  await pressButton('Mark packed');
+  await pressControl('Pack order');
+  await enterText('Batch number', 'hl2291');
+  await enterText('Expiry (MMYY)', expiry);
+  await pressControl('Mark packed');
   return order;
 };
 
@@ -30,8 +31,8 @@ test('offers confirmation only after the prescription is approved', async () => 
   await screen.findByText('2 × Testora 10 Tablet');
   expect(screen.queryByRole('button', { name: 'Confirm order' })).toBeNull();
 
-  await pressButton('Approve');
-  await pressButton('Confirm order');
+  await pressControl('Approve');
+  await pressControl('Confirm order');
 
   await waitForOrder(order, { status: 'confirmed' });
 });
@@ -42,8 +43,8 @@ test('matches a submitted UTR', async () => {
   await server.call(user, 'submitOrderUtr', { orderId: order.id, utr });
   await openAsOperator(order);
 
-  await pressButton('Match payment');
-  await pressButton('Yes, credited');
+  await pressControl('Match payment');
+  await pressControl('Yes, credited');
 
   await waitForOrder(order, { paymentStatus: 'paid', paymentRef: utr });
 });
@@ -63,8 +64,8 @@ test('refuses an expired batch beside its field', async () => {
 test('needs a reason to cancel', async () => {
   await openAsOperator((await createOrder()).order);
 
-  await pressButton('Cancel order');
-  await pressButton('Cancel and restock');
+  await pressControl('Cancel order');
+  await pressControl('Cancel and restock');
 
   expect(await screen.findByText('Please fill this in.')).toBeOnTheScreen();
 });
@@ -72,11 +73,11 @@ test('needs a reason to cancel', async () => {
 test('refuses an action when another operator changed the order while its sheet was open', async () => {
   const { order } = await createOrder();
   await openAsOperator(order);
-  await pressButton('Cancel order');
-  fireEvent.changeText(screen.getByLabelText('Reason, shown to the patient'), 'Out of stock');
+  await pressControl('Cancel order');
+  await enterText('Reason, shown to the patient', 'Out of stock');
   await callAsOperator('advanceOrder', order, { batches: [] });
 
-  await pressButton('Cancel and restock');
+  await pressControl('Cancel and restock');
 
   expect(await screen.findByText(/This order has just changed/)).toBeOnTheScreen();
   expect((await getOrder(order)).status).toBe('confirmed');

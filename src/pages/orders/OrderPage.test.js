@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, setUpShop } from '../../../tests/support/setUpShop.js';
+import { createTestRecord } from '../../../tests/support/createTestRecord.js';
+import { pressControl } from '../../../tests/support/interactions.js';
+import { setUpShop } from '../../../tests/support/setUpShop.js';
 import { ORDER_ROUTES } from '../../routes/orders.js';
 
 const { server, renderApp, createOrder, callAsOperator, waitForOrder } = setUpShop();
@@ -11,8 +13,8 @@ const openOrder = ({ user, order }) =>
 test('cancels an order after a confirmation', async () => {
   await openOrder(await createOrder());
 
-  await pressButton('Cancel order');
-  await pressButton('Yes, cancel it');
+  await pressControl('Cancel order');
+  await pressControl('Yes, cancel it');
 
   expect(await screen.findByText('Cancelled on request.')).toBeOnTheScreen();
 });
@@ -32,11 +34,12 @@ test('stops offering cancellation when the order is packed', async () => {
 test('shows why a prescription was rejected, and takes another', async () => {
   const { user, order } = await createOrder({ rxRequired: true });
   await callAsOperator('rejectOrderPrescription', order, { note: 'The date is unreadable' });
+  await createTestRecord({ userId: user.id, title: 'Clearer photo' }, server.services);
   await openOrder({ user, order });
   await screen.findByText('The date is unreadable');
 
-  await pressButton('From records');
-  await pressButton(/^(?!Prescription not accepted).*Blood pressure prescription/);
+  await pressControl('From records');
+  await pressControl(/Clearer photo/);
 
   await waitForOrder(order, { prescription: { status: 'pending' } });
 });
@@ -48,7 +51,7 @@ test('repeats an order from Home in 4 taps, with its prescription for a new revi
   await renderApp({ user });
 
   for (const name of ['Order again', 'Checkout', 'Deliver here', 'Place order']) {
-    await pressButton(name);
+    await pressControl(name);
   }
 
   await screen.findByText('Order placed');
@@ -57,4 +60,15 @@ test('repeats an order from Home in 4 taps, with its prescription for a new revi
     items: order.items,
     prescription: { recordId: order.prescription.recordId, status: 'pending' },
   });
+});
+
+test('asks for a prescription when the record of a repeated order has been deleted', async () => {
+  const { user, order } = await createOrder({ rxRequired: true });
+  await server.call(user, 'cancelOrder', { orderId: order.id });
+  await server.call(user, 'deleteRecord', { recordId: order.prescription.recordId });
+  await renderApp({ user, route: { name: ORDER_ROUTES.ORDERS } });
+
+  await pressControl('Order again');
+
+  expect(await screen.findByText('Attach a prescription')).toBeOnTheScreen();
 });

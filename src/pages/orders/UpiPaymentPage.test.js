@@ -1,9 +1,10 @@
 import { randomInt } from 'node:crypto';
 
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { pressButton, setUpShop } from '../../../tests/support/setUpShop.js';
+import { enterText, pressControl } from '../../../tests/support/interactions.js';
+import { setUpShop } from '../../../tests/support/setUpShop.js';
 import { ORDER_ROUTES } from '../../routes/orders.js';
 
 const { server, renderApp, createOrder, getOrder, waitForOrder } = setUpShop();
@@ -19,14 +20,14 @@ const openUnpaidOrder = async (platform = 'android') => {
 };
 
 const submitUtr = async utr => {
-  fireEvent.changeText(await screen.findByLabelText('12-digit UTR'), utr);
-  await pressButton('Send UTR');
+  await enterText('12-digit UTR', utr);
+  await pressControl('Send UTR');
 };
 
 test('stays unpaid, and offers a retry or cash, after a return from the UPI app', async () => {
   const { order, openUrl } = await openUnpaidOrder();
 
-  await pressButton('Open UPI app');
+  await pressControl('Open UPI app');
 
   expect(openUrl).toHaveBeenCalledWith(expect.stringMatching(/^upi:\/\/pay\?.*am=160\.00/));
   expect(await screen.findByRole('button', { name: 'Open UPI app again' })).toBeOnTheScreen();
@@ -37,7 +38,7 @@ test('stays unpaid, and offers a retry or cash, after a return from the UPI app'
 test("opens the chosen app's own scheme on iOS", async () => {
   const { openUrl } = await openUnpaidOrder('ios');
 
-  await pressButton('PhonePe');
+  await pressControl('PhonePe');
 
   expect(openUrl).toHaveBeenCalledWith(expect.stringMatching(/^phonepe:\/\/pay\?/));
 });
@@ -46,7 +47,7 @@ test('shows the QR code when no UPI app is installed', async () => {
   const { openUrl } = await openUnpaidOrder();
   openUrl.mockResolvedValue(false);
 
-  await pressButton('Open UPI app');
+  await pressControl('Open UPI app');
 
   expect(await screen.findByLabelText('QR code for this payment')).toBeOnTheScreen();
 });
@@ -54,8 +55,8 @@ test('shows the QR code when no UPI app is installed', async () => {
 test('switches to cash after a confirmation', async () => {
   const { order } = await openUnpaidOrder();
 
-  await pressButton('Pay cash instead');
-  await pressButton('Pay cash');
+  await pressControl('Pay cash instead');
+  await pressControl('Pay cash');
 
   await waitForOrder(order, { payMethod: 'cod' });
   expect(await screen.findByText(`Order ${order.number}`)).toBeOnTheScreen();

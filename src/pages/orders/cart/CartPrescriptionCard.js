@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -20,6 +20,11 @@ const AttachedPrescription = ({ recordId }) => {
   const dispatch = useDispatch();
   const { formatDate } = useFormatters();
   const { currentData: record } = useGetRecordQuery(recordId);
+  const isRecordDeleted = record === null;
+
+  useEffect(() => {
+    if (isRecordDeleted) dispatch(attachPrescription(null));
+  }, [dispatch, isRecordDeleted]);
 
   return (
     <Card tone="success">
