@@ -77,7 +77,7 @@ test(
   'a new user finds a medicine despite a typo, signs in, and orders it with a prescription',
   async () => {
     const email = `${randomUUID()}@example.com`;
-    const productId = randomUUID();
+    const productId = 'order-flow-product';
     const product = buildTestProduct({
       name: 'Zolvarix 20 Tablet',
       composition: '',
