@@ -72,6 +72,7 @@ export const captureScenario = async (
   });
 
   try {
+    await page.evaluate(() => Promise.all([...document.fonts].map(font => font.load())));
     await waitUntilLoaded(page);
     await setUp?.(page, services);
     if (['loading', 'error'].includes(state)) await disconnectServer(page, state, ports);

@@ -37,7 +37,7 @@ export const seedAccount = async services => {
       area: 'orders',
       type: 'order_out_for_delivery',
       params: { number: 'K-20418' },
-      route: { name: 'Orders' },
+      route: { name: 'Order', params: { orderId: 'sample-order-dispatched' } },
       createdAt: now - HOUR_MS,
       readAt: null,
     },

@@ -10,6 +10,7 @@ import { EmptyState } from '../../widgets/EmptyState.js';
 import { ListRow } from '../../widgets/ListRow.js';
 import { Page } from '../../widgets/Page.js';
 import { QueryView } from '../../widgets/QueryView.js';
+import { formatPhoneNumber } from '../../utilities/formatPhoneNumber.js';
 
 export const AddressesPage = ({ navigation }) => {
   const { t } = useTranslation('account');
@@ -36,7 +37,7 @@ export const AddressesPage = ({ navigation }) => {
                   key={id}
                   icon="map-marker-outline"
                   title={label}
-                  subtitle={`${line} ${pinCode}\n${phone}`}
+                  subtitle={`${line} ${pinCode}\n${formatPhoneNumber(phone)}`}
                   onPress={() => openForm(id)}
                 />
               ))}

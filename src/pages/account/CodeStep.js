@@ -11,6 +11,7 @@ import { AppText } from '../../widgets/AppText.js';
 import { Button } from '../../widgets/Button.js';
 import { TextField } from '../../widgets/form/TextField.js';
 import { Page } from '../../widgets/Page.js';
+import { formatPhoneNumber } from '../../utilities/formatPhoneNumber.js';
 
 const CODE_PATTERN = new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`);
 
@@ -47,7 +48,7 @@ export const CodeStep = ({ identifier, onSubmit, isFinishing, onBack }) => {
       onBack={onBack}
       footer={<Button label={t(buttonLabel)} isLoading={isFinishing} onPress={submitCode} />}
     >
-      <AppText>{t('signIn.codeSent', { identifier })}</AppText>
+      <AppText>{t('signIn.codeSent', { identifier: formatPhoneNumber(identifier) })}</AppText>
       <TextField
         label={t('signIn.codeLabel')}
         value={text}

@@ -6,6 +6,7 @@ import { Card } from '../../widgets/Card.js';
 import { ListRow } from '../../widgets/ListRow.js';
 import { Page } from '../../widgets/Page.js';
 import { SectionHeader } from '../../widgets/SectionHeader.js';
+import { formatPhoneNumber } from '../../utilities/formatPhoneNumber.js';
 
 const QUESTION_NAMES = ['delivery', 'prescription', 'fee', 'offline'];
 
@@ -20,7 +21,7 @@ export const HelpPage = () => {
         <ListRow
           icon="phone-outline"
           title={t('help.support')}
-          subtitle={supportPhone}
+          subtitle={formatPhoneNumber(supportPhone)}
           onPress={() => dialNumber(supportPhone)}
         />
         <ListRow

@@ -68,12 +68,12 @@ export const HomeHeader = () => {
 };
 
 const styles = StyleSheet.create({
-  header: { zIndex: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  header: { zIndex: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   band: {
     position: 'absolute',
     top: 0,
     right: 0,
-    bottom: SEARCH_HEIGHT / 2,
+    bottom: SEARCH_HEIGHT / 2 + SPACING.sm,
     left: 0,
     backgroundColor: COLORS.primary,
   },
@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     minHeight: SEARCH_HEIGHT,
+    paddingVertical: SPACING.xs,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.card,
     backgroundColor: COLORS.surface,

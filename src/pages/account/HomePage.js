@@ -3,6 +3,7 @@ import { NextAppointmentSection } from '../appointments/NextAppointmentSection.j
 import { RecentOrderSection } from '../orders/RecentOrderSection.js';
 import { DueTodaySection } from '../reminders/DueTodaySection.js';
 import { HomeHeader } from './HomeHeader.js';
+import { HomeShortcuts } from './HomeShortcuts.js';
 import { HomeTiles } from './HomeTiles.js';
 
 export const HomePage = () => (
@@ -11,5 +12,6 @@ export const HomePage = () => (
     <NextAppointmentSection />
     <DueTodaySection />
     <RecentOrderSection />
+    <HomeShortcuts />
   </Page>
 );

@@ -12,6 +12,7 @@ import { Card } from '../../widgets/Card.js';
 import { ListRow } from '../../widgets/ListRow.js';
 import { Pictogram } from '../../widgets/Pictogram.js';
 import { Row } from '../../widgets/Row.js';
+import { formatPhoneNumber } from '../../utilities/formatPhoneNumber.js';
 
 /** The signed-in user, or an invitation to sign in. */
 export const IdentityCard = () => {
@@ -39,7 +40,7 @@ export const IdentityCard = () => {
       <ListRow
         leading={<Avatar name={profile?.name} size={56} />}
         title={profile?.name ?? t('profiles.me')}
-        subtitle={user.phone ?? user.email}
+        subtitle={user.phone ? formatPhoneNumber(user.phone) : user.email}
         onPress={
           profile &&
           (() => navigation.navigate(ACCOUNT_ROUTES.PROFILE_FORM, { profileId: profile.id }))

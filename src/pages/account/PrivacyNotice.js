@@ -5,7 +5,7 @@ import { ListRow } from '../../widgets/ListRow.js';
 
 const ICONS_BY_TOPIC = {
   collection: 'folder-heart-outline',
-  sharing: 'eye-lock-outline',
+  sharing: 'eye-outline',
   advertising: 'bullhorn-outline',
   control: 'account-cog-outline',
 };

@@ -10,6 +10,7 @@ import { Card } from '../../widgets/Card.js';
 import { Icon } from '../../widgets/Icon.js';
 import { ListRow } from '../../widgets/ListRow.js';
 import { Page } from '../../widgets/Page.js';
+import { formatPhoneNumber } from '../../utilities/formatPhoneNumber.js';
 import { CodeVerification } from './CodeVerification.js';
 
 const ICONS_BY_METHOD = { phone: 'cellphone', email: 'email-outline' };
@@ -53,7 +54,7 @@ export const SignInMethodsPage = () => {
             key={method}
             icon={ICONS_BY_METHOD[method]}
             overline={t(`signIn.labels.${method}`)}
-            title={user[method] ?? t('methods.missing')}
+            title={user[method] ? formatPhoneNumber(user[method]) : t('methods.missing')}
             trailing={user[method] && <Icon name="check-circle" color="success" />}
           />
         ))}

@@ -8,6 +8,7 @@ import { enterText, pressControl } from '../../../tests/support/interactions.js'
 import { readLatestCode } from '../../../tests/support/readLatestCode.js';
 import { setUpClient } from '../../../tests/support/setUpClient.js';
 import { ACCOUNT_ROUTES } from '../../routes/account.js';
+import { formatPhoneNumber } from '../../utilities/formatPhoneNumber.js';
 
 const { server, renderApp } = setUpClient();
 
@@ -83,5 +84,5 @@ test('a second identifier is added with its code', async () => {
   await pressControl('Send code');
   await submitCode(() => readLatestCode(getSmsMailAddress(`+91${digits}`)));
 
-  expect(await screen.findByText(`+91${digits}`)).toBeOnTheScreen();
+  expect(await screen.findByText(formatPhoneNumber(`+91${digits}`))).toBeOnTheScreen();
 });
