@@ -10,7 +10,7 @@ import { useServices } from './useServices.js';
 
 /**
  * Holds the pages of a form for `PagesField`. `uploadPages()` resolves to their file ids. When the
- * form unmounts, the uploaded files are removed unless `keepFiles()` was called.
+ * form unmounts, the uploaded files are removed unless `attachFiles(writeRecord)` keeps them.
  */
 export const usePageUpload = () => {
   const { mediaStore } = useServices();
@@ -49,6 +49,6 @@ export const usePageUpload = () => {
     removePage: pageId => changePages(pages.filter(page => page.id !== pageId)),
     uploadPages,
     cancelUpload: uploader.cancelUpload,
-    keepFiles: () => uploader.keepFiles(pages),
+    attachFiles: writeRecord => uploader.attachFiles(pages, writeRecord),
   };
 };

@@ -45,8 +45,20 @@ export const createPageUploader = mediaStore => {
 
     cancelUpload: () => abortController?.abort(),
 
-    /** Exempts the files of `pages` from `discardFiles`, once a record lists them. */
-    keepFiles: pages => pages.forEach(page => fileIdsByPageId.delete(page.id)),
+    /**
+     * Runs `writeRecord`, which lists the files of `pages`. They are exempt from `discardFiles`
+     * from its start, because the write can succeed after the form has closed.
+     */
+    attachFiles: async (pages, writeRecord) => {
+      const entries = pages.map(page => [page.id, fileIdsByPageId.get(page.id)]);
+      pages.forEach(page => fileIdsByPageId.delete(page.id));
+      try {
+        await writeRecord();
+      } catch (error) {
+        entries.forEach(([pageId, fileId]) => fileIdsByPageId.set(pageId, fileId));
+        throw error;
+      }
+    },
 
     /** Removes the uploaded files. The server's job deletes any that this cannot reach. */
     discardFiles: () => {

@@ -51,12 +51,22 @@ test('rejects at once when a stalled upload is cancelled', async () => {
   await expect(upload).rejects.toThrow('upload_cancelled');
 });
 
-test('discards only the files that were not kept', async () => {
+test('keeps the files of a record whose write is pending, and discards the others', async () => {
   const [keptId, discardedId] = await uploader.uploadPages(pages, onProgress);
 
-  uploader.keepFiles([pages[0]]);
+  uploader.attachFiles([pages[0]], () => new Promise(() => {}));
   uploader.discardFiles();
 
   await expect(mediaStore.getUrl(keptId)).resolves.toMatch(/^data:/);
   await expect(mediaStore.getUrl(discardedId)).rejects.toThrow('file_missing');
+});
+
+test('discards the files of a record whose write failed', async () => {
+  const [fileId] = await uploader.uploadPages(pages, onProgress);
+  const writeRecord = jest.fn().mockRejectedValue(new DomainError('unreachable'));
+  await expect(uploader.attachFiles(pages, writeRecord)).rejects.toThrow('unreachable');
+
+  uploader.discardFiles();
+
+  await expect(mediaStore.getUrl(fileId)).rejects.toThrow('file_missing');
 });

@@ -125,8 +125,8 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     paddingVertical: SPACING.xl,
     borderRadius: RADII.tag,
-    backgroundColor: COLORS.divider,
+    backgroundColor: COLORS.background,
   },
-  imageFrame: { height: 300 },
+  imageFrame: { height: 300, backgroundColor: COLORS.divider },
   imageHint: { position: 'absolute', right: SPACING.sm, bottom: SPACING.sm },
 });

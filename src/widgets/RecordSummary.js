@@ -24,7 +24,7 @@ export const RecordSummary = ({ record, trailing, children }) => {
       <Pictogram name={PICTOGRAMS[record.type]} size={52} tone="primary" />
       <Column fill>
         <AppText variant="strong">
-          {authorName ? t('doctorName', { name: authorName }) : record.title}
+          {authorName ? t('fromDoctor', { name: authorName }) : record.title}
         </AppText>
         <AppText
           variant="caption"

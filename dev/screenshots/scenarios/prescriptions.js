@@ -1,12 +1,10 @@
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
+import { pressButtons } from '../scenarioSteps.js';
 
 const typeItem = async (page, name) => {
-  await clickButton(page, 'Type a name');
+  await pressButtons('Type a name')(page);
   await page.getByLabel('Name and strength').fill(name);
   await page.getByLabel('Days').fill('30');
-  await clickButton(page, '8:00 am');
-  await clickButton(page, '8:00 pm');
-  await clickButton(page, 'Done');
+  await pressButtons('8:00 am', '8:00 pm', 'Done')(page);
 };
 
 const form = {
@@ -25,8 +23,8 @@ export const prescriptionsScenarios = [
   ...['empty', 'loading', 'error', 'offline'].map(state => ({ ...form, state })),
   { ...form, state: 'filled', prepare: page => typeItem(page, 'Calcium 500 mg') },
   { ...form, state: 'restricted', prepare: page => typeItem(page, 'Morphine 10 mg') },
-  { ...form, state: 'invalid', prepare: page => clickButton(page, 'Send to patient') },
+  { ...form, state: 'invalid', prepare: pressButtons('Send to patient') },
   { ...form, state: 'unconfirmed', params: { appointmentId: 'sample-appointment-requested' } },
   { ...record, state: 'filled' },
-  { ...record, state: 'order', prepare: page => clickButton(page, 'Order these medicines') },
+  { ...record, state: 'order', prepare: pressButtons('Order these medicines') },
 ];

@@ -1,8 +1,7 @@
 import { chooseRecordFile } from '../../preview/chooseRecordFile.js';
 import { LOCKED_PDF, SAMPLE_PAGE_PATHS } from '../../seed/records/samplePages.js';
 import { listQueryScenarios } from '../listQueryScenarios.js';
-
-const clickButton = (page, name) => page.getByRole('button', { name }).last().click();
+import { pressButtons } from '../scenarioSteps.js';
 
 const addPage = async (page, path, number = 1) => {
   await chooseRecordFile(page, path);
@@ -35,14 +34,14 @@ export const recordsScenarios = [
   },
 
   ...listQueryScenarios(report),
-  { ...report, state: 'zoom', prepare: page => clickButton(page, 'Open Page 1') },
-  { ...report, state: 'delete', prepare: page => clickButton(page, 'Delete record') },
+  { ...report, state: 'zoom', prepare: pressButtons('Open Page 1') },
+  { ...report, state: 'delete', prepare: pressButtons('Delete record') },
   { ...discharge, state: 'sharing' },
   {
     ...discharge,
     state: 'pdf',
     prepare: async page => {
-      await clickButton(page, 'Open Page 1');
+      await pressButtons('Open Page 1')(page);
       await page.locator('canvas').waitFor();
     },
   },
@@ -50,8 +49,8 @@ export const recordsScenarios = [
   { ...form, state: 'empty' },
   { ...form, state: 'filled', prepare: fillForm },
   { ...form, state: 'edit', params: discharge.params },
-  { ...form, state: 'invalid', prepare: page => clickButton(page, 'Save record') },
-  { ...form, state: 'condition', prepare: page => clickButton(page, 'Condition') },
+  { ...form, state: 'invalid', prepare: pressButtons('Save record') },
+  { ...form, state: 'condition', prepare: pressButtons('Condition') },
   {
     ...form,
     state: 'camera',
@@ -83,7 +82,7 @@ export const recordsScenarios = [
             onProgress(bytes.length * 0.8);
           });
       });
-      await clickButton(page, 'Save record');
+      await pressButtons('Save record')(page);
     },
   },
   {
@@ -92,7 +91,7 @@ export const recordsScenarios = [
     prepare: async page => {
       await fillForm(page);
       await page.context().setOffline(true);
-      await clickButton(page, 'Save record');
+      await pressButtons('Save record')(page);
     },
   },
 

@@ -1,4 +1,5 @@
 import { isOrderable } from '../catalogue/isOrderable.js';
+import { groupBy } from '../common/groupBy.js';
 import { MAX_CART_QUANTITY } from '../orders/limits.js';
 
 const DROPS_PER_ML = 20;
@@ -49,12 +50,15 @@ const planQuantity = (items, product) => {
  * prescription. A line holds only the prescribed product, and `issue` names any shortfall. Items of
  * the same product, such as the steps of a taper, share a line.
  */
-export const planOrder = (items, products) => {
-  const getKey = item => item.productId ?? item.name;
-  return [...new Set(items.map(getKey))].map(key => {
-    const lineItems = items.filter(item => getKey(item) === key);
+export const planOrder = (items, products) =>
+  groupBy(items, item => item.productId ?? item.name).map(lineItems => {
     const [{ name, productId }] = lineItems;
     const product = products.find(({ id }) => id === productId) ?? null;
-    return { key, name, product, neededCount: null, ...planQuantity(lineItems, product) };
+    return {
+      key: productId ?? name,
+      name,
+      product,
+      neededCount: null,
+      ...planQuantity(lineItems, product),
+    };
   });
-};

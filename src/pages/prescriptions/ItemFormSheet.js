@@ -5,12 +5,14 @@ import {
   FOOD_TIMINGS,
   MAX_MEDICINE_NAME_LENGTH,
 } from '@kushal/domain/prescriptions/schemas.js';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { validatePrescriptionItemForm } from '../../generated/prescriptionsValidators.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { BottomSheet } from '../../widgets/BottomSheet.js';
 import { Button } from '../../widgets/Button.js';
+import { ConfirmSheet } from '../../widgets/ConfirmSheet.js';
 import { ChoiceField } from '../../widgets/form/ChoiceField.js';
 import { FormField } from '../../widgets/form/FormField.js';
 import { FormTextField } from '../../widgets/form/FormTextField.js';
@@ -33,7 +35,8 @@ const toItem = values => ({
 /** Edits one medicine of a prescription while it is mounted. A typed one has no `productId`. */
 export const ItemFormSheet = ({ item, onSave, onClose }) => {
   const { t } = useTranslation('prescriptions');
-  const { control, handleSubmit } = useSchemaForm({
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const { control, formState, handleSubmit } = useSchemaForm({
     validate: validatePrescriptionItemForm,
     defaultValues: {
       ...item,
@@ -51,7 +54,7 @@ export const ItemFormSheet = ({ item, onSave, onClose }) => {
       isVisible
       title={item.productId ? item.name : t('item.title')}
       footer={<Button label={t('actions.done')} onPress={() => handleSubmit(onSave)()} />}
-      onClose={onClose}
+      onClose={formState.isDirty ? () => setIsConfirmingClose(true) : onClose}
     >
       {!item.productId && (
         <FormTextField
@@ -96,6 +99,15 @@ export const ItemFormSheet = ({ item, onSave, onClose }) => {
         name="foodTiming"
         label={t('item.foodTiming')}
         options={foodOptions}
+      />
+      <ConfirmSheet
+        isVisible={isConfirmingClose}
+        title={t('discard.title')}
+        message={t('discard.message')}
+        confirmLabel={t('discard.confirm')}
+        cancelLabel={t('discard.cancel')}
+        onConfirm={onClose}
+        onClose={() => setIsConfirmingClose(false)}
       />
     </BottomSheet>
   );

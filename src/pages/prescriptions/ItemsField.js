@@ -5,6 +5,7 @@ import {
 import { MAX_ITEM_COUNT } from '@kushal/domain/prescriptions/schemas.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { Button } from '../../widgets/Button.js';
 import { Card } from '../../widgets/Card.js';
@@ -15,6 +16,9 @@ import { PrescriptionItem } from '../../widgets/PrescriptionItem.js';
 import { Row } from '../../widgets/Row.js';
 import { ProductPickerSheet } from '../catalogue/ProductPickerSheet.js';
 import { ItemFormSheet } from './ItemFormSheet.js';
+
+/** iOS does not present a modal while it is dismissing another. */
+const PICKER_DISMISSAL_MS = Platform.OS === 'ios' ? 400 : 0;
 
 /** The times and the duration have no default, so the doctor always chooses them. */
 const NEW_ITEM = {
@@ -42,9 +46,12 @@ export const ItemsField = ({ value: items, onChange, error }) => {
   const selectProduct = product => {
     setIsPickerOpen(false);
     const { id: productId, name } = product;
-    if (isRestrictedMedicine(product))
+    if (isRestrictedMedicine(product)) {
       setRefusal({ reason: 'restricted_medicine', details: { name } });
-    else openDraft({ ...NEW_ITEM, productId, name, doseUnit: getDefaultDoseUnit(product) });
+      return;
+    }
+    const item = { ...NEW_ITEM, productId, name, doseUnit: getDefaultDoseUnit(product) };
+    setTimeout(() => openDraft(item), PICKER_DISMISSAL_MS);
   };
 
   const saveDraft = item => {

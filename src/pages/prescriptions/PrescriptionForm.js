@@ -41,7 +41,7 @@ export const PrescriptionForm = ({ appointment, doctor }) => {
 
     await writePrescription({ ...data, recordId, appointmentId: appointment.id }).unwrap();
     showToast({ message: t('form.sent', { name: appointment.patient.name }) });
-    navigation.replace(RECORD_ROUTES.SHARED_RECORD, { recordId });
+    if (navigation.isFocused()) navigation.replace(RECORD_ROUTES.SHARED_RECORD, { recordId });
   };
 
   return (

@@ -1,12 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestVisit } from '../../../tests/support/createTestShare.js';
+import { pressControl } from '../../../tests/support/interactions.js';
 import { setUpClient } from '../../../tests/support/setUpClient.js';
 import { PRESCRIPTION_ROUTES } from '../../routes/prescriptions.js';
 
 const { server, renderApp } = setUpClient();
-
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
 
 const openForm = async () => {
   const visit = await createTestVisit(server);
@@ -21,20 +20,20 @@ const openForm = async () => {
 const enterDirections = async () => {
   fireEvent.changeText(await screen.findByLabelText('Each dose'), '0.5');
   fireEvent.changeText(screen.getByLabelText('Days'), '৩০');
-  await pressButton('8:00 pm');
-  await pressButton('Before food');
-  await pressButton('Done');
+  await pressControl('8:00 pm');
+  await pressControl('Before food');
+  await pressControl('Done');
 };
 
 test("stores a catalogue medicine with its directions in the patient's records", async () => {
   const { patient } = await openForm();
 
-  await pressButton('Catalogue');
+  await pressControl('Catalogue');
   fireEvent.changeText(await screen.findByLabelText('Search medicines'), 'telvora 40');
   fireEvent.press(await screen.findByText('Telvora 40 Tablet'));
   await enterDirections();
   await screen.findByText('½ tablet · Before food · 30 days');
-  await pressButton('Send to patient');
+  await pressControl('Send to patient');
   await screen.findByText('Saved in the records of Rina Das.');
 
   const records = await server.listOwnDocuments('records', patient.id);
@@ -52,7 +51,7 @@ test("stores a catalogue medicine with its directions in the patient's records",
 test('refuses a typed narcotic beside its name', async () => {
   await openForm();
 
-  await pressButton('Type a name');
+  await pressControl('Type a name');
   fireEvent.changeText(screen.getByLabelText('Name and strength'), 'Morphine 10 mg');
   await enterDirections();
 
@@ -62,7 +61,17 @@ test('refuses a typed narcotic beside its name', async () => {
 test('asks for a medicine before sending', async () => {
   await openForm();
 
-  await pressButton('Send to patient');
+  await pressControl('Send to patient');
 
   expect(await screen.findByText('Add at least one medicine.')).toBeOnTheScreen();
+});
+
+test('asks before closing a medicine that is partly entered', async () => {
+  await openForm();
+  await pressControl('Type a name');
+  fireEvent.changeText(screen.getByLabelText('Name and strength'), 'Calcium');
+
+  await pressControl('Close');
+
+  expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
 });

@@ -32,8 +32,10 @@ export const AddRecordForm = ({ profileId, type, initialSource, returnTo }) => {
   const saveRecord = async data => {
     const recordId = upload.uploadId;
     const fileIds = await upload.uploadPages();
-    await dispatch(addRecord({ ...toDetails(data), id: recordId, fileIds }));
-    upload.keepFiles();
+    await upload.attachFiles(() =>
+      dispatch(addRecord({ ...toDetails(data), id: recordId, fileIds }))
+    );
+    if (!navigation.isFocused()) return;
     if (returnTo) navigation.popTo(returnTo, { savedRecordId: recordId }, { merge: true });
     else navigation.replace(RECORD_ROUTES.RECORD, { recordId });
   };

@@ -26,6 +26,9 @@ const ConditionList = ({ selectedCode, onSelect }) => {
       .toLowerCase()
       .includes(searchText.trim().toLowerCase());
 
+  const compareTitles = (first, second) =>
+    t(`conditions.${first}`).localeCompare(t(`conditions.${second}`));
+
   return (
     <>
       <Column style={styles.search}>
@@ -36,7 +39,7 @@ const ConditionList = ({ selectedCode, onSelect }) => {
         />
       </Column>
       <FlatList
-        data={CONDITION_CODES.filter(isMatch)}
+        data={CONDITION_CODES.filter(isMatch).sort(compareTitles)}
         keyExtractor={code => code}
         renderItem={({ item: code }) => (
           <RadioRow

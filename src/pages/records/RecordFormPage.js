@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { useGetRecordQuery } from '../../database/records/recordsApi.js';
 import { Page } from '../../widgets/Page.js';
 import { QueryView } from '../../widgets/QueryView.js';
 import { AddRecordForm } from './AddRecordForm.js';
 import { EditRecordForm } from './EditRecordForm.js';
+import { useOwnRecord } from './useOwnRecord.js';
 
 export const RecordFormPage = ({ route: { params } }) => {
   const { t } = useTranslation('records');
-  const query = useGetRecordQuery(params?.recordId, { skip: !params?.recordId });
+  const query = useOwnRecord(params?.recordId);
 
   if (!params?.recordId) return <AddRecordForm {...params} />;
   if (query.currentData) return <EditRecordForm record={query.currentData} />;

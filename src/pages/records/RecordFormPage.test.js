@@ -1,14 +1,15 @@
 import { DomainError } from '@kushal/domain/common/DomainError.js';
 import { MAX_UPLOAD_BYTES } from '@kushal/domain/records/files.js';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildFileBytes } from '../../../tests/support/createTestRecord.js';
+import { pressControl } from '../../../tests/support/interactions.js';
 import { setUpClient } from '../../../tests/support/setUpClient.js';
+import { setCartQuantity } from '../../actions/cart.js';
+import { ORDER_ROUTES } from '../../routes/orders.js';
 import { RECORD_ROUTES } from '../../routes/records.js';
 
 const { server, renderApp } = setUpClient();
-
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
 
 const openForm = async () => {
   const user = await server.createUser();
@@ -17,7 +18,7 @@ const openForm = async () => {
 
   const pickFile = bytes => {
     services.documentPicker.pickFile.mockResolvedValueOnce({ name: 'scan.jpg', bytes });
-    return pressButton('Choose a file');
+    return pressControl('Choose a file');
   };
   return { user, services, pickFile };
 };
@@ -25,17 +26,17 @@ const openForm = async () => {
 test('stores a rotated photo and a picked PDF as the pages of one record', async () => {
   const { user, services, pickFile } = await openForm();
 
-  await pressButton('Take a photo');
-  await pressButton('Capture page');
-  await pressButton('Rotate');
+  await pressControl('Take a photo');
+  await pressControl('Capture page');
+  await pressControl('Rotate');
   await screen.findByRole('button', { name: 'Rotate', busy: false });
-  await pressButton('Use this photo');
+  await pressControl('Use this photo');
   await pickFile(buildFileBytes(64, '%PDF-'));
   await screen.findByRole('button', { name: 'Page 2' });
-  await pressButton('Condition');
+  await pressControl('Condition');
   fireEvent.changeText(screen.getByLabelText('Name or ICD-10 code'), 'knee');
   fireEvent.press(screen.getByText('Knee arthritis'));
-  await pressButton('Save record');
+  await pressControl('Save record');
   await screen.findByRole('button', { name: 'Open Page 1 of 2' });
 
   const [record] = await server.listOwnDocuments('records', user.id);
@@ -51,9 +52,9 @@ test('keeps the form after a failed upload, and saves on the next press', async 
   await pickFile(buildFileBytes());
   await screen.findByRole('button', { name: 'Page 1' });
 
-  await pressButton('Save record');
+  await pressControl('Save record');
   await screen.findByText(/The pages could not be sent/);
-  await pressButton('Save record');
+  await pressControl('Save record');
   await screen.findByRole('button', { name: 'Open Page 1 of 1' });
 
   expect(await server.listOwnDocuments('records', user.id)).toMatchObject([
@@ -75,8 +76,21 @@ test('offers the settings when the camera permission is blocked', async () => {
   const { services } = await openForm();
   services.permissions.request.mockResolvedValue('blocked');
 
-  await pressButton('Take a photo');
-  await pressButton('Open settings');
+  await pressControl('Take a photo');
+  await pressControl('Open settings');
 
   expect(services.permissions.openSettings).toHaveBeenCalled();
+});
+
+test('hands a new prescription back to the cart', async () => {
+  const user = await server.createUser();
+  const product = await server.getDocument('products/sample-telvora-40');
+  const { store } = await renderApp({ user, route: { name: ORDER_ROUTES.CART } });
+  await act(() => store.dispatch(setCartQuantity({ product, quantity: 1 })));
+
+  for (const name of ['Upload', 'Take a photo', 'Capture page', 'Use this photo', 'Save record']) {
+    await pressControl(name);
+  }
+
+  expect(await screen.findByText('Prescription attached')).toBeOnTheScreen();
 });

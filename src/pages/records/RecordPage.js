@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { deleteRecord } from '../../actions/records.js';
-import { useGetRecordQuery } from '../../database/records/recordsApi.js';
+
 import { RECORD_ROUTES } from '../../routes/records.js';
 import { selectProfilesById } from '../../selectors/account.js';
 import { ConfirmSheet } from '../../widgets/ConfirmSheet.js';
@@ -15,6 +15,7 @@ import { PrescriptionActions } from '../prescriptions/PrescriptionActions.js';
 import { RecordContent } from './RecordContent.js';
 import { ShareToggles } from './ShareToggles.js';
 import { useEditedRecord } from './useEditedRecord.js';
+import { useOwnRecord } from './useOwnRecord.js';
 
 const OwnRecord = ({ record: storedRecord }) => {
   const record = useEditedRecord(storedRecord);
@@ -32,13 +33,13 @@ export const RecordPage = ({ navigation, route }) => {
   const { t } = useTranslation('records');
   const dispatch = useDispatch();
   const { recordId } = route.params;
-  const query = useGetRecordQuery(recordId);
+  const query = useOwnRecord(recordId);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const record = query.currentData;
 
   const deleteAndLeave = async () => {
     await dispatch(deleteRecord(recordId));
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   };
 
   const actions = record && (

@@ -6,6 +6,7 @@ import {
   createTestRecord,
 } from '../../../tests/support/createTestRecord.js';
 import { createTestShare, createTestVisit } from '../../../tests/support/createTestShare.js';
+import { pressControl } from '../../../tests/support/interactions.js';
 import { setUpClient } from '../../../tests/support/setUpClient.js';
 import { RECORD_ROUTES } from '../../routes/records.js';
 
@@ -16,8 +17,6 @@ const openRecord = ({ patient, record }) =>
     user: patient,
     route: { name: RECORD_ROUTES.RECORD, params: { recordId: record.id } },
   });
-
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('shares the record with a doctor whom the patient has visited', async () => {
   const visit = await createTestVisit(server);
@@ -46,11 +45,11 @@ test('says that revoking needs a connection, and still shows the share', async (
 test('shows an offline edit at once, and sends it after reconnecting', async () => {
   const visit = await createTestVisit(server);
   const { services } = await openRecord(visit);
-  await pressButton('Edit record');
+  await pressControl('Edit record');
   fireEvent.changeText(await screen.findByLabelText('Title'), 'Knee X-ray');
   act(() => services.networkMonitor.setOnline(false));
 
-  await pressButton('Save');
+  await pressControl('Save');
   await screen.findByText('Knee X-ray');
   act(() => services.networkMonitor.setOnline(true));
 
@@ -66,8 +65,8 @@ test('deletes the record after a confirmation', async () => {
   const visit = await createTestVisit(server);
   await openRecord(visit);
 
-  await pressButton('Delete record');
-  await pressButton('Delete');
+  await pressControl('Delete record');
+  await pressControl('Delete');
 
   await waitFor(async () => {
     expect(await server.listOwnDocuments('records', visit.patient.id)).toEqual([]);
@@ -86,10 +85,10 @@ test('asks for the password of a PDF again after a wrong one', async () => {
     fireEvent(screen.getByTestId('pdf-view'), 'error', { reason: 'password_required' });
   const submitPassword = async password => {
     fireEvent.changeText(screen.getByLabelText('Password'), password);
-    await pressButton('Open');
+    await pressControl('Open');
   };
 
-  await pressButton('Open Page 1 of 1');
+  await pressControl('Open Page 1 of 1');
   refusePassword();
   await submitPassword('wrong');
   refusePassword();

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestRecord } from '../../../tests/support/createTestRecord.js';
 import { createTestShare } from '../../../tests/support/createTestShare.js';
@@ -76,4 +76,16 @@ test('revokes a share from the page that shows who can see what', async () => {
 
   expect(await screen.findByText('No doctor can see your records')).toBeOnTheScreen();
   expect(await server.getDocument(sharePath)).toBeNull();
+});
+
+test('opens a listed record after the connection is lost', async () => {
+  const user = await server.createUser();
+  await createRecords(user, [{ title: 'Knee X-ray' }]);
+  const { services } = await renderApp({ user, route });
+  const card = await screen.findByText('Knee X-ray');
+  act(() => services.networkMonitor.setOnline(false));
+
+  fireEvent.press(card);
+
+  expect(await screen.findByRole('button', { name: 'Edit record' })).toBeOnTheScreen();
 });

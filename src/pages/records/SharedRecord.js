@@ -26,7 +26,7 @@ const GrantedRecord = ({ share: { recordId, patient } }) => {
  * Shows a record, read-only, while its share with `doctorId` exists. A revocation does not end a
  * listener on the record, so this follows the share and unmounts the record with it.
  */
-export const SharedRecord = ({ recordId, doctorId }) => {
+export const SharedRecord = ({ recordId, doctorId, onBack }) => {
   const { t } = useTranslation('records');
   const shareQuery = useWatchShareQuery({ recordId, doctorId });
 
@@ -36,6 +36,8 @@ export const SharedRecord = ({ recordId, doctorId }) => {
         pictogram="shield"
         title={t('doctor.revokedTitle')}
         message={t('doctor.revokedMessage')}
+        actionLabel={t('doctor.goBack')}
+        onAction={onBack}
       />
     );
   }

@@ -6,14 +6,18 @@ import { Page } from '../../widgets/Page.js';
 import { OnlineOnly } from './OnlineOnly.js';
 import { SharedRecord } from './SharedRecord.js';
 
-export const SharedRecordPage = ({ route }) => {
+export const SharedRecordPage = ({ navigation, route }) => {
   const { t } = useTranslation('records');
   const doctorId = useSelector(selectUserId);
 
   return (
     <Page title={t('doctor.recordTitle')}>
       <OnlineOnly>
-        <SharedRecord recordId={route.params.recordId} doctorId={doctorId} />
+        <SharedRecord
+          recordId={route.params.recordId}
+          doctorId={doctorId}
+          onBack={navigation.goBack}
+        />
       </OnlineOnly>
     </Page>
   );

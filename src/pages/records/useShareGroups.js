@@ -1,12 +1,13 @@
+import { groupBy } from '@kushal/domain/common/groupBy.js';
 import { useMemo } from 'react';
 
 import { sharesApi } from '../../database/records/sharesApi.js';
 import { usePagedLiveQuery } from '../../hooks/usePagedLiveQuery.js';
 
 const groupShares = (shares, groupField) =>
-  [...new Set(shares.map(share => share[groupField]))].map(id => ({
-    id,
-    shares: shares.filter(share => share[groupField] === id),
+  groupBy(shares, share => share[groupField]).map(group => ({
+    id: group[0][groupField],
+    shares: group,
   }));
 
 /** Pages through shares, newest first, as `{ id, shares }` for each value of `groupField`. */

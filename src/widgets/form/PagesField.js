@@ -1,8 +1,10 @@
 import { MAX_PAGE_COUNT } from '@kushal/domain/records/files.js';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../hooks/useServices.js';
+import { SPACING } from '../../styles/tokens.js';
 import { encodeDataUri } from '../../utilities/dataUri.js';
 import { preparePage } from '../../utilities/preparePage.js';
 import { reportAppError } from '../../utilities/toAppError.js';
@@ -79,7 +81,7 @@ export const PagesField = ({ upload, label, error, initialSource }) => {
       error={pickError ?? error}
     >
       {pages.length > 0 && (
-        <Row wrap>
+        <Row wrap style={styles.thumbnails}>
           {pages.map((page, index) => (
             <PageThumbnail
               key={page.id}
@@ -130,3 +132,7 @@ export const PagesField = ({ upload, label, error, initialSource }) => {
     </Field>
   );
 };
+
+const styles = StyleSheet.create({
+  thumbnails: { marginBottom: SPACING.sm },
+});
