@@ -18,7 +18,12 @@ export const OrderLine = ({ line: { name, product, quantity, neededCount, issue 
     <Row gap="md" align="flex-start" style={styles.line}>
       <Icon name={issue ? 'alert-outline' : 'check-circle'} color={color} />
       <Column fill>
-        <AppText variant="strong">{name}</AppText>
+        <Row wrap gap="xs" justify="space-between">
+          <AppText variant="strong">{name}</AppText>
+          {quantity > 0 && (
+            <AppText variant="strong">{formatPaise(product.pricePaise * quantity)}</AppText>
+          )}
+        </Row>
         {quantity > 0 && (
           <AppText
             variant="caption"
@@ -30,21 +35,22 @@ export const OrderLine = ({ line: { name, product, quantity, neededCount, issue 
             {t(`order.issues.${issue}`, { neededCount, quantity })}
           </AppText>
         )}
+        {quantity === 0 && (
+          <Button
+            variant="outlined"
+            isCompact
+            icon="magnify"
+            label={t('order.search')}
+            onPress={() => onSearch(name)}
+            style={styles.searchButton}
+          />
+        )}
       </Column>
-      {quantity > 0 ? (
-        <AppText variant="strong">{formatPaise(product.pricePaise * quantity)}</AppText>
-      ) : (
-        <Button
-          variant="outlined"
-          isCompact
-          label={t('order.search')}
-          onPress={() => onSearch(name)}
-        />
-      )}
     </Row>
   );
 };
 
 const styles = StyleSheet.create({
+  searchButton: { alignSelf: 'flex-start', marginTop: SPACING.sm },
   line: { paddingVertical: SPACING.md },
 });

@@ -121,5 +121,5 @@ export const RecordsPage = ({ navigation }) => {
 };
 
 const styles = StyleSheet.create({
-  headerButton: { marginRight: SPACING.sm },
+  headerButton: { maxWidth: '55%', marginRight: SPACING.sm },
 });

@@ -31,7 +31,7 @@ export const PhotoReview = ({ page, onAccept, onRetake }) => {
         label={t('capture.reviewTitle')}
       />
       <ModalFooter>
-        <Row>
+        <Row wrap>
           <Button
             fill
             variant="outlined"
