@@ -7,6 +7,7 @@ import { Linking } from 'react-native';
 import { FACILITY_ROUTES } from '../../src/routes/facilities.js';
 import { buildFacilityFields } from '../support/buildTestFacility.js';
 import { createFakeDeviceServices } from '../support/createFakeDeviceServices.js';
+import { enterText, pressControl } from '../support/interactions.js';
 import { setUpClient } from '../support/setUpClient.js';
 
 const { server, renderApp } = setUpClient();
@@ -19,9 +20,6 @@ const NEAREST_TO_BALLYGUNGE = [
   'Palash Heart Institute',
   'Shiuli Nursing Home',
 ];
-
-const pressButton = async (name, container = screen) =>
-  fireEvent.press(await container.findByRole('button', { name }));
 
 const listNames = () => screen.getAllByTestId('facility-name').map(text => text.props.children);
 
@@ -41,7 +39,7 @@ test('acceptance check 11: with location denied, Emergency asks for a pin code a
   await renderApp({ route, pinCode: null });
 
   await screen.findByText('Location is not allowed. Enter your pin code instead.');
-  fireEvent.changeText(screen.getByLabelText('Pin code'), '700019');
+  await enterText('Pin code', '700019');
 
   await waitForFirstNames(NEAREST_TO_BALLYGUNGE);
 });
@@ -51,9 +49,9 @@ test('dials 112 on a fresh install with no network, location or account', async 
   device.networkMonitor.setOnline(false);
   await renderApp({ device, isOnboarded: false });
 
-  await pressButton('Emergency');
-  await pressButton('Call ambulance');
-  await pressButton('Call 112');
+  await pressControl('Emergency');
+  await pressControl('Call ambulance');
+  await pressControl('Call 112');
 
   expect(device.linking.openUrl.mock.calls).toEqual([['tel:112'], ['tel:112']]);
 });
@@ -92,9 +90,9 @@ test('dials the nearest open ambulance in two taps from Home', async () => {
   const { phone } = await server.getDocument('facilities/sample-ambulance-pakshiraj');
   await renderApp({ device });
 
-  await pressButton('Emergency');
+  await pressControl('Emergency');
   await screen.findByText('Pakshiraj Ambulance Service');
-  await pressButton('Call ambulance');
+  await pressControl('Call ambulance');
 
   expect(device.linking.openUrl).toHaveBeenCalledWith(`tel:${phone}`);
 });
@@ -104,9 +102,9 @@ test('starts directions to the nearest open low-cost hospital in two taps from H
   const { lat, lng } = await server.getDocument('facilities/sample-hospital-lakeside');
   await renderApp({ device });
 
-  await pressButton('Emergency');
+  await pressControl('Emergency');
   const [card] = await screen.findAllByTestId('facility-card');
-  await pressButton('Directions', within(card));
+  fireEvent.press(within(card).getByRole('button', { name: 'Directions' }));
 
   expect(card).toHaveTextContent(/Nearest low-cost hospital open now/);
   expect(device.linking.openUrl).toHaveBeenCalledWith(expect.stringContaining(`${lat},${lng}`));
@@ -128,7 +126,7 @@ test('accepts a pin code while the device is still searching for its position', 
   );
   await renderApp({ route, device, pinCode: null });
 
-  fireEvent.changeText(await screen.findByLabelText('Pin code'), '৭০০০১৯');
+  await enterText('Pin code', '৭০০০১৯');
   failSearch();
 
   await waitForFirstNames(NEAREST_TO_BALLYGUNGE);
@@ -138,10 +136,10 @@ test('accepts a pin code while the device is still searching for its position', 
 test('offers the localities after an unknown pin code', async () => {
   await renderApp({ route });
 
-  fireEvent.changeText(await screen.findByLabelText('Pin code'), '110001');
+  await enterText('Pin code', '110001');
   await screen.findByText(/We do not know this pin code/);
-  await pressButton('Choose locality');
-  fireEvent.changeText(screen.getByLabelText('Locality or pin code'), 'behala');
+  await pressControl('Choose locality');
+  await enterText('Locality or pin code', 'behala');
   fireEvent.press(await screen.findByText('Behala'));
 
   await waitForFirstNames(['Chhatim Seva Sadan']);
@@ -150,7 +148,7 @@ test('offers the localities after an unknown pin code', async () => {
 test('applies a filter to the map and the list together', async () => {
   await renderApp({ route, device: createDeviceAt(BALLYGUNGE) });
 
-  await pressButton('Hospitals');
+  await pressControl('Hospitals');
   fireEvent.press(screen.getByText('Blood banks'));
 
   await waitForFirstNames(['Jaba Blood Centre']);

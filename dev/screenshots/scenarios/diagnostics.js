@@ -1,9 +1,9 @@
+import { emptyPagedQuery } from '../emptyPagedQuery.js';
 import { listQueryScenarios } from '../listQueryScenarios.js';
+import { pressButtons } from '../scenarioSteps.js';
 
 const LAB = { facilityId: 'sample-lab-doel' };
 const LAB_TEST = { testId: 'sample-test-doel-lipid' };
-
-const pressButton = name => page => page.getByRole('button', { name, exact: true }).last().click();
 
 const searchFor = text => page =>
   page.getByRole('textbox', { name: 'Search for a test or lab' }).fill(text);
@@ -26,14 +26,18 @@ export const diagnosticsScenarios = [
   { route: 'Diagnostics', state: 'error', isOnboarded: false },
   { route: 'Diagnostics', state: 'search', prepare: searchFor('sugar') },
   { route: 'Diagnostics', state: 'empty', prepare: searchFor('zzz') },
-  ...listQueryScenarios({ route: 'Lab', params: LAB }),
+  ...listQueryScenarios({
+    route: 'Lab',
+    params: LAB,
+    empty: { prepare: page => emptyPagedQuery(page, 'listLabTests') },
+  }),
   ...listQueryScenarios({
     route: 'TestPrices',
     params: { testKey: 'lipid profile', name: 'Lipid profile' },
     empty: { params: { testKey: 'mri brain', name: 'MRI brain' } },
   }),
   ...listQueryScenarios(visitForm),
-  { ...visitForm, state: 'invalid', prepare: pressButton('Send request') },
+  { ...visitForm, state: 'invalid', prepare: pressButtons('Send request') },
   {
     ...visitForm,
     state: 'homeCollection',
@@ -48,13 +52,13 @@ export const diagnosticsScenarios = [
   ...listQueryScenarios({ route: 'LabRequestQueue', login: 'operator' }),
   ...listQueryScenarios(operatorRequest('requested')),
   ...['scheduled', 'done'].map(operatorRequest),
-  { ...operatorRequest('requested'), state: 'scheduling', prepare: pressButton('Schedule') },
-  { ...operatorRequest('requested'), state: 'declining', prepare: pressButton('Cancel request') },
+  { ...operatorRequest('requested'), state: 'scheduling', prepare: pressButtons('Schedule') },
+  { ...operatorRequest('requested'), state: 'declining', prepare: pressButtons('Cancel request') },
   {
     ...operatorRequest('done'),
     page: 'LabReport',
     state: 'empty',
-    prepare: pressButton('Attach report'),
+    prepare: pressButtons('Attach report'),
   },
   ...listQueryScenarios({ route: 'LabTestAdmin', login: 'operator' }),
   ...listQueryScenarios({

@@ -1,10 +1,9 @@
 import { listQueryScenarios } from '../listQueryScenarios.js';
+import { pressButtons } from '../scenarioSteps.js';
 
 const HOSPITAL = { facilityId: 'sample-hospital-lakeside' };
 const LAB = { facilityId: 'sample-lab-tuntuni' };
 const PENDING_HOSPITAL = { facilityId: 'sample-hospital-kash' };
-
-const pressButton = name => page => page.getByRole('button', { name, exact: true }).last().click();
 
 const allowLocation = async (page, position = { latitude: 22.528, longitude: 88.366 }) => {
   await page.context().grantPermissions(['geolocation']);
@@ -15,7 +14,7 @@ const locateInBallygunge = page => allowLocation(page);
 
 const previewImport = async page => {
   const fileChooser = page.waitForEvent('filechooser');
-  await pressButton('Choose a file')(page);
+  await pressButtons('Choose a file')(page);
   await (await fileChooser).setFiles('dev/samples/facilities.csv');
   await page.getByText('Row 6').waitFor();
 };
@@ -34,12 +33,12 @@ export const facilitiesScenarios = [
     state: 'unknownPinCode',
     prepare: page => page.getByRole('textbox', { name: 'Pin code' }).fill('110001'),
   },
-  { route: 'Emergency', state: 'localities', prepare: pressButton('Choose locality') },
-  { ...emergency, state: 'typeFilter', prepare: pressButton('Hospitals') },
+  { route: 'Emergency', state: 'localities', prepare: pressButtons('Choose locality') },
+  { ...emergency, state: 'typeFilter', prepare: pressButtons(/^Hospitals$/) },
   {
     ...emergency,
     state: 'markerSelected',
-    prepare: pressButton('Palash Heart Institute'),
+    prepare: pressButtons(/^Palash Heart Institute$/),
   },
   {
     route: 'Emergency',
@@ -51,7 +50,7 @@ export const facilitiesScenarios = [
     state: 'empty',
     setUp: page => allowLocation(page, { latitude: 22.76, longitude: 88.37 }),
     prepare: async page => {
-      await pressButton('Distance')(page);
+      await pressButtons('Distance')(page);
       await page.getByText('Within 2 km').click();
     },
   },
@@ -63,6 +62,7 @@ export const facilitiesScenarios = [
     state: 'weeklyHours',
     prepare: page => page.getByText('Last updated').scrollIntoViewIfNeeded(),
   },
+  { route: 'Facility', params: { facilityId: 'sample-blood_bank-rangan' }, state: 'unknownHours' },
   { route: 'Facility', params: { facilityId: 'withdrawn' }, state: 'empty' },
   ...listQueryScenarios({
     ...operator,
@@ -80,10 +80,10 @@ export const facilitiesScenarios = [
     route: 'FacilityReview',
     params: PENDING_HOSPITAL,
     state: 'confirming',
-    prepare: pressButton('Verify'),
+    prepare: pressButtons('Verify'),
   },
   ...listQueryScenarios({ ...operator, route: 'FacilityForm', params: LAB, empty: { params: {} } }),
-  { ...operator, route: 'FacilityForm', state: 'invalid', prepare: pressButton('Save') },
+  { ...operator, route: 'FacilityForm', state: 'invalid', prepare: pressButtons('Save') },
   {
     ...operator,
     route: 'FacilityForm',

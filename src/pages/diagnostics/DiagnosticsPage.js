@@ -1,15 +1,13 @@
 import { buildNameKey } from '@kushal/domain/facilities/buildNameKey.js';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { DIAGNOSTIC_ROUTES } from '../../routes/diagnostics.js';
 import { selectNearbyFacilities, selectPosition } from '../../selectors/facilities.js';
-import { SPACING } from '../../styles/tokens.js';
 import { AppText } from '../../widgets/AppText.js';
-import { Button } from '../../widgets/Button.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
+import { HeaderLink } from '../../widgets/HeaderLink.js';
 import { LastUpdated } from '../../widgets/LastUpdated.js';
 import { Page } from '../../widgets/Page.js';
 import { PagedList } from '../../widgets/PagedList.js';
@@ -53,12 +51,10 @@ export const DiagnosticsPage = ({ navigation }) => {
       title={t('title')}
       isScrollable={false}
       actions={
-        <Button
-          variant="text"
+        <HeaderLink
           icon="clipboard-text-clock-outline"
           label={t('requests.title')}
           onPress={() => navigation.navigate(DIAGNOSTIC_ROUTES.LAB_REQUESTS)}
-          style={styles.requestsButton}
         />
       }
       toolbar={
@@ -95,5 +91,3 @@ export const DiagnosticsPage = ({ navigation }) => {
     </Page>
   );
 };
-
-const styles = StyleSheet.create({ requestsButton: { maxWidth: '45%', marginRight: SPACING.sm } });

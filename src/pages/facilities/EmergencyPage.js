@@ -1,10 +1,8 @@
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { APPOINTMENT_ROUTES } from '../../routes/appointments.js';
-import { SPACING } from '../../styles/tokens.js';
-import { Button } from '../../widgets/Button.js';
+import { HeaderLink } from '../../widgets/HeaderLink.js';
 import { Page } from '../../widgets/Page.js';
 import { EmergencyCallButtons } from './EmergencyCallButtons.js';
 import { FacilityFinder } from './FacilityFinder.js';
@@ -20,12 +18,10 @@ export const EmergencyPage = ({ navigation }) => {
       offlineMessage={t('emergency.offline')}
       isScrollable={false}
       actions={
-        <Button
-          variant="text"
+        <HeaderLink
           icon="baby-face-outline"
           label={t('emergency.forChild')}
           onPress={() => navigation.navigate(APPOINTMENT_ROUTES.PAEDIATRIC_EMERGENCY)}
-          style={styles.childButton}
         />
       }
       toolbar={<EmergencyCallButtons />}
@@ -34,5 +30,3 @@ export const EmergencyPage = ({ navigation }) => {
     </Page>
   );
 };
-
-const styles = StyleSheet.create({ childButton: { maxWidth: '45%', marginRight: SPACING.sm } });

@@ -1,12 +1,25 @@
+import { StyleSheet, View } from 'react-native';
+
+import { COLORS, RADII } from '../../styles/tokens.js';
+import { Icon } from '../../widgets/Icon.js';
 import { Pictogram } from '../../widgets/Pictogram.js';
 
-const PICTOGRAMS = {
-  hospital: 'hospital',
-  lab: 'labFlask',
-  ambulance: 'ambulance',
-  blood_bank: 'drops',
-};
+const PICTOGRAMS = { hospital: 'hospital', lab: 'labFlask', ambulance: 'ambulance' };
 
-export const FacilityIcon = ({ type, size }) => (
-  <Pictogram name={PICTOGRAMS[type]} tone="primary" size={size} />
-);
+export const FacilityIcon = ({ type, size }) =>
+  type === 'blood_bank' ? (
+    <View style={[styles.tile, { width: size, height: size }]}>
+      <Icon name="water" size={size * 0.75} color="illustration" />
+    </View>
+  ) : (
+    <Pictogram name={PICTOGRAMS[type]} tone="primary" size={size} />
+  );
+
+const styles = StyleSheet.create({
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.control,
+    backgroundColor: COLORS.primaryTint,
+  },
+});

@@ -46,7 +46,7 @@ export const PinCodeCard = ({ locator: { error, isLocating, chooseArea, locateDe
       <AppText variant="captionStrong" aria-live="polite">
         {error && !isLocating ? getErrorMessage(error) : t('position.locating')}
       </AppText>
-      <Row align="stretch">
+      <Row wrap align="stretch">
         <InputBox
           aria-label={t('position.pinCode')}
           placeholder={t('position.pinCode')}
@@ -60,7 +60,7 @@ export const PinCodeCard = ({ locator: { error, isLocating, chooseArea, locateDe
           hasError={Boolean(inputError)}
           style={styles.input}
         />
-        <Button label={t('position.showNearest')} onPress={() => submitPinCode(text)} />
+        <Button fill label={t('position.showNearest')} onPress={() => submitPinCode(text)} />
       </Row>
       {inputError && (
         <AppText variant="caption" color="error" role="alert">
@@ -92,5 +92,5 @@ export const PinCodeCard = ({ locator: { error, isLocating, chooseArea, locateDe
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingBottom: SPACING.xs },
-  input: { flex: 1 },
+  input: { flex: 1, minWidth: 110 },
 });

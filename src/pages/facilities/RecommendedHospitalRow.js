@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useLinks } from '../../hooks/useLinks.js';
@@ -16,8 +17,8 @@ export const RecommendedHospitalRow = ({ facility, distanceKm }) => {
 
   return (
     <Card tone="primary" testID="recommended-hospital">
-      <Row>
-        <Column fill>
+      <Row wrap>
+        <Column fill style={styles.summary}>
           <AppText variant="label" color="primary">
             {t('emergency.recommended')}
           </AppText>
@@ -34,3 +35,6 @@ export const RecommendedHospitalRow = ({ facility, distanceKm }) => {
     </Card>
   );
 };
+
+// With large text, the button moves below the summary.
+const styles = StyleSheet.create({ summary: { minWidth: '50%' } });

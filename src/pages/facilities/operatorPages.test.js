@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { enterText, pressControl } from '../../../tests/support/interactions.js';
 import { setUpClient } from '../../../tests/support/setUpClient.js';
 import { DOCTOR_ROUTES } from '../../routes/doctors.js';
 import { FACILITY_ROUTES } from '../../routes/facilities.js';
@@ -10,8 +11,6 @@ const { server, renderApp } = setUpClient();
 
 /** Far from the seeded facilities, so that other tests' nearest facilities stay the same. */
 const POSITION = { lat: 22.0, lng: 88.1 };
-
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
 
 const renderAsOperator = async (name, params) =>
   renderApp({ user: await server.createUser({ role: 'operator' }), route: { name, params } });
@@ -23,15 +22,15 @@ test('adds a facility with a map position and overnight hours, then verifies it'
   const name = `Night Clinic ${randomUUID()}`;
   await renderAsOperator(FACILITY_ROUTES.FACILITY_FORM);
 
-  fireEvent.changeText(await screen.findByLabelText('Name'), name);
-  fireEvent.changeText(screen.getByLabelText('Phone'), '033 2000 0001');
+  await enterText('Name', name);
+  await enterText('Phone', '033 2000 0001');
   fireEvent(screen.getByTestId('map-view'), 'pressPosition', POSITION);
-  await pressButton('Add hours');
-  await pressButton('Closes');
+  await pressControl('Add hours');
+  await pressControl('Closes');
   fireEvent(screen.getByTestId('date-picker'), 'confirm', new Date(2027, 0, 11, 2, 0));
-  await pressButton('Save');
-  await pressButton('Verify');
-  await pressButton('Yes, list it');
+  await pressControl('Save');
+  await pressControl('Verify');
+  await pressControl('Yes, list it');
 
   await screen.findByText('Verified');
   expect(await findFacilities(name)).toMatchObject([
@@ -47,9 +46,9 @@ test('adds a facility with a map position and overnight hours, then verifies it'
 test('shows an error beside coordinates that are outside the region', async () => {
   await renderAsOperator(FACILITY_ROUTES.FACILITY_FORM);
 
-  fireEvent.changeText(await screen.findByLabelText('Latitude'), '28.63');
-  fireEvent.changeText(screen.getByLabelText('Longitude'), '77.22');
-  await pressButton('Save');
+  await enterText('Latitude', '28.63');
+  await enterText('Longitude', '77.22');
+  await pressControl('Save');
 
   expect(await screen.findByText('This is more than 100 km from Kolkata.')).toBeOnTheScreen();
 });
@@ -59,7 +58,7 @@ describe('import', () => {
     const { services } = await renderAsOperator(FACILITY_ROUTES.FACILITY_IMPORT);
     const bytes = new TextEncoder().encode(text);
     services.documentPicker.pickFile.mockResolvedValue({ name: 'facilities.csv', bytes });
-    await pressButton('Choose a file');
+    await pressControl('Choose a file');
   };
 
   test('previews a refused row, and imports the other as unverified', async () => {
@@ -67,7 +66,7 @@ describe('import', () => {
     await chooseCsv(`name,type,lat,lng,phone\n${name},lab,22,88.1,102\nFar,lab,28.6,77.2,102`);
 
     await screen.findByText(/28.6, 77.2 is more than 100 km from Kolkata/);
-    await pressButton('Import 1 facility');
+    await pressControl('Import 1 facility');
 
     await screen.findByText('1 facility added');
     expect(await findFacilities(name)).toMatchObject([{ verification: 'pending' }]);
@@ -92,11 +91,11 @@ test('finds a facility by its type and the start of its name', async () => {
   await renderAsOperator(FACILITY_ROUTES.FACILITY_ADMIN);
   await screen.findByText('Babui Diagnostic Centre');
 
-  await pressButton('Labs');
-  fireEvent.changeText(screen.getByLabelText('Search by name'), 'TUN');
+  await pressControl('Labs');
+  await enterText('Search by name', 'TUN');
 
   await waitFor(() => {
-    expect(screen.queryByText('Babui Diagnostic Centre')).toBeNull();
+    expect(screen.queryByText('Babui Diagnostic Centre')).not.toBeOnTheScreen();
     expect(screen.getByText('Tuntuni Path Lab')).toBeOnTheScreen();
   });
 });
