@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { describeDose, joinDetails } from '../../localization/describeReminder.js';
+import { SPACING } from '../../styles/tokens.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Button } from '../../widgets/Button.js';
 import { Column } from '../../widgets/Column.js';
@@ -20,8 +21,8 @@ export const DueTodayRow = ({ dose, isToday, onSelect }) => {
   const familyName = useFamilyName(dose.reminder.profileId);
 
   return (
-    <Row>
-      <Column fill>
+    <Row wrap justify="flex-end" style={styles.row}>
+      <Column style={styles.details}>
         <ListRow
           leading={
             <Column align="center" style={styles.time}>
@@ -53,5 +54,8 @@ export const DueTodayRow = ({ dose, isToday, onSelect }) => {
 
 const styles = StyleSheet.create({
   time: { minWidth: 44 },
-  button: { maxWidth: '40%' },
+  row: { rowGap: 0 },
+  // With large text the button no longer fits beside this width, and moves below.
+  details: { flexGrow: 1, flexBasis: 150 },
+  button: { marginVertical: SPACING.sm },
 });

@@ -61,7 +61,7 @@ const buildCourseForm = ({ item, profileId, firstDate, now }, t) => {
  */
 export const PrescriptionCourses = ({ record }) => {
   const { t } = useTranslation('reminders');
-  const { formatDate } = useFormatters();
+  const { formatDate, formatDay } = useFormatters();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const showToast = useToast();
@@ -74,7 +74,7 @@ export const PrescriptionCourses = ({ record }) => {
     const id = `${record.id}_${index}`;
     const form = buildCourseForm({ item, profileId: record.profileId, firstDate, now }, t);
     const isRunning = Boolean(findRunningReminder(reminders, form, now));
-    return { id, form, isRunning, isSelected: choices[id] ?? !isRunning };
+    return { id, form, dayCount: item.dayCount, isRunning, isSelected: choices[id] ?? !isRunning };
   });
   const selectedCourses = courses.filter(({ isSelected }) => isSelected);
 
@@ -104,7 +104,7 @@ export const PrescriptionCourses = ({ record }) => {
         })}
       />
       <Card isList>
-        {courses.map(({ id, form, isRunning, isSelected }) => (
+        {courses.map(({ id, form, dayCount, isRunning, isSelected }) => (
           <ListRow
             key={id}
             role="checkbox"
@@ -115,7 +115,10 @@ export const PrescriptionCourses = ({ record }) => {
             subtitle={[
               describeDose(form, t),
               describeTimes(form, t),
-              `${formatDate(form.startDate)} – ${formatDate(form.endDate)}`,
+              t('prescription.course', {
+                count: dayCount,
+                day: formatDay(form.startDate, getLocalDate(now)),
+              }),
             ].join('\n')}
             trailing={
               <Icon
