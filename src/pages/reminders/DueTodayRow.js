@@ -43,7 +43,7 @@ export const DueTodayRow = ({ dose, isToday, onSelect }) => {
         <Button
           isCompact
           variant="outlined"
-          label={t('markTakenShort')}
+          label={t('markTaken')}
           onPress={() => answerDose(dose, 'taken')}
           style={styles.button}
         />
