@@ -28,7 +28,7 @@ export const ConfirmationFooter = ({ products, selectedIds, onSelect }) => {
       <Button
         fill
         variant="outlined"
-        label={t(count > 0 ? 'actions.clear' : 'confirmation.selectListed')}
+        label={t(count > 0 ? 'confirmation.clearSelection' : 'confirmation.selectListed')}
         onPress={() => onSelect(count > 0 ? [] : listedIds)}
       />
       <Button

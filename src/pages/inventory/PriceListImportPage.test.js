@@ -1,15 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { DomainError } from '@kushal/domain/common/DomainError.js';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createFakeDeviceServices } from '../../../tests/support/createFakeDeviceServices.js';
+import { pressControl } from '../../../tests/support/interactions.js';
 import { setUpClient } from '../../../tests/support/setUpClient.js';
 import { INVENTORY_ROUTES } from '../../routes/inventory.js';
 
 const { server, renderApp } = setUpClient();
-
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
 
 const chooseFile = async (pickFile, device = createFakeDeviceServices()) => {
   await renderApp({
@@ -18,7 +17,7 @@ const chooseFile = async (pickFile, device = createFakeDeviceServices()) => {
     device,
     overrides: { documentPicker: { pickFile } },
   });
-  await pressButton('Choose a file');
+  await pressControl('Choose a file');
 };
 
 const pickCsv = text => async () => ({ name: 'prices.csv', bytes: Buffer.from(text) });
@@ -33,7 +32,7 @@ test('shows a refused row with its number and cause', async () => {
 test('shows which column is not used', async () => {
   await chooseFile(pickCsv('Name,MRP,Rate\nBalm,85,60'));
 
-  await pressButton(/Using 2 of 3/);
+  await pressControl(/Using 2 of 3/);
 
   expect(await screen.findByText('Not used')).toBeOnTheScreen();
 });
@@ -44,11 +43,11 @@ test('continues an import that lost its connection', async () => {
   await chooseFile(pickCsv(`Name,MRP\n${name},85`), device);
   await screen.findByText(name);
   act(() => device.networkMonitor.setOnline(false));
-  await pressButton('Import 1 product');
+  await pressControl('Import 1 product');
   await screen.findByText('The import stopped');
   act(() => device.networkMonitor.setOnline(true));
 
-  await pressButton('Continue');
+  await pressControl('Continue');
 
   await screen.findByText('Price list imported');
   const products = server.services.firestore.collection('products');
