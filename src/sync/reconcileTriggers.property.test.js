@@ -150,6 +150,8 @@ test.each([
   };
 
   await fc.assert(fc.asyncProperty(scenarioArbitrary, runScenario), {
+    // Shrinking replays 90 days for each candidate and takes minutes; the seed reproduces a failure.
+    endOnFailure: true,
     // In the background each of some 500 deliveries in a run reconciles again.
     numRuns: runsInBackground ? 3 : 50,
   });
