@@ -50,6 +50,7 @@ export const catalogueScenarios = [
   ),
   buildSearchScenario('filteredEmpty', { query: 'telvora', category: 'cosmetic' }),
   buildSearchScenario('doctors', { query: 'sen', includesDoctors: true }),
+  buildSearchScenario('doctorsAndProducts', { query: 'skin', includesDoctors: true }),
 
   ...listQueryScenarios({ route: PRODUCT, params: { productId: 'sample-telvora-40' } }),
   buildProductScenario('inCart', 'sample-febrinor-500', {

@@ -27,6 +27,14 @@ test('adds the product to the cart and raises its quantity', async () => {
   expect(selectCartQuantity(store.getState(), 'sample-parasure-650')).toBe(2);
 });
 
+test('starts a reminder from the product', async () => {
+  await openProduct('sample-glucorin-500', { user: await server.createUser() });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Set reminder' }));
+
+  expect(await screen.findByDisplayValue(/Glucorin 500/)).toBeOnTheScreen();
+});
+
 test.each([
   ['sample-febrinor-650', 'Out of stock'],
   ['sample-morvana-10', 'Not sold online'],

@@ -52,6 +52,12 @@ test('finds a salt despite a typo, and shows the term that it used', async () =>
   expect(screen.getByText('Showing results for paracetamol 650')).toBeOnTheScreen();
 });
 
+test("lists matching doctors in Home's search", async () => {
+  await openSearch({ query: 'ananya sen', includesDoctors: true });
+
+  expect(await screen.findByText('Dr Ananya Sen')).toBeOnTheScreen();
+});
+
 test('applies every filter together', async () => {
   await openSearch({ query: 'telmisartan' });
 

@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef } from 'react';
+import { memo, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
@@ -7,11 +7,16 @@ import { AppText } from '../../widgets/AppText.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
 import { PagedList } from '../../widgets/PagedList.js';
 import { Row } from '../../widgets/Row.js';
+import { SectionHeader } from '../../widgets/SectionHeader.js';
 import { Skeleton } from '../../widgets/Skeleton.js';
+import { DoctorMatches } from '../doctors/DoctorMatches.js';
+import { useDoctorSearch } from '../doctors/useDoctorSearch.js';
 import { CorrectedTerm } from './CorrectedTerm.js';
 import { renderProductCard } from './ProductCard.js';
 import { useProductSearch } from './useProductSearch.js';
 import { useRecentSearchRecorder } from './useRecentSearchRecorder.js';
+
+const MIN_DOCTOR_QUERY_LENGTH = 3;
 
 const SearchStatus = ({ isOutdated, correctedTerm }) => {
   const { t } = useTranslation('catalogue');
@@ -25,38 +30,60 @@ const SearchStatus = ({ isOutdated, correctedTerm }) => {
   );
 };
 
-/** The products for `text` and `filters`. `onClearFilters` is null when no filter is in use. */
-export const SearchResults = memo(({ text, filters, onClearFilters, onClearText }) => {
+const NoResults = ({ onClearFilters, onClearText }) => {
+  const { t } = useTranslation('catalogue');
+
+  return (
+    <EmptyState
+      pictogram="search"
+      title={t('search.emptyTitle')}
+      message={t(onClearFilters ? 'search.emptyFilteredMessage' : 'search.emptyMessage')}
+      actionLabel={t(onClearFilters ? 'filters.clear' : 'search.searchAgain')}
+      onAction={onClearFilters ?? onClearText}
+    />
+  );
+};
+
+const useHasDoctorMatches = (text, includesDoctors) => {
+  const skip = !includesDoctors || text.length < MIN_DOCTOR_QUERY_LENGTH;
+  const criteria = useMemo(() => ({ text }), [text]);
+  return useDoctorSearch(criteria, { skip }).matchCount > 0 && !skip;
+};
+
+/**
+ * The products for `text` and `filters`, below the matching doctors with `includesDoctors`.
+ * `onClearFilters` is null when no filter is in use.
+ */
+export const SearchResults = memo(({ text, filters, includesDoctors, ...emptyActions }) => {
   const { t } = useTranslation('catalogue');
   const listRef = useRef(null);
   const search = useProductSearch({ text, filters });
   const { isOutdated, correctedTerm } = search;
-  useRecentSearchRecorder(!isOutdated && search.currentData?.length > 0 ? text : null);
+  const hasProducts = search.currentData?.length > 0;
+  const hasDoctors = useHasDoctorMatches(text, includesDoctors);
+  const hasStatus = isOutdated || Boolean(correctedTerm);
+  useRecentSearchRecorder(hasDoctors || (hasProducts && !isOutdated) ? text : null);
 
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [text, filters]);
+
+  const header = (
+    <>
+      {hasDoctors && <DoctorMatches query={text} />}
+      {hasDoctors && hasProducts && <SectionHeader title={t('tabs.Medicines')} />}
+      {hasStatus && <SearchStatus isOutdated={isOutdated} correctedTerm={correctedTerm} />}
+    </>
+  );
 
   return (
     <PagedList
       ref={listRef}
       query={search}
       renderItem={renderProductCard}
-      header={
-        (isOutdated || correctedTerm) && (
-          <SearchStatus isOutdated={isOutdated} correctedTerm={correctedTerm} />
-        )
-      }
+      header={hasDoctors || hasStatus ? header : null}
       skeleton={<Skeleton hasFooter />}
-      emptyState={
-        <EmptyState
-          pictogram="search"
-          title={t('search.emptyTitle')}
-          message={t(onClearFilters ? 'search.emptyFilteredMessage' : 'search.emptyMessage')}
-          actionLabel={t(onClearFilters ? 'filters.clear' : 'search.searchAgain')}
-          onAction={onClearFilters ?? onClearText}
-        />
-      }
+      emptyState={hasDoctors ? null : <NoResults {...emptyActions} />}
       keyboardDismissMode="on-drag"
       style={isOutdated && styles.outdated}
     />
