@@ -1,4 +1,5 @@
 import { CATALOGUE_ROUTES } from '../../../src/routes/catalogue.js';
+import { REMINDER_ROUTES } from '../../../src/routes/reminders.js';
 import { dispatchAction } from '../../preview/openPreview.js';
 import { listQueryScenarios } from '../listQueryScenarios.js';
 
@@ -13,6 +14,18 @@ const buildProductScenario = (state, productId, steps) => ({
   state,
   params: { productId },
   ...steps,
+});
+
+const buildPickerScenario = (state, text, expectedText) => ({
+  route: REMINDER_ROUTES.REMINDER_FORM,
+  page: 'ProductPicker',
+  state,
+  login: 'patient',
+  prepare: async page => {
+    await pressButton(page, 'Find it in Kushal');
+    await page.getByPlaceholder('Search medicines').fill(text);
+    await page.getByText(expectedText).waitFor();
+  },
 });
 
 export const catalogueScenarios = [
@@ -50,7 +63,7 @@ export const catalogueScenarios = [
   ),
   buildSearchScenario('filteredEmpty', { query: 'telvora', category: 'cosmetic' }),
   buildSearchScenario('doctors', { query: 'sen', includesDoctors: true }),
-  buildSearchScenario('doctorsAndProducts', { query: 'skin', includesDoctors: true }),
+  buildSearchScenario('doctorsOnly', { query: 'skin', includesDoctors: true }),
 
   ...listQueryScenarios({ route: PRODUCT, params: { productId: 'sample-telvora-40' } }),
   buildProductScenario('inCart', 'sample-febrinor-500', {
@@ -58,4 +71,8 @@ export const catalogueScenarios = [
   }),
   buildProductScenario('controlled', 'sample-morvana-10'),
   buildProductScenario('discontinued', 'sample-gastrinor-40-capsule'),
+
+  buildPickerScenario('start', '', 'Type a brand or a salt'),
+  buildPickerScenario('filled', 'metformn', 'Showing results for'),
+  buildPickerScenario('empty', 'qwxyk', 'No products found'),
 ];

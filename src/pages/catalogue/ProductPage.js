@@ -2,7 +2,9 @@ import { isOrderable } from '@kushal/domain/catalogue/isOrderable.js';
 import { useTranslation } from 'react-i18next';
 
 import { useGetProductQuery } from '../../database/catalogue/productsApi.js';
+import { CATALOGUE_ROUTES } from '../../routes/catalogue.js';
 import { CartButton } from '../../widgets/CartButton.js';
+import { EmptyState } from '../../widgets/EmptyState.js';
 import { Notice } from '../../widgets/Notice.js';
 import { Page } from '../../widgets/Page.js';
 import { QueryView } from '../../widgets/QueryView.js';
@@ -11,9 +13,23 @@ import { ProductActions } from './ProductActions.js';
 import { ProductSummary } from './ProductSummary.js';
 import { SimilarProducts } from './SimilarProducts.js';
 
-export const ProductPage = ({ route }) => {
+export const ProductPage = ({ navigation, route }) => {
   const { t } = useTranslation('catalogue');
   const query = useGetProductQuery(route.params.productId);
+
+  if (query.currentData === null) {
+    return (
+      <Page actions={<CartButton />}>
+        <EmptyState
+          pictogram="search"
+          title={t('product.discontinuedTitle')}
+          message={t('product.discontinuedMessage')}
+          actionLabel={t('search.placeholder')}
+          onAction={() => navigation.replace(CATALOGUE_ROUTES.SEARCH)}
+        />
+      </Page>
+    );
+  }
 
   return (
     <Page

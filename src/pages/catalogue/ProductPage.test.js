@@ -47,12 +47,16 @@ test.each([
 test('says that a discontinued product is no longer available', async () => {
   await openProduct('sample-gastrinor-40-capsule');
 
-  expect(await screen.findByText('This is no longer available.')).toBeOnTheScreen();
+  expect(await screen.findByText('We no longer sell this')).toBeOnTheScreen();
 });
 
 test('suggests no other brand when the composition may be incomplete', async () => {
   await openProduct(
-    await createProduct({ composition: 'Telmisartan 40 mg', isCompositionComplete: false })
+    await createProduct({
+      name: 'Incerta Tablet',
+      composition: 'Incertamide 40 mg',
+      isCompositionComplete: false,
+    })
   );
 
   expect(await screen.findByText(/we do not suggest other brands/)).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useIsPinCodeServedQuery } from '../../database/account/serviceAreasApi.js';
@@ -57,12 +57,13 @@ const DeliveryRow = () => {
 export const ProductSummary = ({ product }) => {
   const { t } = useTranslation('catalogue');
   const { currentData: supplier } = useGetProductSupplierQuery(product.supplierId ?? skipToken);
+  const isTextLarge = useWindowDimensions().fontScale > 1.3;
   const origin = [product.manufacturer, product.packLabel].filter(Boolean).join(' · ');
 
   return (
     <Card style={styles.card}>
       <Row gap="md" align="flex-start">
-        <ProductPictogram product={product} size={84} />
+        {!isTextLarge && <ProductPictogram product={product} size={84} />}
         <Column fill gap="xs">
           <AppText variant="heading">{product.name}</AppText>
           {Boolean(origin) && (

@@ -48,7 +48,7 @@ test('finds a salt despite a typo, and shows the term that it used', async () =>
 
   typeText('paracitamol 650');
 
-  expect(await screen.findByText('Parasure 650 Tablet')).toBeOnTheScreen();
+  expect(await screen.findByText('Febrinor 650 Tablet')).toBeOnTheScreen();
   expect(screen.getByText('Showing results for paracetamol 650')).toBeOnTheScreen();
 });
 
@@ -59,7 +59,7 @@ test("lists matching doctors in Home's search", async () => {
 });
 
 test('applies every filter together', async () => {
-  await openSearch({ query: 'telmisartan' });
+  await openSearch({ query: 'sartanil' });
 
   await pressButton('Filters');
   for (const label of [
@@ -75,8 +75,6 @@ test('applies every filter together', async () => {
   await waitFor(() => {
     expect(screen.getAllByText(/ Tablet$/).map(name => name.props.children)).toEqual([
       'Sartanil 20 Tablet',
-      'Telvora 20 Tablet',
-      'Telvora 40 Tablet',
     ]);
   });
 });
@@ -140,39 +138,39 @@ test('keeps the newer results when an older response arrives late', async () => 
   );
   const { store } = await openSearch({ query: 'telvora' });
   await waitFor(() => expect(releaseResponse).toBeDefined());
-  typeText('parasure');
-  await screen.findByText('Parasure 650 Tablet');
+  typeText('pyrenil');
+  await screen.findByText('Pyrenil 650 Tablet');
 
   await act(async () => {
     releaseResponse();
     await Promise.all(store.dispatch(api.util.getRunningQueriesThunk()));
   });
 
-  expect(screen.getByText('Parasure 650 Tablet')).toBeOnTheScreen();
+  expect(screen.getByText('Pyrenil 650 Tablet')).toBeOnTheScreen();
   expect(screen.queryByText('Telvora 40 Tablet')).not.toBeOnTheScreen();
 });
 
 describe('row renders', () => {
   const openResults = async query => {
     await openSearch({ query });
-    await screen.findByText('Parasure 650 Tablet');
+    await screen.findByText('Pyrenil 650 Tablet');
     mockRenderedIds.length = 0;
   };
 
   test('a cart change renders only its row', async () => {
-    await openResults('parasure');
+    await openResults('pyrenil');
 
-    await pressButton('Add Parasure 650 Tablet to cart');
+    await pressButton('Add Pyrenil 650 Tablet to cart');
     await screen.findByText('View cart');
 
-    expect(new Set(mockRenderedIds)).toEqual(new Set(['sample-parasure-650']));
+    expect(new Set(mockRenderedIds)).toEqual(new Set(['sample-pyrenil-650']));
   });
 
   test('a keystroke that keeps the products renders no row', async () => {
-    await openResults('parasure');
+    await openResults('pyrenil');
 
-    typeText('parasuree');
-    await screen.findByText('Showing results for parasure');
+    typeText('pyrenill');
+    await screen.findByText('Showing results for pyrenil');
 
     expect(mockRenderedIds).toEqual([]);
   });

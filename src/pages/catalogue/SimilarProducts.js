@@ -2,7 +2,7 @@ import { getSavingPercent } from '@kushal/domain/catalogue/unitPrices.js';
 import { formatPaise } from '@kushal/domain/common/money.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { productsApi } from '../../database/catalogue/productsApi.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
@@ -23,11 +23,12 @@ import { getStockStatus, isAvailable } from './StockLabel.js';
 const SimilarProductRow = ({ product, alternative }) => {
   const { t } = useTranslation('catalogue');
   const navigation = useNavigation();
+  const isTextLarge = useWindowDimensions().fontScale > 1.3;
   const percent = isAvailable(alternative) ? getSavingPercent(product, alternative) : null;
 
   return (
     <ListRow
-      leading={<ProductPictogram product={alternative} size={40} />}
+      leading={!isTextLarge && <ProductPictogram product={alternative} size={40} />}
       title={alternative.name}
       subtitle={[alternative.packLabel, formatPricePerUnit(alternative, t)]
         .filter(Boolean)
