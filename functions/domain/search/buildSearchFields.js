@@ -38,6 +38,13 @@ const buildPairKeys = ({ nameTokens, salts, laterTokens }, category) => {
     );
 };
 
+/** Sorts a single salt before its combinations, then by name, with 500 before 1000. */
+const buildSearchOrder = ({ nameTokens, salts }) => {
+  const saltCount = Math.min(Math.max(salts.length, 1), 9);
+  const padNumber = token => token.replace(/^\d+/, digits => digits.padStart(5, '0'));
+  return [saltCount, ...nameTokens.map(padNumber)].join(' ');
+};
+
 /**
  * Returns the fields that search stores on a product. They derive from `name`, `composition`,
  * `category`, `pricePaise` and `discountPct`, and must be rebuilt when one of those changes.
@@ -46,8 +53,7 @@ export const buildSearchFields = product => {
   const tokens = tokenizeProduct(product);
   return {
     searchKeys: [...buildTermKeys(tokens), ...buildPairKeys(tokens, product.category)],
-    // A single salt sorts before its combinations: Telma 40 before Telma-AM.
-    searchOrder: `${Math.min(Math.max(tokens.salts.length, 1), 9)} ${tokens.nameTokens.join(' ')}`,
+    searchOrder: buildSearchOrder(tokens),
     priceBand: getPriceBand(product.pricePaise),
     discountBand: getDiscountBand(product.discountPct),
   };

@@ -16,6 +16,10 @@ test('stores the brand, the salt and their pairs with the strength', () => {
   );
 });
 
+test('sorts strengths by their value', () => {
+  expect(buildFields().searchOrder < buildFields({ name: 'Dolo 1000' }).searchOrder).toBe(true);
+});
+
 test('sorts a single salt before its combinations', () => {
   const combination = buildFields({ name: 'Dolo-A', composition: 'Paracetamol + Aceclofenac' });
 

@@ -142,11 +142,11 @@ test.each([
   [{ priceBand: 'from100' }, { pricePaise: 10000 }],
   [{ minDiscountPct: 20 }, { discountPct: 35 }],
 ])('applies %j beyond the first unfiltered page', async (filters, overrides) => {
-  const products = createVariants('Telma', 40, index => (index === 8 ? overrides : {}));
+  const products = createVariants('Telma', 40, index => (index === 38 ? overrides : {}));
 
   const page = await createEngine(products).fetchPage({ text: 'telma', filters });
 
-  expect(page.products.map(product => product.name)).toEqual(['Telma 9 Tablet']);
+  expect(page.products.map(product => product.name)).toEqual(['Telma 39 Tablet']);
 });
 
 test('lists every active product of a category for an empty text', async () => {

@@ -32,7 +32,8 @@ test('starts a reminder from the product', async () => {
 
   fireEvent.press(await screen.findByRole('button', { name: 'Set reminder' }));
 
-  expect(await screen.findByDisplayValue(/Glucorin 500/)).toBeOnTheScreen();
+  await screen.findByText('New reminder');
+  expect(await screen.findByText('Glucorin 500 Tablet')).toBeOnTheScreen();
 });
 
 test.each([

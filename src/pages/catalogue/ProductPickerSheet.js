@@ -46,6 +46,7 @@ const PickerResults = ({ text, onSelect }) => {
       }
       ItemSeparatorComponent={Divider}
       contentContainerStyle={styles.content}
+      style={search.isOutdated && styles.outdated}
     />
   );
 };
@@ -96,4 +97,5 @@ export const ProductPickerSheet = ({ isVisible, onSelect, onClose }) => {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  outdated: { opacity: 0.6 },
 });
