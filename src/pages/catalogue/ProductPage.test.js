@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildTestProduct } from '../../../tests/support/buildTestProduct.js';
@@ -13,7 +11,7 @@ const openProduct = (productId, options) =>
   renderApp({ route: { name: CATALOGUE_ROUTES.PRODUCT, params: { productId } }, ...options });
 
 const createProduct = async fields => {
-  const id = randomUUID();
+  const id = `product-page-${fields.name}-${fields.mrpPaise}`;
   await server.writeDocuments({ [`products/${id}`]: buildTestProduct(fields) });
   return id;
 };
