@@ -1,3 +1,4 @@
+import { dispatchAction } from '../../preview/openPreview.js';
 import { emptyPagedQuery } from '../emptyPagedQuery.js';
 import { listQueryScenarios } from '../listQueryScenarios.js';
 import { pressButtons } from '../scenarioSteps.js';
@@ -7,6 +8,18 @@ const LAB_TEST = { testId: 'sample-test-doel-lipid' };
 
 const searchFor = text => page =>
   page.getByRole('textbox', { name: 'Search for a test or lab' }).fill(text);
+
+const searchForMissingLab = async page => {
+  await page.getByRole('textbox', { name: 'Search for a lab' }).fill('zzz');
+  await page.getByText('No facility has this name').waitFor();
+};
+
+/** The sample data has a request in every status. */
+const emptyQueue = page =>
+  dispatchAction(page, 'api/queries/queryResultPatched', {
+    queryCacheKey: 'watchLabRequestQueue({"itemLimit":20,"status":"requested"})',
+    patches: [{ op: 'replace', path: [], value: [] }],
+  });
 
 const openRequest = (route, login, state) => ({
   route,
@@ -49,7 +62,11 @@ export const diagnosticsScenarios = [
   ...listQueryScenarios({ route: 'LabRequests', login: 'patient', empty: { login: 'newPatient' } }),
   ...listQueryScenarios(patientRequest('scheduled')),
   ...['requested', 'done', 'reported', 'cancelled'].map(patientRequest),
-  ...listQueryScenarios({ route: 'LabRequestQueue', login: 'operator' }),
+  ...listQueryScenarios({
+    route: 'LabRequestQueue',
+    login: 'operator',
+    empty: { prepare: emptyQueue },
+  }),
   ...listQueryScenarios(operatorRequest('requested')),
   ...['scheduled', 'done'].map(operatorRequest),
   { ...operatorRequest('requested'), state: 'scheduling', prepare: pressButtons('Schedule') },
@@ -60,7 +77,11 @@ export const diagnosticsScenarios = [
     state: 'empty',
     prepare: pressButtons('Attach report'),
   },
-  ...listQueryScenarios({ route: 'LabTestAdmin', login: 'operator' }),
+  ...listQueryScenarios({
+    route: 'LabTestAdmin',
+    login: 'operator',
+    empty: { prepare: searchForMissingLab },
+  }),
   ...listQueryScenarios({
     route: 'LabPriceList',
     login: 'operator',
