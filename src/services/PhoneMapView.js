@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 
 import { MapPin, UserDot } from './MapPin.js';
@@ -11,6 +11,18 @@ const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const MAP_STYLE = [{ featureType: 'poi', elementType: 'labels', stylers: [{ visibility: 'off' }] }];
 
 const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
+
+const DRAW_DURATION_MS = 1000;
+
+/** A marker redraws its child view on every frame until told to stop, which slows a cheap phone. */
+const StaticMarker = props => {
+  const [isDrawing, setIsDrawing] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDrawing(false), DRAW_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return <Marker tracksViewChanges={isDrawing} {...props} />;
+};
 
 /** A Google map that frames `center` with its nearest markers. */
 export const PhoneMapView = ({
@@ -49,13 +61,13 @@ export const PhoneMapView = ({
       onPress={pressMap}
     >
       {userPosition && (
-        <Marker coordinate={toCoordinate(userPosition)} anchor={CENTER_ANCHOR}>
+        <StaticMarker coordinate={toCoordinate(userPosition)} anchor={CENTER_ANCHOR}>
           <UserDot />
-        </Marker>
+        </StaticMarker>
       )}
       {markers.map(marker => (
-        <Marker
-          key={marker.id}
+        <StaticMarker
+          key={`${marker.id}-${marker.id === selectedId}`}
           coordinate={toCoordinate(marker)}
           anchor={TIP_ANCHOR}
           accessibilityLabel={marker.title}
@@ -63,7 +75,7 @@ export const PhoneMapView = ({
           onPress={() => onSelectMarker?.(marker.id)}
         >
           <MapPin kind={marker.kind} isSelected={marker.id === selectedId} />
-        </Marker>
+        </StaticMarker>
       ))}
     </MapView>
   );

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { PhoneMapView } from './PhoneMapView.js';
 
@@ -45,4 +45,14 @@ test('moves to a new center', () => {
   expect(animateToRegion).toHaveBeenLastCalledWith(
     expect.objectContaining({ latitude: 23, longitude: 89 })
   );
+});
+
+test('stops redrawing a marker after a second', () => {
+  jest.useFakeTimers();
+  renderMap();
+
+  act(() => jest.advanceTimersByTime(1000));
+
+  expect(screen.getByLabelText('Lakeside').props.tracksViewChanges).toBe(false);
+  jest.useRealTimers();
 });

@@ -79,6 +79,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: RADII.card,
+    borderWidth: 2,
+    borderColor: COLORS.surface,
     backgroundColor: COLORS.secondaryText,
   },
 });
