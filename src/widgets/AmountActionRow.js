@@ -5,12 +5,14 @@ import { Button } from './Button.js';
 import { Column } from './Column.js';
 import { Row } from './Row.js';
 
-/** A footer row with an amount and a green `note` beside the main button, which takes the rest. */
+/** A footer row with an amount and a green `note` beside the main button. It wraps for large text. */
 export const AmountActionRow = ({ title, note, ...buttonProps }) => (
-  <Row gap="md" justify="space-between">
+  <Row wrap>
     <Column style={styles.summary}>
-      <AppText variant="emphasis">{title}</AppText>
-      <AppText variant="caption" color="success">
+      <AppText variant="emphasis" maxFontSizeMultiplier={1.5}>
+        {title}
+      </AppText>
+      <AppText variant="caption" color="success" maxFontSizeMultiplier={1.5}>
         {note}
       </AppText>
     </Column>
@@ -19,6 +21,6 @@ export const AmountActionRow = ({ title, note, ...buttonProps }) => (
 );
 
 const styles = StyleSheet.create({
-  summary: { flexShrink: 1 },
-  button: { minWidth: '46%', maxWidth: '60%' },
+  summary: { flexGrow: 1, flexShrink: 1 },
+  button: { flexGrow: 1, minWidth: 120 },
 });

@@ -7,7 +7,6 @@ import { placeOrder } from '../../actions/checkout.js';
 import { ORDER_ROUTES } from '../../routes/orders.js';
 import { selectAddressesById } from '../../selectors/account.js';
 import { selectCartBill, selectCartLines } from '../../selectors/cart.js';
-import { AppText } from '../../widgets/AppText.js';
 import { Card } from '../../widgets/Card.js';
 import { ErrorNotice } from '../../widgets/ErrorNotice.js';
 import { ListRow } from '../../widgets/ListRow.js';
@@ -57,7 +56,7 @@ export const CheckoutPaymentPage = ({
     if (reason === 'prescription_not_found') dispatch(attachPrescription(null));
     if (CART_REASONS.includes(reason))
       navigation.popTo(ORDER_ROUTES.CART, { refusalReason: reason });
-    else setError({ reason, details });
+    else setError({ reason: reason === 'unreachable' ? 'order_unconfirmed' : reason, details });
   };
 
   const submitOrder = () => {
@@ -67,11 +66,7 @@ export const CheckoutPaymentPage = ({
 
   const footer = (
     <>
-      <ErrorNotice error={error}>
-        {error?.reason === 'unreachable' && (
-          <AppText variant="captionStrong">{t('payment.retryIsSafe')}</AppText>
-        )}
-      </ErrorNotice>
+      <ErrorNotice error={error} />
       <CheckoutActionRow label={t('payment.placeOrder')} onPress={submitOrder} />
     </>
   );

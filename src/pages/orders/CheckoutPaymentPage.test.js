@@ -23,7 +23,7 @@ const restartAfterLostResponse = async user => {
   const { restart } = await renderApp({ user, route });
   loseNextOrderResponse();
   await checkOut();
-  await screen.findByText(/It is safe to try again/);
+  await screen.findByText(/You will not get two orders/);
   await restart({ route });
 };
 

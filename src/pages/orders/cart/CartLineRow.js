@@ -39,32 +39,34 @@ export const CartLineRow = memo(({ product, qty, problem, previousUnitPrice }) =
     <Column gap="xs" style={styles.line}>
       <Row gap="md">
         <ProductPictogram product={product} size={44} />
-        <Column fill>
-          <AppText variant="strong">{name}</AppText>
-          <Row gap="xs" wrap>
-            <AppText variant="strong">
-              {formatPaise(calculateLineTotal({ ...product, qty }))}
-            </AppText>
-            {product.discountPct > 0 && (
-              <AppText variant="caption" color="secondaryText" style={styles.mrp}>
-                {formatPaise(product.mrpPaise * qty)}
+        <Row wrap justify="flex-end" style={styles.details}>
+          <Column style={styles.description}>
+            <AppText variant="strong">{name}</AppText>
+            <Row gap="xs" wrap>
+              <AppText variant="strong">
+                {formatPaise(calculateLineTotal({ ...product, qty }))}
               </AppText>
-            )}
-            {product.rxRequired && <Tag label={t('rx')} />}
-          </Row>
-        </Column>
-        {isSold ? (
-          <CartQuantityControl product={product} />
-        ) : (
-          <Button
-            isCompact
-            variant="outlined"
-            tone="error"
-            label={t('actions.remove')}
-            aria-label={t('cart.removeLabel', { name })}
-            onPress={() => dispatch(removeCartLine(product.id))}
-          />
-        )}
+              {product.discountPct > 0 && (
+                <AppText variant="caption" color="secondaryText" style={styles.mrp}>
+                  {formatPaise(product.mrpPaise * qty)}
+                </AppText>
+              )}
+              {product.rxRequired && <Tag label={t('rx')} />}
+            </Row>
+          </Column>
+          {isSold ? (
+            <CartQuantityControl product={product} />
+          ) : (
+            <Button
+              isCompact
+              variant="outlined"
+              tone="error"
+              label={t('actions.remove')}
+              aria-label={t('cart.removeLabel', { name })}
+              onPress={() => dispatch(removeCartLine(product.id))}
+            />
+          )}
+        </Row>{' '}
       </Row>
       {problem && (
         <AppText role="alert" variant="captionStrong" color="error">
@@ -80,5 +82,8 @@ export const CartLineRow = memo(({ product, qty, problem, previousUnitPrice }) =
 
 const styles = StyleSheet.create({
   line: { paddingVertical: SPACING.md },
+  details: { flex: 1 },
+  // A long name or large text moves the control to a line of its own.
+  description: { flexGrow: 1, flexShrink: 1 },
   mrp: { textDecorationLine: 'line-through' },
 });
