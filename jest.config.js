@@ -59,10 +59,11 @@ export default {
       testMatch: [
         '<rootDir>/src/**/*.test.js',
         '<rootDir>/dev/standIns/**/*.test.js',
-        '<rootDir>/tests/{acceptance,contracts}/**/*.test.js',
+        '<rootDir>/tests/{acceptance,contracts,faults}/**/*.test.js',
       ],
     },
     { ...server, displayName: 'browser', testMatch: ['<rootDir>/tests/browser/**/*.test.js'] },
     { ...app, displayName: 'system', testMatch: ['<rootDir>/tests/system/**/*.test.js'] },
+    { ...app, displayName: 'soak', testMatch: ['<rootDir>/tests/faults/*.soak.js'] },
   ],
 };
