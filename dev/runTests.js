@@ -1,8 +1,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 
 import { buildValidators } from '../scripts/validators/buildValidators.js';
-import { getPorts } from './environment.js';
+import { getPorts, PROJECT_ID } from './environment.js';
+import { clearIndexUsage, readIndexUsage, saveIndexUsage } from './servers/indexUsage.js';
+import { listMissingIndexes } from './servers/listMissingIndexes.js';
 import { runWithBackend } from './servers/runWithBackend.js';
 
 /** Tests use their own ports and data, so they can run beside `npm run dev`. */
@@ -19,6 +22,16 @@ const runJest = async (jestArguments, addCleanup) => {
   return exitCode ?? 1;
 };
 
+/** The emulator does not enforce composite indexes, so this compares them with the tests' queries. */
+const checkIndexes = async () => {
+  await saveIndexUsage(PROJECT_ID, ports);
+  const { indexes } = JSON.parse(readFileSync('firestore.indexes.json', 'utf8'));
+  const missingIndexes = listMissingIndexes(readIndexUsage(ports), indexes);
+  missingIndexes.forEach(index => console.error(`firestore.indexes.json lacks ${index}`));
+  return missingIndexes.length === 0 ? 0 : 1;
+};
+
+clearIndexUsage(ports);
 await buildValidators();
 await runWithBackend({ ports }, async ({ addCleanup }) => {
   const jestArguments = process.argv.slice(2);
@@ -29,6 +42,7 @@ await runWithBackend({ ports }, async ({ addCleanup }) => {
     await runJest(['--selectProjects', 'server', 'app'], addCleanup),
     await runJest(['--selectProjects', 'browser', '--runInBand'], addCleanup),
     await runJest(['--selectProjects', 'system', '--runInBand'], addCleanup),
+    await checkIndexes(),
   ];
   return Math.max(...exitCodes);
 });

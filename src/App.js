@@ -13,6 +13,7 @@ import { ServicesContext } from './hooks/useServices.js';
 import { i18n } from './localization/i18n.js';
 import { RootNavigator } from './navigation/RootNavigator.js';
 import { PAPER_THEME } from './styles/themes.js';
+import { CrashMessage } from './widgets/CrashMessage.js';
 import { ErrorBoundary } from './widgets/ErrorBoundary.js';
 import { ToastProvider } from './widgets/ToastProvider.js';
 
@@ -36,7 +37,10 @@ export const App = ({ services, store, persistor }) => (
               <ThemeProvider theme={PAPER_THEME}>
                 <StatusBar barStyle="dark-content" />
                 <ToastProvider>
-                  <ErrorBoundary crashReporter={services.crashReporter}>
+                  <ErrorBoundary
+                    crashReporter={services.crashReporter}
+                    renderFallback={retry => <CrashMessage onRetry={retry} />}
+                  >
                     <RootNavigator />
                   </ErrorBoundary>
                 </ToastProvider>

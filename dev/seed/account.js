@@ -36,7 +36,7 @@ export const seedAccount = async services => {
       userId,
       area: 'orders',
       type: 'order_out_for_delivery',
-      params: { number: 'K-20418' },
+      params: { number: 'K-2041835' },
       route: { name: 'Order', params: { orderId: 'sample-order-dispatched' } },
       createdAt: now - HOUR_MS,
       readAt: null,

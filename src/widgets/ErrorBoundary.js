@@ -1,8 +1,9 @@
 import { Component } from 'react';
 
-import { CrashMessage } from './CrashMessage.js';
-
-/** Reports a render error to `crashReporter` and offers a retry. React requires a class for this. */
+/**
+ * Reports a render error to `crashReporter`, and shows `renderFallback(retry)` instead of its
+ * children. React requires a class for this.
+ */
 export class ErrorBoundary extends Component {
   constructor(props) {
     super(props);
@@ -19,12 +20,8 @@ export class ErrorBoundary extends Component {
   }
 
   render() {
-    const { children } = this.props;
+    const { children, renderFallback } = this.props;
     const { hasError } = this.state;
-    return hasError ? (
-      <CrashMessage onRetry={() => this.setState({ hasError: false })} />
-    ) : (
-      children
-    );
+    return hasError ? renderFallback(() => this.setState({ hasError: false })) : children;
   }
 }

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { clearDatabase } from '../../dev/clearDatabase.js';
 import { createDevServerServices } from '../../dev/createDevServerServices.js';
+import { getPorts } from '../../dev/environment.js';
+import { saveIndexUsage } from '../../dev/servers/indexUsage.js';
 import { createMemoryPushGateway } from '../../dev/standIns/createMemoryPushGateway.js';
 import { createServerDriver } from './createServerDriver.js';
 
@@ -36,7 +38,7 @@ export const setUpServer = () => {
     await clearDatabase(projectId);
   });
 
-  afterAll(() => firestore.terminate());
+  afterAll(() => Promise.all([saveIndexUsage(projectId, getPorts()), firestore.terminate()]));
 
   return {
     ...createServerDriver(services),

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useServices.js';
 import { COLORS, RADII, SPACING } from '../../styles/tokens.js';
 import { AppText } from '../../widgets/AppText.js';
-import { MapBoundary } from './MapBoundary.js';
+import { ErrorBoundary } from '../../widgets/ErrorBoundary.js';
 
 /** The `MapView` service at `height`, or a note when it cannot load. `children` float over it. */
 export const FacilityMap = ({ height, isRounded, children, ...mapProps }) => {
@@ -13,16 +13,16 @@ export const FacilityMap = ({ height, isRounded, children, ...mapProps }) => {
 
   return (
     <View style={[styles.frame, isRounded && styles.rounded, { height }]}>
-      <MapBoundary
+      <ErrorBoundary
         crashReporter={crashReporter}
-        fallback={
+        renderFallback={() => (
           <AppText variant="caption" color="secondaryText" align="center">
             {t('mapUnavailable')}
           </AppText>
-        }
+        )}
       >
         <MapView style={StyleSheet.absoluteFill} {...mapProps} />
-      </MapBoundary>
+      </ErrorBoundary>
       {children && <View style={styles.overlay}>{children}</View>}
     </View>
   );
