@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS } from '@kushal/domain/common/time.js';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { APPOINTMENT_ROUTES } from '../../src/routes/appointments.js';
+import { formatPhoneNumber } from '../../src/utilities/formatPhoneNumber.js';
 import { createClinicFixtures } from '../support/createClinicFixtures.js';
 import { pressControl } from '../support/interactions.js';
 import { setUpClient } from '../support/setUpClient.js';
@@ -68,7 +69,9 @@ test('acceptance check 8: an appointment one hour away offers the phone number a
     await clinic.createAppointment(patient, doctor, { start: Date.now() + HOUR_MS })
   );
 
-  expect(await screen.findByRole('button', { name: 'Call +913300000000' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: `Call ${formatPhoneNumber('+913300000000')}` })
+  ).toBeOnTheScreen();
   expect(screen.queryByText('Cancel appointment')).toBeNull();
   expect(screen.queryByText('Change time')).toBeNull();
 });

@@ -33,7 +33,14 @@ const buildVerificationScenario = (doctorId, state, prepare) => ({
 export const doctorsScenarios = [
   ...listQueryScenarios({ ...list, empty: { prepare: searchFor('xyzzy') } }),
   { ...list, state: 'filter', prepare: pressButtons(/^Specialization$/) },
-  { ...list, state: 'filtered', prepare: pressButtons('Available today') },
+  {
+    ...list,
+    state: 'filtered',
+    prepare: async page => {
+      await pressButtons(/^Specialization$/)(page);
+      await page.getByRole('radio', { name: 'Cardiologist' }).click();
+    },
+  },
   ...listQueryScenarios(profile),
   { ...profile, state: 'selected', prepare: pressButtons(/^Tomorrow/, '10:20 am') },
   { ...profile, state: 'reviews', prepare: scrollToEnd },

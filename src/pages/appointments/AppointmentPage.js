@@ -74,7 +74,7 @@ const AppointmentDetails = ({ appointment, now }) => {
           style={styles.callButton}
         />
       )}
-      <StatusCard appointment={appointment} isUpcoming={isUpcoming} />
+      <StatusCard appointment={appointment} now={now} />
       <Card
         onPress={
           doctorId && (() => navigation.navigate(DOCTOR_ROUTES.DOCTOR_PROFILE, { doctorId }))
@@ -108,7 +108,7 @@ const AppointmentFooter = ({ appointment, now }) => {
   const canReview = canReviewAppointment(appointment);
 
   return (
-    <Row align="stretch">
+    <Row wrap align="stretch">
       <Button
         fill
         variant="outlined"

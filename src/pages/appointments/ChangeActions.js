@@ -10,6 +10,7 @@ import { useCancelAppointmentMutation } from '../../database/appointments/appoin
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useLinks } from '../../hooks/useLinks.js';
 import { APPOINTMENT_ROUTES } from '../../routes/appointments.js';
+import { formatPhoneNumber } from '../../utilities/formatPhoneNumber.js';
 import { Button } from '../../widgets/Button.js';
 import { Card } from '../../widgets/Card.js';
 import { ConfirmSheet } from '../../widgets/ConfirmSheet.js';
@@ -32,7 +33,7 @@ export const ChangeActions = ({ appointment, now }) => {
         <Button
           variant="outlined"
           icon="phone-outline"
-          label={t('detail.callNumber', { phoneNumber: clinic.phone })}
+          label={t('detail.callNumber', { phoneNumber: formatPhoneNumber(clinic.phone) })}
           onPress={() => dialNumber(clinic.phone)}
         />
       </Notice>

@@ -12,6 +12,7 @@ import { useNow } from '../../hooks/useNow.js';
 import { CHAT_ROUTES } from '../../routes/chat.js';
 import { PRESCRIPTION_ROUTES } from '../../routes/prescriptions.js';
 import { RECORD_ROUTES } from '../../routes/records.js';
+import { formatPhoneNumber } from '../../utilities/formatPhoneNumber.js';
 import { Avatar } from '../../widgets/Avatar.js';
 import { Button } from '../../widgets/Button.js';
 import { Card } from '../../widgets/Card.js';
@@ -92,7 +93,7 @@ const PatientActions = ({ appointment }) => {
         <ListRow
           icon="phone-outline"
           title={t('doctor.callPatient')}
-          subtitle={patientPhone}
+          subtitle={formatPhoneNumber(patientPhone)}
           onPress={() => dialNumber(patientPhone)}
         />
       )}
@@ -150,7 +151,7 @@ const VisitActions = ({ appointment, now }) => {
   const setStatus = useSetStatus(appointment);
 
   return (
-    <Row align="stretch">
+    <Row wrap align="stretch">
       <Button
         fill
         variant={canJoinVideoVisit(appointment, now) ? 'outlined' : 'filled'}

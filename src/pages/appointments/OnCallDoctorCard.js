@@ -37,8 +37,9 @@ export const OnCallDoctorCard = ({ doctor, slot, onBook }) => {
           {joinDetails(doctor.clinicLocality, distanceText, formatPaise(doctor.feePaise))}
         </AppText>
       </Column>
-      <Row align="stretch">
+      <Row wrap align="stretch">
         <Button
+          fill
           variant="outlined"
           icon="phone-outline"
           label={t('actions.call')}

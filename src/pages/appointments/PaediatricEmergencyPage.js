@@ -20,6 +20,7 @@ import { Button } from '../../widgets/Button.js';
 import { Chip } from '../../widgets/Chip.js';
 import { ChipRow } from '../../widgets/ChipRow.js';
 import { ErrorNotice } from '../../widgets/ErrorNotice.js';
+import { LastUpdated } from '../../widgets/LastUpdated.js';
 import { Notice } from '../../widgets/Notice.js';
 import { Page } from '../../widgets/Page.js';
 import { SectionHeader } from '../../widgets/SectionHeader.js';
@@ -52,7 +53,7 @@ export const PaediatricEmergencyPage = ({ navigation }) => {
   const childPrompt = usePrompt();
   const doctorsQuery = useWatchOnCallDoctorsQuery();
   const { currentData: upcomingAppointments = [] } = useUpcomingAppointments();
-  const { status, error } = useQueryStatus(doctorsQuery);
+  const { status, error, staleSince } = useQueryStatus(doctorsQuery);
   const offers = listEmergencyOffers(doctorsQuery.currentData ?? [], position, now);
   const profileId = chosenProfileId ?? childProfiles[0]?.id;
 
@@ -118,6 +119,7 @@ export const PaediatricEmergencyPage = ({ navigation }) => {
       {offers.map(offer => (
         <OnCallDoctorCard key={offer.doctor.id} {...offer} onBook={() => bookOffer(offer)} />
       ))}
+      {staleSince && <LastUpdated instant={staleSince} />}
       <NearestHospitals />
       {childPrompt.question && (
         <ChildProfileSheet

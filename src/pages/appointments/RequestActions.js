@@ -14,7 +14,7 @@ export const RequestActions = ({ appointment, now }) => {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
-    <Row align="stretch">
+    <Row wrap align="stretch">
       <Button
         fill
         variant="outlined"

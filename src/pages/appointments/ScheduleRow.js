@@ -53,7 +53,7 @@ export const ScheduleRow = memo(({ appointment, now, hasDate, onOpen }) => {
   );
 
   return (
-    <Row>
+    <Row wrap justify="flex-end" style={styles.row}>
       <Touchable onPress={() => onOpen(id)} style={styles.summary}>
         <Column align="center" style={styles.time}>
           <AppText variant="strong">{clock}</AppText>
@@ -82,11 +82,13 @@ export const ScheduleRow = memo(({ appointment, now, hasDate, onOpen }) => {
 const styles = StyleSheet.create({
   summary: {
     flex: 1,
+    minWidth: '58%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
   time: { minWidth: 44 },
-  action: { maxWidth: '38%' },
+  action: { paddingVertical: SPACING.sm },
+  row: { rowGap: 0 },
 });

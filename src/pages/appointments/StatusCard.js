@@ -1,3 +1,5 @@
+import { isUpcomingAppointment } from '@kushal/domain/appointments/appointmentRules.js';
+import { canJoinVideoVisit } from '@kushal/domain/video/room.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -12,14 +14,17 @@ import { STATUS_STYLES } from './StatusTag.js';
 
 const PROGRESS_STATUSES = ['requested', 'confirmed', 'completed'];
 
-const getMessageKey = ({ status, changedBy, emergency, mode }, isUpcoming) => {
-  if (status === 'confirmed' && !isUpcoming) return 'confirmed.past';
-  if (status === 'confirmed') return `confirmed.${emergency ? 'emergency' : mode}`;
-  return ['declined', 'cancelled'].includes(status) ? `${status}.${changedBy}` : status;
+const getMessageKey = (appointment, now) => {
+  const { status, changedBy, emergency, mode } = appointment;
+  if (['declined', 'cancelled'].includes(status)) return `${status}.${changedBy}`;
+  if (status !== 'confirmed') return status;
+  if (!isUpcomingAppointment(appointment, now)) return 'confirmed.past';
+  if (emergency) return 'confirmed.emergency';
+  return canJoinVideoVisit(appointment, now) ? 'confirmed.joinable' : `confirmed.${mode}`;
 };
 
 /** Tells the patient where an appointment stands and what happens next. */
-export const StatusCard = ({ appointment, isUpcoming }) => {
+export const StatusCard = ({ appointment, now }) => {
   const { t } = useTranslation('appointments');
   const { status, statusReason } = appointment;
   const { tone, icon } = STATUS_STYLES[status];
@@ -28,15 +33,17 @@ export const StatusCard = ({ appointment, isUpcoming }) => {
     <Card tone={tone} aria-live="polite" style={styles.card}>
       <Row gap="md">
         <Column fill gap="xs">
-          <AppText variant="heading">{t(`statusTitles.${status}`)}</AppText>
+          <AppText variant="heading" maxFontSizeMultiplier={1.5}>
+            {t(`statusTitles.${status}`)}
+          </AppText>
           <AppText variant="caption" color={tone}>
-            {t(`statusMessages.${getMessageKey(appointment, isUpcoming)}`)}
+            {t(`statusMessages.${getMessageKey(appointment, now)}`)}
           </AppText>
         </Column>
         <Icon name={icon} size={40} color={tone} />
       </Row>
       {statusReason && <AppText>{t('quotedReason', { reason: statusReason })}</AppText>}
-      {isUpcoming && !appointment.emergency && (
+      {isUpcomingAppointment(appointment, now) && !appointment.emergency && (
         <StepIndicator
           labels={PROGRESS_STATUSES.map(name => t(`progress.${name}`))}
           currentIndex={PROGRESS_STATUSES.indexOf(status) + 1}

@@ -45,7 +45,7 @@ export const VerificationActions = ({ application, doctor }) => {
   return (
     <>
       {application.status === 'pending' && (
-        <Row align="stretch">
+        <Row wrap align="stretch">
           {renderButton('reject', { fill: true, variant: 'outlined', tone: 'error' })}
           {renderButton('approve', { fill: true })}
         </Row>
