@@ -8,7 +8,8 @@ const initialState = {
   restrictions: [],
   hasSchedulingFailed: false,
   hasAskedPermission: false,
-  hidesMedicineNames: false,
+  // Android's default lock screen shows the whole of a private notification.
+  hidesMedicineNames: true,
 };
 
 const slice = createSlice({

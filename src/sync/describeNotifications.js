@@ -9,16 +9,18 @@ import { REMINDER_ROUTES } from '../routes/reminders.js';
 const describeDoses = ({ profileId, time, reminderIds }, sources, t) => {
   const { name, relation } = sources.profilesById[profileId];
   const reminders = sources.reminders.filter(({ id }) => reminderIds.includes(id));
-  const lines = sources.hidesMedicineNames
-    ? []
-    : reminders.map(reminder => joinDetails([reminder.label, describeDose(reminder, t)]));
+  const describeReminder = reminder =>
+    joinDetails([!sources.hidesMedicineNames && reminder.label, describeDose(reminder, t)]);
+  // Several doses without their names cannot be told apart, so the body points to the list.
+  const lines =
+    sources.hidesMedicineNames && reminders.length > 1 ? [] : reminders.map(describeReminder);
   return {
     title: t(relation === 'self' ? 'alerts.doseTitle' : 'alerts.familyDoseTitle', {
       name,
       time: createFormatters(t).formatClockTime(time),
     }),
     body: lines.join('\n') || t('alerts.openList'),
-    category: lines.length === 1 ? 'dose' : 'doseGroup',
+    category: reminders.length === 1 ? 'dose' : 'doseGroup',
     route: { name: REMINDER_ROUTES.REMINDERS, params: { profileId } },
   };
 };

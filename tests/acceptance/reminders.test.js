@@ -24,8 +24,6 @@ test('acceptance check 10: a reminder set 2 minutes ahead notifies on an offline
   phone.removeHandlers();
   await phone.advanceTo(dueAt.getTime());
 
-  expect(phone.deliveries).toMatchObject([
-    { body: 'Metformin 500 mg · 1 tablet', deliveredAt: dueAt.getTime() },
-  ]);
+  expect(phone.deliveries).toMatchObject([{ body: '1 tablet', deliveredAt: dueAt.getTime() }]);
   expect(await server.listOwnDocuments('reminders', user.id)).toEqual([]);
 });
