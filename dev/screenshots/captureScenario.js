@@ -26,7 +26,10 @@ const disconnectServer = async (page, state, ports) => {
   await dispatchAction(page, 'api/resetApiState');
 };
 
-/** The browser ignores the system's font scale, so this applies it to each text element. */
+/**
+ * The browser ignores the system's font scale, so this applies it to each text element. It uses a
+ * style sheet, because React rewrites the inline line height when the language changes.
+ */
 const scaleText = fontScale => {
   const getMaximumScale = element => {
     let fiber = element[Object.keys(element).find(key => key.startsWith('__reactFiber'))];
@@ -34,21 +37,24 @@ const scaleText = fontScale => {
     const props = fiber?.memoizedProps ?? { maxFontSizeMultiplier: fontScale };
     return props.allowFontScaling === false ? 1 : props.maxFontSizeMultiplier;
   };
-  const texts = [...document.querySelectorAll('div[dir=auto], h1, input, textarea')]
-    .filter(element => !element.dataset.isScaled && !element.style.fontFamily.includes('Icons'))
-    .map(element => {
+  const rules = [...document.querySelectorAll('div[dir=auto], h1, span, input, textarea')]
+    .filter(element => !element.style.fontFamily.includes('Icons'))
+    .map((element, index) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
       const scale = Math.min(fontScale, getMaximumScale(element));
-      return {
-        element,
-        fontSize: parseFloat(fontSize) * scale,
-        lineHeight: parseFloat(lineHeight) * scale,
-      };
+      element.setAttribute('data-text-index', index);
+      return `[data-text-index="${index}"] {
+        font-size: ${parseFloat(fontSize) * scale}px !important;
+        line-height: ${parseFloat(lineHeight) * scale}px !important;
+      }`;
     });
-  texts.forEach(({ element, fontSize, lineHeight }) => {
-    Object.assign(element.dataset, { isScaled: true });
-    Object.assign(element.style, { fontSize: `${fontSize}px`, lineHeight: `${lineHeight}px` });
-  });
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync(rules.join(''));
+  document.adoptedStyleSheets = [styleSheet];
+};
+
+const resetTextScale = () => {
+  document.adoptedStyleSheets = [];
 };
 
 /** Writes one picture of `scenario` for each language. Returns the page's uncaught errors. */
@@ -90,6 +96,7 @@ export const captureScenario = async (
       await page.screenshot({
         path: `${outputDirectory}/${scenario.page ?? route}.${state}.${language}.png`,
       });
+      if (fontScale !== 1) await page.evaluate(resetTextScale);
     }
   } catch (error) {
     errors.push(error.message);
