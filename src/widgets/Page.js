@@ -4,6 +4,7 @@ import { useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useHardwareBack } from '../hooks/useHardwareBack.js';
 import { COLORS, SPACING } from '../styles/tokens.js';
 import { Column } from './Column.js';
 import { PageHeader } from './PageHeader.js';
@@ -14,7 +15,8 @@ import { SyncStatusBar } from './SyncStatusBar.js';
  * system bars and the keyboard.
  *
  * `title`, `actions` and `toolbar` go to `PageHeader`, which `header` replaces. Content is padded
- * and scrolls; pass `isScrollable={false}` for a list or a full-bleed layout.
+ * and scrolls; pass `isScrollable={false}` for a list or a full-bleed layout. `onBack`, for a page
+ * with steps, takes over the header's arrow and Android's back button.
  */
 export const Page = ({
   header,
@@ -29,6 +31,7 @@ export const Page = ({
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const canGoBack = !isTab && navigation.canGoBack();
+  useHardwareBack(onBack);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
