@@ -1,7 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { clearDatabase } from '../../dev/clearDatabase.js';
-import { PROJECT_ID } from '../../dev/environment.js';
 import { grantOperator } from '../../functions/src/account/grantOperator.js';
 import { saveAddress } from '../../src/actions/account.js';
 import { ACCOUNT_ROUTES } from '../../src/routes/account.js';
@@ -20,6 +18,14 @@ H102,Parasure 650 Tablet,Paracetamol 650 mg,15's,Hooghly Labs,33.60,20,1200,No
 `;
 
 const { server, renderApp, getOrder } = setUpShop();
+
+/** The emulator's own reset can fail while a closed browser's listeners are still registered. */
+const deleteEveryDocument = async () => {
+  const { firestore } = server.services;
+  for (const collection of await firestore.listCollections()) {
+    await firestore.recursiveDelete(collection);
+  }
+};
 
 const importPriceList = async operator => {
   const { importId } = await server.call(operator, 'previewPriceList', {
@@ -69,7 +75,7 @@ const placeUpiOrder = async (patient, { store, openRoute }) => {
 test(
   'an operator goes from an empty database to a delivered UPI order, which the patient follows live',
   async () => {
-    await clearDatabase(PROJECT_ID);
+    await deleteEveryDocument();
     const operator = await setUpPharmacy();
     const patient = await server.createUser();
     const app = await renderApp({ user: patient });

@@ -66,7 +66,7 @@ export const CartLineRow = memo(({ product, qty, problem, previousUnitPrice }) =
               onPress={() => dispatch(removeCartLine(product.id))}
             />
           )}
-        </Row>{' '}
+        </Row>
       </Row>
       {problem && (
         <AppText role="alert" variant="captionStrong" color="error">
