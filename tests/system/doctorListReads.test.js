@@ -45,7 +45,8 @@ const countReads = async doctorCount => {
 
   const { stop } = await renderApp({ route: { name: DOCTOR_ROUTES.DOCTORS } });
   await screen.findByText(`${doctorCount} doctors`);
-  await waitFor(() => expect(screen.queryAllByText('Checking times…')).toHaveLength(0));
+  // A failing matcher would print the elements, which is slow enough to block the reads.
+  await waitFor(() => expect(screen.queryAllByText('Checking times…').length).toBe(0));
   const paths = await listFetchedPaths();
   await stop();
   return paths.filter(documentPath => documentPath.startsWith('doctor')).length;
