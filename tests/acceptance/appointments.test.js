@@ -57,7 +57,7 @@ test('acceptance check 7: four stars raise ratingCount by 1, and the Rate button
   await pressControl('Send review');
 
   expect(await screen.findByText('Your rating')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Rate' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Rate' })).not.toBeOnTheScreen();
   expect(await server.getDocument(`doctors/${doctor.id}`)).toMatchObject({
     ratingCount: 1,
     ratingAvg: 4,
@@ -72,6 +72,6 @@ test('acceptance check 8: an appointment one hour away offers the phone number a
   expect(
     await screen.findByRole('button', { name: `Call ${formatPhoneNumber('+913300000000')}` })
   ).toBeOnTheScreen();
-  expect(screen.queryByText('Cancel appointment')).toBeNull();
-  expect(screen.queryByText('Change time')).toBeNull();
+  expect(screen.queryByText('Cancel appointment')).not.toBeOnTheScreen();
+  expect(screen.queryByText('Change time')).not.toBeOnTheScreen();
 });

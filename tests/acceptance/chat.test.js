@@ -64,7 +64,7 @@ test('acceptance check 1: a guest who taps Chat on a doctor sees sign-in', async
   fireEvent.press(await screen.findByRole('button', { name: 'Chat' }));
 
   expect(await screen.findByRole('heading', { name: /Sign in/ })).toBeOnTheScreen();
-  expect(screen.queryByLabelText('Write a message')).toBeNull();
+  expect(screen.queryByLabelText('Write a message')).not.toBeOnTheScreen();
 });
 
 test('a message goes from sent to read', async () => {
@@ -164,7 +164,7 @@ test('an attached record is shared until the patient revokes it', async () => {
   await server.call(patient, 'revokeShare', { recordId: record.id, doctorId: doctor.id });
 
   expect(await screen.findByText('No longer shared')).toBeOnTheScreen();
-  expect(screen.queryByText('Lipid profile')).toBeNull();
+  expect(screen.queryByText('Lipid profile')).not.toBeOnTheScreen();
 });
 
 test('blocking a chat replaces the message field with Unblock', async () => {
@@ -176,7 +176,7 @@ test('blocking a chat replaces the message field with Unblock', async () => {
   fireEvent.press(screen.getByText('Block'));
 
   expect(await screen.findByText('Unblock')).toBeOnTheScreen();
-  expect(screen.queryByLabelText('Write a message')).toBeNull();
+  expect(screen.queryByLabelText('Write a message')).not.toBeOnTheScreen();
 });
 
 test('reporting a chat sends the reason and the messages', async () => {
@@ -213,7 +213,7 @@ test("an operator's block closes the reported chat", async () => {
   fireEvent.press((await screen.findAllByText('Block chat'))[0]);
   fireEvent.press(screen.getByText('Yes, block'));
 
-  await waitFor(() => expect(screen.queryByText('Yes, block')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Yes, block')).not.toBeOnTheScreen());
   const thread = await server.getDocument(`chatThreads/${buildThreadId(participants)}`);
   expect(thread.blockedBy.doctor).toBe(true);
 });

@@ -130,7 +130,7 @@ test('accepts a pin code while the device is still searching for its position', 
   failSearch();
 
   await waitForFirstNames(NEAREST_TO_BALLYGUNGE);
-  expect(screen.queryByLabelText('Pin code')).toBeNull();
+  expect(screen.queryByLabelText('Pin code')).not.toBeOnTheScreen();
 });
 
 test('offers the localities after an unknown pin code', async () => {

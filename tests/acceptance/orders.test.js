@@ -34,6 +34,6 @@ test('acceptance check 4: a prescription-only item with no prescription asks for
   await pressControl('Checkout');
 
   expect(await screen.findByText(/Please attach a prescription/)).toBeOnTheScreen();
-  expect(screen.queryByText('Delivery address')).toBeNull();
+  expect(screen.queryByText('Delivery address')).not.toBeOnTheScreen();
   expect(await server.listOwnDocuments('orders', user.id)).toEqual([]);
 });

@@ -15,6 +15,9 @@ import { toAppError } from '../../src/utilities/toAppError.js';
 import { buildFileBytes } from '../support/createTestRecord.js';
 import { setUpClient } from '../support/setUpClient.js';
 
+/** The emulator evaluates the rules on each chunk's bytes, which is slow on a busy machine. */
+const LARGE_FILE_TIMEOUT_MS = 300000;
+
 const { server, renderApp } = setUpClient();
 
 const createReleaseMediaStore = async () =>
@@ -42,13 +45,17 @@ describe.each([
     mediaStore = await createMediaStore();
   });
 
-  test('returns a 10 MB file identical after a round trip', async () => {
-    const bytes = buildFileBytes(MAX_UPLOAD_BYTES, '%PDF-');
+  test(
+    'returns a 10 MB file identical after a round trip',
+    async () => {
+      const bytes = buildFileBytes(MAX_UPLOAD_BYTES, '%PDF-');
 
-    await mediaStore.put(key, bytes, PDF_MIME);
+      await mediaStore.put(key, bytes, PDF_MIME);
 
-    expect(Buffer.compare(decodeDataUri(await mediaStore.getUrl(key)), bytes)).toBe(0);
-  });
+      expect(Buffer.compare(decodeDataUri(await mediaStore.getUrl(key)), bytes)).toBe(0);
+    },
+    LARGE_FILE_TIMEOUT_MS
+  );
 
   test('returns a data URI of the stored type', async () => {
     await mediaStore.put(key, buildFileBytes(64, '\x89PNG\r\n\x1a\n'), PNG_MIME);

@@ -53,9 +53,9 @@ test('finds a salt despite a typo, and shows the term that it used', async () =>
 });
 
 test("lists matching doctors in Home's search", async () => {
-  await openSearch({ query: 'ananya sen', includesDoctors: true });
+  await openSearch({ query: 'farida molla', includesDoctors: true });
 
-  expect(await screen.findByText('Dr Ananya Sen')).toBeOnTheScreen();
+  expect(await screen.findByText('Dr Farida Molla')).toBeOnTheScreen();
 });
 
 test('applies every filter together', async () => {

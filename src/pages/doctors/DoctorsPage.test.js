@@ -41,7 +41,7 @@ test('removes a selected slot from the open profile when someone else books it',
   await clinic.createAppointment(await server.createUser(), doctor);
 
   expect(await screen.findByRole('button', { name: 'Choose a time' })).toBeDisabled();
-  expect(screen.queryByText('10:00 am')).toBeNull();
+  expect(screen.queryByText('10:00 am')).not.toBeOnTheScreen();
 });
 
 test('says that a suspended doctor is not listed', async () => {

@@ -46,7 +46,7 @@ describe('the Catalogue tab', () => {
     await pressControl('Low stock');
 
     expect(await screen.findAllByText('Out of stock')).not.toHaveLength(0);
-    expect(screen.queryByText(/^\d+ in stock$/)).toBeNull();
+    expect(screen.queryByText(/^\d+ in stock$/)).not.toBeOnTheScreen();
   });
 
   test('finds a product that is not on sale', async () => {

@@ -26,7 +26,7 @@ test.each([
   await pressControl(chipName);
 
   expect(await screen.findByText(expectedNumber)).toBeOnTheScreen();
-  expect(screen.queryByText('K-2041832')).toBeNull();
+  expect(screen.queryByText('K-2041832')).not.toBeOnTheScreen();
 });
 
 test.each([

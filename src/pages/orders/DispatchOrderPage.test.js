@@ -29,7 +29,7 @@ test('offers confirmation only after the prescription is approved', async () => 
   const { order } = await createOrder({ rxRequired: true });
   await openAsOperator(order);
   await screen.findByText('2 × Testora 10 Tablet');
-  expect(screen.queryByRole('button', { name: 'Confirm order' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Confirm order' })).not.toBeOnTheScreen();
 
   await pressControl('Approve');
   await pressControl('Confirm order');

@@ -28,7 +28,7 @@ test('stops offering cancellation when the order is packed', async () => {
   await callAsOperator('advanceOrder', order, { batches: [] });
 
   await screen.findByText('It leaves the pharmacy soon.');
-  expect(screen.queryByRole('button', { name: 'Cancel order' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Cancel order' })).not.toBeOnTheScreen();
 });
 
 test('shows why a prescription was rejected, and takes another', async () => {

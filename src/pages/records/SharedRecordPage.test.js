@@ -45,7 +45,7 @@ test('offers the doctor no copy of a page', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Open Page 1 of 1' }));
 
   expect(screen.getByRole('button', { name: 'Zoom in' })).toBeOnTheScreen();
-  expect(screen.queryByText('Save a copy to this phone')).toBeNull();
+  expect(screen.queryByText('Save a copy to this phone')).not.toBeOnTheScreen();
 });
 
 test('hides the record while the device is offline', async () => {
@@ -53,5 +53,5 @@ test('hides the record while the device is offline', async () => {
 
   act(() => services.networkMonitor.setOnline(false));
 
-  expect(screen.queryByText(record.title)).toBeNull();
+  expect(screen.queryByText(record.title)).not.toBeOnTheScreen();
 });

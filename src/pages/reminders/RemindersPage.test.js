@@ -146,7 +146,7 @@ test('explains the notification permission before the system asks for it', async
 
   await pressButton('Continue');
 
-  await waitFor(() => expect(screen.queryByText('Let Kushal remind you')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Let Kushal remind you')).not.toBeOnTheScreen());
   expect(phone.notifee.requestPermission).toHaveBeenCalledTimes(1);
 });
 

@@ -24,7 +24,7 @@ test('a topic hides the articles of other topics', async () => {
   await pressControl('Children');
 
   await screen.findByText('When your child has a fever');
-  expect(screen.queryByText('Easing a common cold')).toBeNull();
+  expect(screen.queryByText('Easing a common cold')).not.toBeOnTheScreen();
 });
 
 test('a Bengali reader gets the English version of an untranslated article', async () => {
