@@ -4,6 +4,7 @@ import { api } from '../database/api.js';
 import { connectionChanged } from '../reducers/runtime.js';
 import { selectIsOnline } from '../selectors/runtime.js';
 import { selectAuthenticatedUserId } from '../selectors/session.js';
+import { resetConnectionOnDemand } from '../sync/resetConnectionOnDemand.js';
 import { accountTasks } from './tasks/account.js';
 import { appointmentsTasks } from './tasks/appointments.js';
 import { facilitiesTasks } from './tasks/facilities.js';
@@ -51,4 +52,9 @@ const runAccountTasks = () => (dispatch, getState) => {
 
 /** Starts every background task, and returns a function that stops them. */
 export const runTasks = () =>
-  startAll([watchConnection, runAccountTasks, ...AREA_TASKS.flatMap(tasks => tasks.app)]);
+  startAll([
+    watchConnection,
+    resetConnectionOnDemand,
+    runAccountTasks,
+    ...AREA_TASKS.flatMap(tasks => tasks.app),
+  ]);

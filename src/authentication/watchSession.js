@@ -9,7 +9,7 @@ import { doc } from 'firebase/firestore';
 import { api } from '../database/api.js';
 import { callFunction } from '../database/callFunction.js';
 import { listenWithBackoff } from '../database/listenWithBackoff.js';
-import { authenticationChanged } from '../reducers/runtime.js';
+import { authenticationChanged, serverConnectionChanged } from '../reducers/runtime.js';
 import { sessionEnded, userReceived } from '../reducers/session.js';
 import { reportAppError } from '../utilities/toAppError.js';
 
@@ -44,6 +44,7 @@ const watchUserDocument = userId => (dispatch, getState, services) => {
 
   const stopListening = listenWithBackoff(doc(services.firestore, 'users', userId), {
     onData: applyUser,
+    onConnectionChange: isConnected => dispatch(serverConnectionChanged(isConnected)),
   });
   return () => {
     latestUser = undefined;
@@ -55,6 +56,11 @@ const watchUserDocument = userId => (dispatch, getState, services) => {
 /** Keeps the session equal to Firebase Authentication's until the returned function is called. */
 export const watchSession = () => (dispatch, getState, services) => {
   let stopWatchingUser;
+
+  // Authentication can wait a minute for a silent server before it restores the stored user.
+  const connectionTimer = setTimeout(() => {
+    if (getState().runtime.isServerConnected === null) dispatch(serverConnectionChanged(false));
+  }, services.timeouts.readMs);
 
   const unsubscribe = onAuthStateChanged(services.auth, authUser => {
     const userId = authUser?.uid ?? null;
@@ -69,6 +75,7 @@ export const watchSession = () => (dispatch, getState, services) => {
   });
 
   return () => {
+    clearTimeout(connectionTimer);
     unsubscribe();
     stopWatchingUser?.();
   };

@@ -12,15 +12,17 @@ const readResult = snapshot =>
  * Listens to a query or a document reference, and returns a function that stops listening.
  *
  * `onData` gets only results that the server confirmed. `onOffline` is called when Firestore has
- * neither a connection nor a cached result. After `onError`, the listener resubscribes.
+ * neither a connection nor a cached result. `onConnectionChange(isConnected)` follows each snapshot's
+ * source. After `onError`, the listener resubscribes.
  */
-export const listenWithBackoff = (source, { onData, onOffline, onError }) => {
+export const listenWithBackoff = (source, { onData, onOffline, onConnectionChange, onError }) => {
   let attemptIndex = 0;
   let isStopped = false;
   let retryTimer;
   let unsubscribe;
 
   const handleSnapshot = snapshot => {
+    onConnectionChange?.(!snapshot.metadata.fromCache);
     if (!snapshot.metadata.fromCache) {
       attemptIndex = 0;
       onData(readResult(snapshot));

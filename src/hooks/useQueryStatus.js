@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 
-import { selectIsOnline } from '../selectors/runtime.js';
+import { selectIsDisconnected } from '../selectors/runtime.js';
 
 /** After these errors, cached content is no longer the user's to see. */
 const FINAL_REASONS = ['permission_denied', 'not_found', 'unauthenticated'];
@@ -10,7 +10,7 @@ const FINAL_REASONS = ['permission_denied', 'not_found', 'unauthenticated'];
  * of a cached result that cannot be refreshed, otherwise undefined.
  */
 export const useQueryStatus = ({ currentData, error, isFetching, fulfilledTimeStamp }) => {
-  const isOnline = useSelector(selectIsOnline);
+  const isDisconnected = useSelector(selectIsDisconnected);
   const currentError = currentData === null && !error ? { reason: 'not_found' } : error;
 
   if (currentData === undefined || FINAL_REASONS.includes(currentError?.reason)) {
@@ -18,5 +18,5 @@ export const useQueryStatus = ({ currentData, error, isFetching, fulfilledTimeSt
       ? { status: 'error', error: currentError }
       : { status: 'loading' };
   }
-  return { status: 'ready', staleSince: error || !isOnline ? fulfilledTimeStamp : undefined };
+  return { status: 'ready', staleSince: error || isDisconnected ? fulfilledTimeStamp : undefined };
 };

@@ -1,8 +1,12 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-/** State that lasts until the app closes. */
+/**
+ * State that lasts until the app closes. `isOnline` is what the phone reports. `isServerConnected`
+ * is what the listener on the user's document reports, and null before its first result.
+ */
 const initialState = {
   isOnline: true,
+  isServerConnected: null,
   hasStorageFailed: false,
   authenticatedUserId: null,
   requestedRoute: null,
@@ -15,6 +19,11 @@ const slice = createSlice({
     connectionChanged: (state, { payload: isOnline }) => {
       state.isOnline = isOnline;
     },
+    serverConnectionChanged: (state, { payload: isServerConnected }) => {
+      state.isServerConnected = isServerConnected;
+    },
+    /** Asks for a new connection to Firestore, before a retry. */
+    reconnectionRequested: () => {},
     storageWriteFailed: state => {
       state.hasStorageFailed = true;
     },
@@ -37,8 +46,10 @@ const slice = createSlice({
 export const {
   authenticationChanged,
   connectionChanged,
+  reconnectionRequested,
   routeOpened,
   routeRequested,
+  serverConnectionChanged,
   storageFailureDismissed,
   storageWriteFailed,
 } = slice.actions;

@@ -8,7 +8,7 @@ import { createFirestoreMediaStore } from './createFirestoreMediaStore.js';
 import { createFirestorePushGateway } from './createFirestorePushGateway.js';
 
 /** A callable waits longer than a read, because it may start a server instance. */
-const TIMEOUTS = { readMs: 8000, callMs: 15000 };
+export const TIMEOUTS = { readMs: 8000, callMs: 15000 };
 
 /**
  * Builds the services that Firebase provides. `persistence` stores the sign-in, and `emulators`

@@ -7,8 +7,9 @@ import {
   MAX_CHUNK_COUNT,
   splitIntoChunks,
 } from '@kushal/domain/records/files.js';
-import { Bytes, collection, doc, serverTimestamp, setDoc, writeBatch } from 'firebase/firestore';
+import { Bytes, collection, doc, serverTimestamp, writeBatch } from 'firebase/firestore';
 
+import { createOnce } from '../database/createOnce.js';
 import { fetchDocument, fetchDocuments } from '../database/documents.js';
 import { encodeDataUri } from '../utilities/dataUri.js';
 import { withTimeout } from '../utilities/withTimeout.js';
@@ -34,7 +35,9 @@ export const createFirestoreMediaStore = ({ firestore, auth, timeouts }) => {
   const writeChunks = async (key, bytes, { onProgress, signal }) => {
     let sentByteCount = 0;
     for (const [index, chunk] of splitIntoChunks(bytes).entries()) {
-      const write = setDoc(getChunkReference(key, index), { bytes: Bytes.fromUint8Array(chunk) });
+      const fields = { bytes: Bytes.fromUint8Array(chunk) };
+      const isSameChunk = stored => stored.bytes.isEqual(fields.bytes);
+      const write = createOnce(getChunkReference(key, index), fields, isSameChunk);
       await withTimeout(write, CHUNK_TIMEOUT_MS);
       if (signal?.aborted) throw new DomainError('upload_cancelled');
       sentByteCount += chunk.length;
@@ -47,16 +50,17 @@ export const createFirestoreMediaStore = ({ firestore, auth, timeouts }) => {
     assertStorable(bytes, mime);
     let isKeyClaimed = false;
     try {
-      const write = setDoc(doc(firestore, 'files', key), {
+      const fields = {
         userId: auth.currentUser?.uid ?? null,
         recordId: getFileRecordId(key),
         kind: 'upload',
         mime,
         byteCount: bytes.length,
         pendingSince: serverTimestamp(),
-      });
-      await withTimeout(write, timeouts.callMs);
-      isKeyClaimed = true;
+      };
+      const isSameFile = stored => stored.mime === mime && stored.byteCount === bytes.length;
+      const write = createOnce(doc(firestore, 'files', key), fields, isSameFile);
+      isKeyClaimed = await withTimeout(write, timeouts.callMs);
       await writeChunks(key, bytes, options);
     } catch (error) {
       // A write that timed out is still queued. If this removal is lost, the server's job does it.
@@ -67,16 +71,11 @@ export const createFirestoreMediaStore = ({ firestore, auth, timeouts }) => {
 
   /** Returns a data URI, so that no link outlives a revoked share. */
   const getUrl = async key => {
-    const reads = Promise.allSettled([
-      fetchDocument(firestore, 'files', key),
-      fetchDocuments(collection(firestore, 'files', key, 'chunks')),
-    ]);
-    const outcomes = await withTimeout(reads, DOWNLOAD_TIMEOUT_MS);
-    const [file, chunkDocuments] = outcomes.map(outcome => outcome.value);
-    // The rules deny the chunks of a missing file, so that case precedes the errors.
-    if (file === null) throw new DomainError('file_missing');
-    const failure = outcomes.find(({ status }) => status === 'rejected');
-    if (failure) throw failure.reason;
+    // The small read comes first, so that a silent server is not mistaken for a long download.
+    const file = await withTimeout(fetchDocument(firestore, 'files', key), timeouts.readMs);
+    if (!file) throw new DomainError('file_missing');
+    const download = fetchDocuments(collection(firestore, 'files', key, 'chunks'));
+    const chunkDocuments = await withTimeout(download, DOWNLOAD_TIMEOUT_MS);
 
     const chunks = chunkDocuments.map(({ id, bytes }) => ({
       index: Number(id),

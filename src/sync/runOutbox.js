@@ -12,14 +12,13 @@ import { connectionChanged } from '../reducers/runtime.js';
 import { selectPendingEntries } from '../selectors/outbox.js';
 import { selectIsOnline } from '../selectors/runtime.js';
 import { reportAppError } from '../utilities/toAppError.js';
-import { withTimeout } from '../utilities/withTimeout.js';
 import { sendEntry } from './sendEntry.js';
 
 const BACKOFF = { baseMs: 2000, maximumMs: 60000 };
 
 /**
  * Sends the pending entries one at a time, in order, until the returned function is called.
- * An unreachable server stalls the queue until a retry. A refused entry does not block the rest.
+ * An unreachable server stalls the queue. A refused entry does not block the rest.
  */
 export const runOutbox =
   () =>
@@ -28,16 +27,21 @@ export const runOutbox =
     let isStopped = false;
     let stallCount = 0;
     let retryTimer;
+    let stallTimer;
 
     const getOutcomeAction = async entry => {
+      // The SDK resends a write until it is answered, so a slow one is reported but not abandoned.
+      stallTimer = setTimeout(() => dispatch(writeStalled()), timeouts.readMs);
       try {
-        await withTimeout(sendEntry(firestore, entry), timeouts.readMs);
+        await sendEntry(firestore, entry);
         return writeAcknowledged({ entry, acknowledgedAt: Date.now() });
       } catch (error) {
         const { reason } = reportAppError(error, crashReporter);
         return reason === 'unreachable'
           ? writeStalled()
           : writeRefused({ entryId: entry.id, reason });
+      } finally {
+        clearTimeout(stallTimer);
       }
     };
 
@@ -67,6 +71,7 @@ export const runOutbox =
 
     return () => {
       isStopped = true;
+      clearTimeout(stallTimer);
       clearTimeout(retryTimer);
       removeListener();
     };

@@ -1,11 +1,6 @@
-import {
-  deleteDoc,
-  doc,
-  getDocFromServer,
-  serverTimestamp,
-  setDoc,
-  updateDoc,
-} from 'firebase/firestore';
+import { deleteDoc, doc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
+
+import { createOnce } from '../database/createOnce.js';
 
 const resolveFields = fields =>
   Object.fromEntries(
@@ -14,17 +9,6 @@ const resolveFields = fields =>
       value?.isServerTimestamp ? serverTimestamp() : value,
     ])
   );
-
-/** The rules deny a replayed create as an update, so an existing document means success. */
-const createOnce = async (reference, fields) => {
-  try {
-    await setDoc(reference, fields);
-  } catch (error) {
-    const isDelivered =
-      error.code === 'permission-denied' && (await getDocFromServer(reference)).exists();
-    if (!isDelivered) throw error;
-  }
-};
 
 const WRITE_FUNCTIONS = { create: createOnce, set: setDoc, update: updateDoc };
 

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { useErrorMessage } from '../hooks/useErrorMessage.js';
+import { reconnectionRequested } from '../reducers/runtime.js';
 import { selectIsOnline } from '../selectors/runtime.js';
 import { EmptyState } from './EmptyState.js';
 
@@ -10,6 +11,12 @@ export const ErrorState = ({ error, onRetry }) => {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const isOnline = useSelector(selectIsOnline);
+  const dispatch = useDispatch();
+
+  const retryRequest = () => {
+    if (error?.reason === 'unreachable') dispatch(reconnectionRequested());
+    return onRetry();
+  };
 
   return (
     <EmptyState
@@ -18,7 +25,7 @@ export const ErrorState = ({ error, onRetry }) => {
       message={isOnline ? getErrorMessage(error) : t('errorState.offlineMessage')}
       actionLabel={t('actions.retry')}
       actionIcon="refresh"
-      onAction={onRetry}
+      onAction={onRetry && retryRequest}
     />
   );
 };

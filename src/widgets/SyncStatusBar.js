@@ -9,7 +9,11 @@ import {
   selectPendingEntries,
   selectRefusedEntries,
 } from '../selectors/outbox.js';
-import { selectHasStorageFailed, selectIsOnline } from '../selectors/runtime.js';
+import {
+  selectHasStorageFailed,
+  selectIsDisconnected,
+  selectIsOnline,
+} from '../selectors/runtime.js';
 import { COLORS, SPACING } from '../styles/tokens.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
@@ -18,13 +22,16 @@ import { Touchable } from './Touchable.js';
 
 /** A write that is sent at once is not worth a message, so only a delayed one is counted. */
 const selectDelayedCount = state =>
-  selectIsOutboxStalled(state) || !selectIsOnline(state) ? selectPendingEntries(state).length : 0;
+  selectIsOutboxStalled(state) || selectIsDisconnected(state)
+    ? selectPendingEntries(state).length
+    : 0;
 
 /** A dark bar that appears when the phone is offline or a change has not reached the server. */
 export const SyncStatusBar = ({ offlineMessage }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
+  const isDisconnected = useSelector(selectIsDisconnected);
   const hasStorageFailed = useSelector(selectHasStorageFailed);
   const delayedCount = useSelector(selectDelayedCount);
   const refusedCount = useSelector(state => selectRefusedEntries(state).length);
@@ -32,6 +39,7 @@ export const SyncStatusBar = ({ offlineMessage }) => {
 
   const message = [
     !isOnline && (offlineMessage ?? t('sync.offline')),
+    isOnline && isDisconnected && t('sync.disconnected'),
     delayedCount > 0 && t('sync.pending', { count: delayedCount }),
     refusedCount > 0 && t('sync.refused', { count: refusedCount }),
     hasStorageFailed && t('sync.storageFull'),

@@ -1,11 +1,23 @@
 import { getDocument } from './documents.js';
 
-const sendUrgentText = async (userId, urgentText, { firestore, mailer, smsGateway }) => {
+const logDeliveryFailure = (error, type, { logger }) =>
+  logger.error('Notification delivery failed', { type, errorCode: error.code });
+
+/** Sends an SMS, or an e-mail when the user has no phone number or the SMS fails. */
+const sendUrgentText = async (userId, { type, urgentText }, services) => {
+  const { firestore, mailer, smsGateway } = services;
   const user = await getDocument(firestore.doc(`users/${userId}`));
   if (!user) return;
   const text = urgentText[user.language];
-  if (user.phone && smsGateway) await smsGateway.sendMessage({ to: user.phone, text });
-  else if (user.email) await mailer.sendMail({ to: user.email, subject: 'Kushal', text });
+  if (user.phone && smsGateway) {
+    try {
+      await smsGateway.sendMessage({ to: user.phone, text });
+      return;
+    } catch (error) {
+      logDeliveryFailure(error, type, services);
+    }
+  }
+  if (user.email) await mailer.sendMail({ to: user.email, subject: 'Kushal', text });
 };
 
 /**
@@ -22,11 +34,9 @@ export const notifyUser = async (
 ) => {
   const outcomes = await Promise.allSettled([
     services.pushGateway.send(userId, { area, type, params, route }),
-    urgentText && sendUrgentText(userId, urgentText, services),
+    urgentText && sendUrgentText(userId, { type, urgentText }, services),
   ]);
   outcomes
     .filter(({ status }) => status === 'rejected')
-    .forEach(({ reason }) => {
-      services.logger.error('Notification delivery failed', { type, errorCode: reason.code });
-    });
+    .forEach(({ reason }) => logDeliveryFailure(reason, type, services));
 };
