@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 
+import { isActiveAppointment } from '@kushal/domain/appointments/appointmentRules.js';
 import { buildAppointment } from '@kushal/domain/appointments/buildAppointment.js';
 import { DomainError } from '@kushal/domain/common/DomainError.js';
 import { removeFreeSlot } from '@kushal/domain/doctors/freeSlots.js';
@@ -24,7 +25,10 @@ const getNotificationType = ({ emergency, status }) => {
   return status === 'requested' ? 'requested' : 'booked';
 };
 
-/** Books a slot atomically. A repeat with the same `idempotencyKey` returns the first booking. */
+/**
+ * Books a slot atomically. A repeat with the same `idempotencyKey` returns the first booking, or
+ * throws `appointment_changed` when that booking no longer holds the slot.
+ */
 export const bookAppointment = async ({ caller, data }, services) => {
   const { firestore, clock } = services;
   const { doctorId, start, profileId, reason, idempotencyKey } = data;
@@ -39,7 +43,11 @@ export const bookAppointment = async ({ caller, data }, services) => {
       services
     );
     const [existingAppointment, profile] = snapshots.otherSnapshots.map(readSnapshot);
-    if (existingAppointment) return null;
+    if (existingAppointment) {
+      if (isActiveAppointment(existingAppointment) && existingAppointment.start === start)
+        return null;
+      throw new DomainError('appointment_changed');
+    }
     if (profile?.userId !== caller.id) throw new DomainError('booking_profile_missing');
 
     const now = clock.now();

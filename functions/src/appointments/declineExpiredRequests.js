@@ -3,6 +3,7 @@ import {
   isRequestExpired,
 } from '@kushal/domain/appointments/appointmentRules.js';
 
+import { processEach } from '../common/processEach.js';
 import { transitionAppointment } from './transitionAppointment.js';
 
 const REQUESTS_PER_RUN = 200;
@@ -19,5 +20,5 @@ export const declineExpiredRequests = async services => {
     .get();
   const getChange = appointment =>
     isRequestExpired(appointment, now) ? { status: 'declined', changedBy: 'system' } : null;
-  for (const { id } of docs) await transitionAppointment(id, getChange, services);
+  await processEach(docs, ({ id }) => transitionAppointment(id, getChange, services), services);
 };

@@ -1,6 +1,7 @@
 import { addDays, getKolkataDate } from '@kushal/domain/common/time.js';
 
 import { commitWithRetry } from '../common/commitWithRetry.js';
+import { processEach } from '../common/processEach.js';
 import { getLastSlotDate, getSchedule, syncSlots } from './syncSlots.js';
 import { updateDoctor } from './updateDoctor.js';
 
@@ -35,5 +36,5 @@ export const fillSlots = async services => {
     .limit(DOCTORS_PER_RUN)
     .select()
     .get();
-  for (const { ref } of docs) await fillDoctorSlots(ref, services);
+  await processEach(docs, ({ ref }) => fillDoctorSlots(ref, services), services);
 };
