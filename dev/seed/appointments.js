@@ -1,3 +1,4 @@
+import { buildSelfProfileId } from '@kushal/domain/account/profiles.js';
 import { addDays, getKolkataDate, getKolkataInstant } from '@kushal/domain/common/time.js';
 
 import { LOGINS, SAMPLE_IDS } from '../logins.js';
@@ -73,7 +74,14 @@ export const seedAppointments = async services => {
     await createAccount({ id: userId, name, dob, sex, phone: `+91900000010${index}` }, services);
     const start = getStart(0, time);
     const status = index === 0 && start < now ? 'completed' : 'confirmed';
-    const appointment = { doctorId, profileId: `${userId}_self`, start, mode, reason, status };
+    const appointment = {
+      doctorId,
+      profileId: buildSelfProfileId(userId),
+      start,
+      mode,
+      reason,
+      status,
+    };
     await createAppointment({ ...appointment, id: `sample-appointment-today-${index}` }, services);
   }
 };

@@ -1,3 +1,4 @@
+import { NATIONAL_EMERGENCY_NUMBER } from '@kushal/domain/common/region.js';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -25,7 +26,7 @@ export const CrashMessage = ({ onRetry }) => {
           tone="error"
           icon="phone"
           label={t('crash.callEmergency')}
-          onPress={() => dialNumber('112')}
+          onPress={() => dialNumber(NATIONAL_EMERGENCY_NUMBER)}
         />
       </EmptyState>
     </ScrollView>

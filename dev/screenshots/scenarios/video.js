@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { buildSelfProfileId } from '@kushal/domain/account/profiles.js';
 import { DAY_MS, MINUTE_MS } from '@kushal/domain/common/time.js';
 
 import { VIDEO_ROUTES } from '../../../src/routes/video.js';
@@ -33,7 +34,7 @@ const fakePermission = status => {
 /** Each scenario has its own patient, so that no seeded account gains an appointment. */
 const openNewVisit = async (page, startsInMs, services) => {
   const { id } = await createAccount({ id: randomUUID(), name: 'Rina Das' }, services);
-  const fields = { doctorId: 'sample-doctor-02', profileId: `${id}_self`, mode: 'video' };
+  const fields = { doctorId: 'sample-doctor-02', profileId: buildSelfProfileId(id), mode: 'video' };
   const appointment = await createAppointment(
     { ...fields, start: Date.now() + startsInMs },
     services

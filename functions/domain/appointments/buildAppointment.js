@@ -1,3 +1,4 @@
+import { copyPatient } from '../account/profiles.js';
 import { buildSlotId } from '../doctors/freeSlots.js';
 import { getInitialStatus } from './appointmentRules.js';
 
@@ -29,7 +30,7 @@ export const buildAppointment = ({ doctor, slot, profile, patientPhone, reason, 
   ...buildSlotFields({ doctor, slot, now }),
   userId: profile.userId,
   profileId: profile.id,
-  patient: { name: profile.name, dob: profile.dob, sex: profile.sex },
+  patient: copyPatient(profile),
   patientPhone,
   reason,
   doctorId: doctor.id,

@@ -8,6 +8,8 @@ export const DAY_MS = 24 * HOUR_MS;
 export const DATE_FORMAT = 'YYYY-MM-DD';
 export const TIME_FORMAT = 'HH:mm';
 
+export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
+
 /** Asia/Kolkata has no daylight saving time, so a fixed offset is exact. */
 const KOLKATA_UTC_OFFSET = '+05:30';
 
@@ -24,6 +26,9 @@ export const getKolkataInstant = (date, time = '00:00') =>
 /** Returns the YYYY-MM-DD date that is `dayCount` days after `date`. */
 export const addDays = (date, dayCount) =>
   moment.utc(date, DATE_FORMAT).add(dayCount, 'days').format(DATE_FORMAT);
+
+/** Returns false for a YYYY-MM-DD date that does not exist, such as 2027-02-30. */
+export const isCalendarDate = date => addDays(date, 0) === date;
 
 /** Returns the weekday of a YYYY-MM-DD date. Sunday is 0. */
 export const getWeekday = date => moment.utc(date, DATE_FORMAT).day();

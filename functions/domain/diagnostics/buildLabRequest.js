@@ -1,3 +1,5 @@
+import { copyPatient } from '../account/profiles.js';
+
 /**
  * Returns a new lab request. It keeps its own copy of the test, the lab, the patient and the
  * `address`, which is null for a visit to the lab.
@@ -5,7 +7,7 @@
 export const buildLabRequest = ({ user, profile, lab, labTest, date, address, createdAt }) => ({
   userId: user.id,
   profileId: profile.id,
-  patient: { name: profile.name, dob: profile.dob, sex: profile.sex },
+  patient: copyPatient(profile),
   contact: { phone: address?.phone ?? user.phone, email: user.email },
   facilityId: lab.id,
   lab: { name: lab.name, address: lab.address, phone: lab.phone, lat: lab.lat, lng: lab.lng },

@@ -1,4 +1,4 @@
-import { addDays, getKolkataDate, getWeekday } from '../common/time.js';
+import { addDays, getKolkataDate, getWeekday, isCalendarDate } from '../common/time.js';
 import { getOpeningStatus, getWeekTime, isClosedOnWeekday } from '../facilities/openingHours.js';
 import { MAX_DAYS_AHEAD } from './limits.js';
 
@@ -18,7 +18,7 @@ export const canAttachReport = ({ status, reportRecordId, userId }) =>
 /** Returns the reason why a visit cannot be on `date` (YYYY-MM-DD), or null when it can. */
 export const findDateError = (date, now) => {
   const today = getKolkataDate(now);
-  if (addDays(date, 0) !== date) return 'invalid_date';
+  if (!isCalendarDate(date)) return 'invalid_date';
   if (date < today) return 'lab_date_past';
   return date > addDays(today, MAX_DAYS_AHEAD) ? 'lab_date_too_far' : null;
 };

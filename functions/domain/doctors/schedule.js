@@ -1,4 +1,4 @@
-import { addDays, getKolkataDate, MINUTE_MS } from '../common/time.js';
+import { addDays, getKolkataDate, isCalendarDate, MINUTE_MS } from '../common/time.js';
 import {
   doIntervalsOverlap,
   getSlotInterval,
@@ -17,8 +17,6 @@ const REFERENCE_WEEK = listDates('2024-01-07', 7);
 
 const countSlots = ({ start, end, durationMin }) =>
   Math.floor((end - start) / (durationMin * MINUTE_MS));
-
-const isCalendarDate = date => addDays(date, 0) === date;
 
 const findDayError = (schedule, date) => {
   const sessions = listSessions(schedule, date);

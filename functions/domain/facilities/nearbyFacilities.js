@@ -1,7 +1,6 @@
 import { calculateDistanceKm } from '../common/distance.js';
 import { isOpenAt } from './openingHours.js';
 
-export const NATIONAL_EMERGENCY_NUMBER = '112';
 export const MAX_AMBULANCE_DISTANCE_KM = 10;
 
 /**

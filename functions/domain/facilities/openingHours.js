@@ -7,8 +7,6 @@ import { TIME_FORMAT, toKolkataMoment } from '../common/time.js';
 
 const DAYS_IN_WEEK = 7;
 
-export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
-
 /** Returns the Asia/Kolkata `{ weekday, time }` of `now`. Compute it once for a whole list. */
 export const getWeekTime = now => {
   const kolkataMoment = toKolkataMoment(now);

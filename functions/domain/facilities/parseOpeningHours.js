@@ -1,5 +1,5 @@
 import { normalizeDigits } from '../common/normalize.js';
-import { WEEKDAYS_FROM_MONDAY } from './openingHours.js';
+import { WEEKDAYS_FROM_MONDAY } from '../common/time.js';
 
 const WEEKDAY_NAMES = ['mo', 'tu', 'we', 'th', 'fr', 'sa', 'su'];
 const DAY = '\\b(?:mon?|tue?s?|we(?:d|dnes)?|thu?r?s?|fri?|sa(?:t|tur)?|sun?)(?:day)?\\b\\.?';

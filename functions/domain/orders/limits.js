@@ -2,7 +2,7 @@ import { HOUR_MS } from '../common/time.js';
 
 export const MAX_CART_QUANTITY = 10;
 
-/** A cart's products are read with one `in` query, which takes at most 30 values. */
+/** Bounds the reads of a cart refresh and the writes of an order. */
 export const MAX_CART_LINE_COUNT = 30;
 
 /** An online order with no UTR is cancelled this long after the payment was requested. */

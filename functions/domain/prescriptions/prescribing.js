@@ -4,11 +4,9 @@ const DOSE_UNIT_BY_FORM = {
   capsule: 'capsule',
   cream: 'application',
   drops: 'drop',
-  gel: 'application',
   inhaler: 'puff',
   injection: 'unit',
   lotion: 'application',
-  ointment: 'application',
   powder: 'sachet',
   tablet: 'tablet',
 };

@@ -1,3 +1,5 @@
+import { copyPatient } from '../account/profiles.js';
+
 export const buildShareId = (recordId, doctorId) => `${recordId}_${doctorId}`;
 
 /** Returns a `recordShares` document. It copies `patient`, because doctors never read profiles. */
@@ -7,6 +9,6 @@ export const buildShare = ({ record, doctor, patient, grantedAt }) => ({
   recordId: record.id,
   doctorId: doctor.id,
   doctorName: doctor.name,
-  patient: { name: patient.name, dob: patient.dob, sex: patient.sex },
+  patient: copyPatient(patient),
   grantedAt,
 });

@@ -1,3 +1,4 @@
+import { buildSelfProfileId } from '@kushal/domain/account/profiles.js';
 import { signUpFormSchema } from '@kushal/domain/account/schemas.js';
 
 /** Records consent to the privacy notice, and names the self profile. */
@@ -9,7 +10,7 @@ export const completeSignUp = {
     batch.update(firestore.doc(`users/${caller.id}`), {
       consentedAt: caller.consentedAt ?? clock.now(),
     });
-    batch.update(firestore.doc(`profiles/${caller.id}_self`), { name: data.name });
+    batch.update(firestore.doc(`profiles/${buildSelfProfileId(caller.id)}`), { name: data.name });
     await batch.commit();
   },
 };

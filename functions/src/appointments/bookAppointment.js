@@ -1,5 +1,3 @@
-import { createHash } from 'node:crypto';
-
 import { isActiveAppointment } from '@kushal/domain/appointments/appointmentRules.js';
 import { buildAppointment } from '@kushal/domain/appointments/buildAppointment.js';
 import { DomainError } from '@kushal/domain/common/DomainError.js';
@@ -7,6 +5,7 @@ import { removeFreeSlot } from '@kushal/domain/doctors/freeSlots.js';
 
 import { commitWithRetry } from '../common/commitWithRetry.js';
 import { readSnapshot } from '../common/documents.js';
+import { hashToId } from '../common/hashToId.js';
 import { updateDoctor } from '../doctors/updateDoctor.js';
 import {
   assertEmergencyAllowed,
@@ -17,8 +16,7 @@ import {
 import { notifyDoctor } from './notifyParticipants.js';
 
 /** A hash, because an anonymised appointment's id must not contain the user's id. */
-const buildAppointmentId = (userId, idempotencyKey) =>
-  createHash('sha256').update(`${userId}/${idempotencyKey}`).digest('hex').slice(0, 24);
+const buildAppointmentId = (userId, idempotencyKey) => hashToId(`${userId}/${idempotencyKey}`);
 
 const getNotificationType = ({ emergency, status }) => {
   if (emergency) return 'emergency_booked';

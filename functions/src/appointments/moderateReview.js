@@ -1,9 +1,8 @@
-import { DomainError } from '@kushal/domain/common/DomainError.js';
 import { removeRating } from '@kushal/domain/doctors/rating.js';
 
 import { addAuditEvent } from '../common/addAuditEvent.js';
 import { commitWithRetry } from '../common/commitWithRetry.js';
-import { requireDocument } from '../common/documents.js';
+import { requireDocument, requireSnapshot } from '../common/documents.js';
 import { updateDoctor } from '../doctors/updateDoctor.js';
 
 /** Returns null when the author has deleted their account. */
@@ -49,8 +48,7 @@ export const reportReview = async ({ caller, data: { reviewId, reason } }, servi
 export const removeReview = ({ caller, data: { reviewId } }, services) => {
   const { firestore } = services;
   return commitWithRetry(firestore, async batch => {
-    const snapshot = await firestore.doc(`reviews/${reviewId}`).get();
-    if (!snapshot.exists) throw new DomainError('not_found');
+    const snapshot = await requireSnapshot(firestore.doc(`reviews/${reviewId}`));
     const { doctorId, stars, text } = snapshot.data();
     const [doctorSnapshot, subjectUserId, openReports] = await Promise.all([
       firestore.doc(`doctors/${doctorId}`).get(),

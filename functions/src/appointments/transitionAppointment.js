@@ -1,7 +1,5 @@
-import { DomainError } from '@kushal/domain/common/DomainError.js';
-
 import { commitWithRetry, updateIfUnchanged } from '../common/commitWithRetry.js';
-import { readSnapshot } from '../common/documents.js';
+import { readSnapshot, requireSnapshot } from '../common/documents.js';
 import { updateDoctor } from '../doctors/updateDoctor.js';
 import { notifyStatusChanges } from './notifyParticipants.js';
 import { releaseSlot } from './releaseSlot.js';
@@ -25,8 +23,7 @@ export const addStatusChange = (batch, snapshot, change, { clock }) => {
 export const transitionAppointment = async (appointmentId, getChange, services) => {
   const { firestore } = services;
   const changedAppointment = await commitWithRetry(firestore, async batch => {
-    const snapshot = await firestore.doc(`appointments/${appointmentId}`).get();
-    if (!snapshot.exists) throw new DomainError('not_found');
+    const snapshot = await requireSnapshot(firestore.doc(`appointments/${appointmentId}`));
     const change = getChange(snapshot.data());
     if (!change) return null;
 

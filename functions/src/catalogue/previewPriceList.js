@@ -3,7 +3,7 @@ import { previewPriceListSchema } from '@kushal/domain/catalogue/schemas.js';
 import { DomainError } from '@kushal/domain/common/DomainError.js';
 import { MINUTE_MS } from '@kushal/domain/common/time.js';
 
-import { hashToId } from './documentIds.js';
+import { hashToId } from '../common/hashToId.js';
 import { IMPORT_CHUNK_SIZE } from './priceList/addImportWrites.js';
 import { planImport } from './priceList/planImport.js';
 import { readPriceList } from './priceList/readPriceList.js';

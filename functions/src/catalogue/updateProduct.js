@@ -1,11 +1,10 @@
 import { buildProduct } from '@kushal/domain/catalogue/buildProduct.js';
 import { updateProductSchema } from '@kushal/domain/catalogue/schemas.js';
-import { DomainError } from '@kushal/domain/common/DomainError.js';
 
 import { changesVocabulary, diffProducts } from './diffProducts.js';
 import { addAuditEvent } from '../common/addAuditEvent.js';
 import { commitWithRetry, updateIfUnchanged } from '../common/commitWithRetry.js';
-import { requireDocument } from '../common/documents.js';
+import { requireDocument, requireSnapshot } from '../common/documents.js';
 import { addRecentTerms } from '../search/addRecentTerms.js';
 
 /** Applies only `changes`, so that a concurrent sale or an edit of another field is kept. */
@@ -18,8 +17,7 @@ export const updateProduct = {
     if (changes.supplierId) await requireDocument(firestore.doc(`suppliers/${changes.supplierId}`));
 
     const updatedProduct = await commitWithRetry(firestore, async batch => {
-      const snapshot = await firestore.doc(targetPath).get();
-      if (!snapshot.exists) throw new DomainError('not_found');
+      const snapshot = await requireSnapshot(firestore.doc(targetPath));
       const product = buildProduct({ ...snapshot.data(), ...changes });
       const difference = diffProducts(snapshot.data(), product);
       if (difference) {

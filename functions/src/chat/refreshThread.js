@@ -1,3 +1,4 @@
+import { buildSelfProfileId, copyPatient } from '@kushal/domain/account/profiles.js';
 import { getSide } from '@kushal/domain/chat/threads.js';
 
 import { commitWithRetry, updateIfUnchanged } from '../common/commitWithRetry.js';
@@ -14,7 +15,7 @@ const buildSummary = async (participants, services) => {
   const { patientUserId, doctorId } = participants;
   const [profile, doctor, [lastMessage], patientUnreadCount, doctorUnreadCount] = await Promise.all(
     [
-      getDocument(services.firestore.doc(`profiles/${patientUserId}_self`)),
+      getDocument(services.firestore.doc(`profiles/${buildSelfProfileId(patientUserId)}`)),
       getDocument(services.firestore.doc(`doctors/${doctorId}`)),
       listDocuments(queryMessages(participants, services).orderBy('sentAt', 'desc').limit(1)),
       countUnreadMessages(participants, doctorId, services),
@@ -26,7 +27,7 @@ const buildSummary = async (participants, services) => {
   return {
     patientUserId,
     doctorId,
-    patient: { name: profile.name, dob: profile.dob, sex: profile.sex },
+    patient: copyPatient(profile),
     doctorName: doctor.name,
     lastMessage: {
       side: getSide(participants, lastMessage.senderId),

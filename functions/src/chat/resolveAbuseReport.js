@@ -3,13 +3,13 @@ import { DomainError } from '@kushal/domain/common/DomainError.js';
 
 import { addAuditEvent } from '../common/addAuditEvent.js';
 import { commitWithRetry, updateIfUnchanged } from '../common/commitWithRetry.js';
+import { requireSnapshot } from '../common/documents.js';
 
 /** Closes a report. 'blocked' also sets the reporter's block on the chat, which they can lift. */
 export const resolveAbuseReport = ({ caller, data: { reportId, resolution } }, services) => {
   const { firestore } = services;
   return commitWithRetry(firestore, async batch => {
-    const snapshot = await firestore.doc(`abuseReports/${reportId}`).get();
-    if (!snapshot.exists) throw new DomainError('not_found');
+    const snapshot = await requireSnapshot(firestore.doc(`abuseReports/${reportId}`));
     const { kind, status, targetId, reportedSide, reportedUserId } = snapshot.data();
     if (status !== 'open') throw new DomainError('report_resolved');
 

@@ -16,6 +16,10 @@ const CONFLICT_CODES = [
 export const updateIfUnchanged = (batch, snapshot, fields) =>
   batch.update(snapshot.ref, fields, { lastUpdateTime: snapshot.updateTime });
 
+/** Like `updateIfUnchanged`, and creates the document when `snapshot` found none. */
+export const upsertIfUnchanged = (batch, snapshot, fields) =>
+  snapshot.exists ? updateIfUnchanged(batch, snapshot, fields) : batch.create(snapshot.ref, fields);
+
 /**
  * Runs an optimistic transaction. `prepareBatch(batch)` reads without locks and adds its writes
  * with `updateIfUnchanged` or `batch.create`. After a conflict it runs again on fresh reads.

@@ -1,4 +1,7 @@
 import { DomainError } from '@kushal/domain/common/DomainError.js';
+import { splitIntoChunks } from './splitIntoChunks.js';
+
+const BATCH_SIZE = 200;
 
 /** Returns a snapshot's fields with its id, or null when the document does not exist. */
 export const readSnapshot = snapshot =>
@@ -8,12 +11,14 @@ export const getDocument = async reference => readSnapshot(await reference.get()
 
 export const listDocuments = async query => (await query.get()).docs.map(readSnapshot);
 
-/** Returns the document at `reference`. Throws `not_found` when it does not exist. */
-export const requireDocument = async reference => {
-  const document = await getDocument(reference);
-  if (!document) throw new DomainError('not_found');
-  return document;
+/** Returns the snapshot at `reference`. Throws `not_found` when the document does not exist. */
+export const requireSnapshot = async reference => {
+  const snapshot = await reference.get();
+  if (!snapshot.exists) throw new DomainError('not_found');
+  return snapshot;
 };
+
+export const requireDocument = async reference => readSnapshot(await requireSnapshot(reference));
 
 /** Returns the document at `reference`. Throws `not_found` unless `userId` owns it. */
 export const requireOwnDocument = async (reference, userId) => {
@@ -27,11 +32,10 @@ export const queryOwnDocuments = (firestore, collectionName, userId) =>
 
 /** Calls `addWrite(batch, snapshot)` for every match of `query`, and commits in batches. */
 export const writeEachDocument = async (query, addWrite) => {
-  const BATCH_SIZE = 200;
   const { docs } = await query.get();
-  for (let start = 0; start < docs.length; start += BATCH_SIZE) {
+  for (const snapshots of splitIntoChunks(docs, BATCH_SIZE)) {
     const batch = query.firestore.batch();
-    docs.slice(start, start + BATCH_SIZE).forEach(snapshot => addWrite(batch, snapshot));
+    snapshots.forEach(snapshot => addWrite(batch, snapshot));
     await batch.commit();
   }
 };

@@ -4,7 +4,7 @@ import { updateTestNames } from '@kushal/domain/diagnostics/updateTestNames.js';
 import { buildNameKey } from '@kushal/domain/facilities/buildNameKey.js';
 
 import { addAuditEvent } from '../common/addAuditEvent.js';
-import { commitWithRetry, updateIfUnchanged } from '../common/commitWithRetry.js';
+import { commitWithRetry, upsertIfUnchanged } from '../common/commitWithRetry.js';
 import { listDocuments, requireDocument } from '../common/documents.js';
 import { listChangedFields } from '../common/listChangedFields.js';
 
@@ -36,8 +36,7 @@ export const saveLabTest = {
 
       const before = snapshot.data();
       const tests = updateTestNames(index.get('tests') ?? [], { before, after: labTest });
-      if (index.exists) updateIfUnchanged(batch, index, { tests });
-      else batch.create(index.ref, { tests });
+      upsertIfUnchanged(batch, index, { tests });
       batch.set(snapshot.ref, labTest);
       addAuditEvent(
         batch,

@@ -1,7 +1,7 @@
 import { DomainError } from '@kushal/domain/common/DomainError.js';
 import { buildDoctor, removeDoctorTitle } from '@kushal/domain/doctors/buildDoctor.js';
 
-import { commitWithRetry, updateIfUnchanged } from '../common/commitWithRetry.js';
+import { commitWithRetry, upsertIfUnchanged } from '../common/commitWithRetry.js';
 import { copyFiles } from '../records/copyFiles.js';
 import { deleteFiles } from '../records/deleteFiles.js';
 import { assertClinicInRegion } from './assertClinicInRegion.js';
@@ -48,8 +48,7 @@ const commitApplication = ({ userId, credentials, clinic, newFileIds }, services
       submittedAt: clock.now(),
       decidedAt: null,
     };
-    if (applicationSnapshot.exists) updateIfUnchanged(batch, applicationSnapshot, application);
-    else batch.create(applicationSnapshot.ref, application);
+    upsertIfUnchanged(batch, applicationSnapshot, application);
     return newFileIds.length > 0 ? previousFileIds : [];
   });
 };

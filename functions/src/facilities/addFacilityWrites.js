@@ -1,4 +1,4 @@
-import { updateIfUnchanged } from '../common/commitWithRetry.js';
+import { upsertIfUnchanged } from '../common/commitWithRetry.js';
 
 /**
  * Returns a revision that exceeds every earlier one. The counter commits in `batch`, so revisions
@@ -8,8 +8,7 @@ import { updateIfUnchanged } from '../common/commitWithRetry.js';
 const reserveRevision = async (batch, { firestore, clock }) => {
   const counter = await firestore.doc('counters/facilities').get();
   const revision = Math.max((counter.get('revision') ?? 0) + 1, clock.now());
-  if (counter.exists) updateIfUnchanged(batch, counter, { revision });
-  else batch.create(counter.ref, { revision });
+  upsertIfUnchanged(batch, counter, { revision });
   return revision;
 };
 
@@ -19,8 +18,7 @@ const reserveRevision = async (batch, { firestore, clock }) => {
  */
 export const addFacilityWrites = async (batch, { snapshot, facility }, services) => {
   const revision = await reserveRevision(batch, services);
-  if (snapshot.exists) updateIfUnchanged(batch, snapshot, { ...facility, revision });
-  else batch.create(snapshot.ref, { ...facility, revision });
+  upsertIfUnchanged(batch, snapshot, { ...facility, revision });
 
   const tombstone = services.firestore.doc(`facilityTombstones/${snapshot.id}`);
   if (facility.verified) batch.delete(tombstone);

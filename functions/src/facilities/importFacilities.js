@@ -1,5 +1,3 @@
-import { createHash } from 'node:crypto';
-
 import { calculateDistanceKm } from '@kushal/domain/common/distance.js';
 import { buildFacility } from '@kushal/domain/facilities/buildFacility.js';
 import { importFacilitiesSchema } from '@kushal/domain/facilities/schemas.js';
@@ -7,6 +5,8 @@ import { importFacilitiesSchema } from '@kushal/domain/facilities/schemas.js';
 import { addAuditEvent } from '../common/addAuditEvent.js';
 import { commitWithRetry } from '../common/commitWithRetry.js';
 import { listDocuments } from '../common/documents.js';
+import { hashToId } from '../common/hashToId.js';
+import { splitIntoChunks } from '../common/splitIntoChunks.js';
 import { readFacilityTable } from './readFacilityTable.js';
 
 const BATCH_SIZE = 400;
@@ -22,7 +22,7 @@ const isSameFacility = (first, second) =>
 
 /** A row keeps its id, so importing it again does not restore a name that an operator changed. */
 const buildImportedId = ({ type, nameKey, lat, lng }) =>
-  createHash('sha256').update([type, nameKey, lat, lng].join('|')).digest('hex').slice(0, 20);
+  hashToId([type, nameKey, lat, lng].join('|'));
 
 const listNewFacilities = async (entries, firestore) => {
   const knownFacilities = await listDocuments(
@@ -70,8 +70,8 @@ export const importFacilities = {
     const newFacilities = await listNewFacilities(entries, services.firestore);
 
     if (!isDryRun) {
-      for (let start = 0; start < newFacilities.length; start += BATCH_SIZE) {
-        await createFacilities(newFacilities.slice(start, start + BATCH_SIZE), caller, services);
+      for (const chunk of splitIntoChunks(newFacilities, BATCH_SIZE)) {
+        await createFacilities(chunk, caller, services);
       }
     }
 

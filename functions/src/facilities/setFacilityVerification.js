@@ -1,8 +1,8 @@
-import { DomainError } from '@kushal/domain/common/DomainError.js';
 import { setFacilityVerificationSchema } from '@kushal/domain/facilities/schemas.js';
 
 import { addAuditEvent } from '../common/addAuditEvent.js';
 import { commitWithRetry } from '../common/commitWithRetry.js';
+import { requireSnapshot } from '../common/documents.js';
 import { addFacilityWrites } from './addFacilityWrites.js';
 
 /** Lists a facility publicly, or rejects or withdraws it. Repeating a decision changes nothing. */
@@ -11,8 +11,7 @@ export const setFacilityVerification = {
   schema: setFacilityVerificationSchema,
   handle: ({ caller, data: { facilityId, verification } }, services) =>
     commitWithRetry(services.firestore, async batch => {
-      const snapshot = await services.firestore.doc(`facilities/${facilityId}`).get();
-      if (!snapshot.exists) throw new DomainError('not_found');
+      const snapshot = await requireSnapshot(services.firestore.doc(`facilities/${facilityId}`));
       if (snapshot.get('verification') === verification) return { verification };
 
       const facility = { ...snapshot.data(), verification, verified: verification === 'verified' };

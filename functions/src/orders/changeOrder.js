@@ -3,7 +3,7 @@ import { applyOrderChanges } from '@kushal/domain/orders/applyOrderChanges.js';
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { commitWithRetry, updateIfUnchanged } from '../common/commitWithRetry.js';
-import { readSnapshot } from '../common/documents.js';
+import { readSnapshot, requireSnapshot } from '../common/documents.js';
 
 const restoreStock = (batch, { items }, firestore) =>
   items.forEach(({ productId, qty }) => {
@@ -26,8 +26,7 @@ const movePaymentReference = async (batch, { before, after }, firestore) => {
  */
 export const changeOrder = ({ orderId, getChanges, addWrites }, { firestore, clock }) =>
   commitWithRetry(firestore, async batch => {
-    const snapshot = await firestore.doc(`orders/${orderId}`).get();
-    if (!snapshot.exists) throw new DomainError('not_found');
+    const snapshot = await requireSnapshot(firestore.doc(`orders/${orderId}`));
     const now = clock.now();
     const before = readSnapshot(snapshot);
     const after = applyOrderChanges(before, getChanges(before, now), now);

@@ -1,5 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import {
   advanceOrder,
   approvePrescription,
@@ -22,6 +20,7 @@ import {
 } from '@kushal/domain/orders/schemas.js';
 
 import { addAuditEvent } from '../common/addAuditEvent.js';
+import { listChangedFields } from '../common/listChangedFields.js';
 import { changeOrder } from './changeOrder.js';
 import { notifyOrderChange } from './notifyOrderChange.js';
 
@@ -35,15 +34,6 @@ const getAuditedFields = order => ({
   refundRef: order.refundRef,
   batchNumbers: order.items.flatMap(({ batch }) => batch?.number ?? []),
 });
-
-const getChangedFields = (order, otherOrder) => {
-  const otherFields = getAuditedFields(otherOrder);
-  return Object.fromEntries(
-    Object.entries(getAuditedFields(order)).filter(
-      ([name, value]) => !isDeepStrictEqual(value, otherFields[name])
-    )
-  );
-};
 
 /**
  * Builds the callable that applies `transition`. The caller sends the `revision` on its screen,
@@ -62,8 +52,7 @@ const buildOperatorAction = ({ action, transition, formSchema, getNotificationTy
         caller,
         action,
         targetPath: `orders/${orderId}`,
-        before: getChangedFields(before, after),
-        after: getChangedFields(after, before),
+        ...listChangedFields(getAuditedFields(before), getAuditedFields(after)),
         subjectUserId: after.userId,
       };
       addAuditEvent(batch, event, services);

@@ -1,5 +1,6 @@
-import { createHash, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 
+import { buildSelfProfileId } from '@kushal/domain/account/profiles.js';
 import { DomainError } from '@kushal/domain/common/DomainError.js';
 import { HOUR_MS } from '@kushal/domain/common/time.js';
 import { buildOrder } from '@kushal/domain/orders/buildOrder.js';
@@ -10,12 +11,12 @@ import { placeOrderSchema } from '@kushal/domain/orders/schemas.js';
 
 import { commitWithRetry, updateIfUnchanged } from '../common/commitWithRetry.js';
 import { getDocument, readSnapshot } from '../common/documents.js';
+import { hashToId } from '../common/hashToId.js';
 import { copyPrescription, discardOnRefusal, discardPrescription } from './copyPrescription.js';
 import { notifyOrderChange } from './notifyOrderChange.js';
 
 /** A retry with the same key finds the same document. The hash keeps `userId` out of the id. */
-const getOrderId = (userId, idempotencyKey) =>
-  createHash('sha256').update(`${userId}/${idempotencyKey}`).digest('hex').slice(0, 24);
+const buildOrderId = (userId, idempotencyKey) => hashToId(`${userId}/${idempotencyKey}`);
 
 const assertDistinctProducts = lines => {
   if (new Set(lines.map(({ productId }) => productId)).size === lines.length) return;
@@ -95,10 +96,10 @@ export const placeOrder = {
     const { idempotencyKey, lines, addressId, prescriptionRecordId, payMethod } = data;
     assertDistinctProducts(lines);
 
-    const orderId = getOrderId(userId, idempotencyKey);
+    const orderId = buildOrderId(userId, idempotencyKey);
     const [{ existingOrder, productSnapshots }, profile] = await Promise.all([
       readOrderAndProducts(orderId, lines, firestore),
-      getDocument(firestore.doc(`profiles/${userId}_self`)),
+      getDocument(firestore.doc(`profiles/${buildSelfProfileId(userId)}`)),
     ]);
     if (existingOrder) return { order: existingOrder, isReplay: true };
 

@@ -3,6 +3,7 @@ import { RECENT_SHARD_ID } from '@kushal/domain/search/shardIds.js';
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { getDocument } from '../common/documents.js';
+import { splitIntoChunks } from '../common/splitIntoChunks.js';
 
 const PRODUCT_PAGE_SIZE = 5000;
 const WRITE_BATCH_SIZE = 200;
@@ -33,9 +34,9 @@ const replaceShards = async (collection, termsByShardId) => {
   const changedIds = [...new Set([...termsByShardId.keys(), ...storedTerms.keys()])].filter(
     id => id !== RECENT_SHARD_ID && termsByShardId.get(id) !== storedTerms.get(id)
   );
-  for (let start = 0; start < changedIds.length; start += WRITE_BATCH_SIZE) {
+  for (const ids of splitIntoChunks(changedIds, WRITE_BATCH_SIZE)) {
     const batch = collection.firestore.batch();
-    changedIds.slice(start, start + WRITE_BATCH_SIZE).forEach(id => {
+    ids.forEach(id => {
       if (termsByShardId.has(id)) batch.set(collection.doc(id), { terms: termsByShardId.get(id) });
       else batch.delete(collection.doc(id));
     });

@@ -1,3 +1,4 @@
+import { NATIONAL_EMERGENCY_NUMBER } from '@kushal/domain/common/region.js';
 import { useTranslation } from 'react-i18next';
 
 import { useLinks } from '../../hooks/useLinks.js';
@@ -35,7 +36,7 @@ export const HelpPage = () => {
           color="error"
           title={t('crash.callEmergency')}
           subtitle={t('help.emergency')}
-          onPress={() => dialNumber('112')}
+          onPress={() => dialNumber(NATIONAL_EMERGENCY_NUMBER)}
         />
       </Card>
       <SectionHeader title={t('help.questions')} />

@@ -1,3 +1,4 @@
+import { buildSelfProfileId } from '@kushal/domain/account/profiles.js';
 import { canReviewAppointment } from '@kushal/domain/appointments/appointmentRules.js';
 import { toKolkataMoment } from '@kushal/domain/common/time.js';
 import { useNavigation } from '@react-navigation/native';
@@ -37,7 +38,7 @@ export const AppointmentCard = memo(({ appointment }) => {
   const navigation = useNavigation();
   const { formatDateTime } = useFormatters();
   const { id, start, mode, status, doctorName, patient, profileId, userId } = appointment;
-  const isForSelf = profileId === `${userId}_self`;
+  const isForSelf = profileId === buildSelfProfileId(userId);
 
   return (
     <Card

@@ -1,3 +1,4 @@
+import { buildSelfProfileId } from '@kushal/domain/account/profiles.js';
 import { bookingFormSchema } from '@kushal/domain/appointments/schemas.js';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -70,7 +71,7 @@ export const BookingPage = ({ navigation, route }) => {
   const conflict = usePrompt();
   const form = useSchemaForm({
     validate: validateBookingForm,
-    defaultValues: { profileId: `${userId}_self`, reason: '' },
+    defaultValues: { profileId: buildSelfProfileId(userId), reason: '' },
     toData: values => ({ ...values, reason: values.reason.trim() }),
   });
   const profileId = useWatch({ control: form.control, name: 'profileId' });

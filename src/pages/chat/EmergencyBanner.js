@@ -1,3 +1,4 @@
+import { NATIONAL_EMERGENCY_NUMBER } from '@kushal/domain/common/region.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -12,7 +13,7 @@ export const EmergencyBanner = () => {
   const { dialNumber } = useLinks();
 
   return (
-    <Touchable style={styles.banner} onPress={() => dialNumber('112')}>
+    <Touchable style={styles.banner} onPress={() => dialNumber(NATIONAL_EMERGENCY_NUMBER)}>
       <AppText variant="caption" color="warning" maxFontSizeMultiplier={1.4} style={styles.message}>
         {t('notForEmergencies')}
       </AppText>

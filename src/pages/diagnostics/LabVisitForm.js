@@ -1,3 +1,4 @@
+import { buildSelfProfileId } from '@kushal/domain/account/profiles.js';
 import { findDateError, findVisitDateError } from '@kushal/domain/diagnostics/labRequestRules.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -51,7 +52,7 @@ export const LabVisitForm = ({ labTest, lab }) => {
   const form = useSchemaForm({
     validate: validateLabVisitForm,
     defaultValues: {
-      profileId: `${userId}_self`,
+      profileId: buildSelfProfileId(userId),
       date: null,
       homeCollection: false,
       addressId: null,

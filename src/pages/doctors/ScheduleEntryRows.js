@@ -1,3 +1,4 @@
+import { WEEKDAYS_FROM_MONDAY } from '@kushal/domain/common/time.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +10,6 @@ import { IconButton } from '../../widgets/IconButton.js';
 import { ListRow } from '../../widgets/ListRow.js';
 import { joinDetails } from './joinDetails.js';
 import { MODE_ICONS } from './modes.js';
-
-export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 /** A weekly group of sessions, or an extra session on one date. It opens the session's form. */
 export const SessionRow = ({ session }) => {

@@ -1,4 +1,4 @@
-import { getKolkataDate } from '@kushal/domain/common/time.js';
+import { getKolkataDate, WEEKDAYS_FROM_MONDAY } from '@kushal/domain/common/time.js';
 import { addScheduleEntry, removeScheduleEntry } from '@kushal/domain/doctors/editSchedule.js';
 import { SLOT_DURATIONS_MIN } from '@kushal/domain/doctors/schedule.js';
 import { PAEDIATRICIAN } from '@kushal/domain/doctors/specializations.js';
@@ -22,7 +22,6 @@ import { FormPage } from '../../widgets/form/FormPage.js';
 import { Row } from '../../widgets/Row.js';
 import { SwitchRow } from '../../widgets/SwitchRow.js';
 import { listModeOptions } from './modes.js';
-import { WEEKDAYS_FROM_MONDAY } from './ScheduleEntryRows.js';
 import { useLiveDoctor } from './useLiveDoctor.js';
 import { useScheduleEditor } from './useScheduleEditor.js';
 

@@ -1,7 +1,5 @@
-import {
-  findNearestAmbulance,
-  NATIONAL_EMERGENCY_NUMBER,
-} from '@kushal/domain/facilities/nearbyFacilities.js';
+import { NATIONAL_EMERGENCY_NUMBER } from '@kushal/domain/common/region.js';
+import { findNearestAmbulance } from '@kushal/domain/facilities/nearbyFacilities.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

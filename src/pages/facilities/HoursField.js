@@ -1,5 +1,5 @@
+import { WEEKDAYS_FROM_MONDAY } from '@kushal/domain/common/time.js';
 import { FACILITY_LIMITS } from '@kushal/domain/facilities/limits.js';
-import { WEEKDAYS_FROM_MONDAY } from '@kushal/domain/facilities/openingHours.js';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters.js';

@@ -1,4 +1,5 @@
-import { listPeriods, WEEKDAYS_FROM_MONDAY } from '@kushal/domain/facilities/openingHours.js';
+import { WEEKDAYS_FROM_MONDAY } from '@kushal/domain/common/time.js';
+import { listPeriods } from '@kushal/domain/facilities/openingHours.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 

@@ -1,3 +1,4 @@
+import { buildSelfProfileId } from '@kushal/domain/account/profiles.js';
 import { getKolkataDate } from '@kushal/domain/common/time.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +22,7 @@ export const AddRecordForm = ({ profileId, type, initialSource, returnTo }) => {
   const userId = useSelector(selectUserId);
   const upload = usePageUpload();
   const { form, toDetails } = useRecordForm({
-    profileId: profileId ?? `${userId}_self`,
+    profileId: profileId ?? buildSelfProfileId(userId),
     type: type ?? 'prescription',
     // A patient on the way to an order should not have to type.
     title: returnTo && type ? t(`types.${type}`) : '',

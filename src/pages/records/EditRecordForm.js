@@ -1,3 +1,4 @@
+import { buildSelfProfileId } from '@kushal/domain/account/profiles.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
@@ -17,7 +18,7 @@ export const EditRecordForm = ({ record }) => {
   const details = useEditedRecord(record);
   // A record outlives a deleted profile, and an edit gives it to the user.
   const profileId =
-    useSelector(selectProfilesById)[details.profileId]?.id ?? `${record.userId}_self`;
+    useSelector(selectProfilesById)[details.profileId]?.id ?? buildSelfProfileId(record.userId);
   const { form, toDetails } = useRecordForm({ ...details, profileId });
   // A share names the patient to the doctor, so a shared record stays with its profile.
   const isUnshared = useRecordShares(record.id).currentData?.length === 0;

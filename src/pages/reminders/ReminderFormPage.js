@@ -1,3 +1,4 @@
+import { buildSelfProfileId } from '@kushal/domain/account/profiles.js';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -13,7 +14,7 @@ import { useReminders } from './useReminders.js';
 export const ReminderFormPage = ({ route }) => {
   const { t } = useTranslation('reminders');
   const { reminderId, productId, profileId } = route.params ?? {};
-  const selfProfileId = `${useSelector(selectUserId)}_self`;
+  const selfProfileId = buildSelfProfileId(useSelector(selectUserId));
   const { reminders, doseLogs, now } = useReminders();
   // When the product cannot be loaded, the form still opens and takes a typed name.
   const { currentData: product, isLoading } = useGetProductQuery(productId, {
