@@ -11,9 +11,10 @@ const FINAL_REASONS = ['permission_denied', 'not_found', 'unauthenticated'];
  */
 export const useQueryStatus = ({ currentData, error, isFetching, fulfilledTimeStamp }) => {
   const isDisconnected = useSelector(selectIsDisconnected);
-  const currentError = currentData === null && !error ? { reason: 'not_found' } : error;
+  const currentError = currentData === null ? (error ?? { reason: 'not_found' }) : error;
+  const hasData = currentData !== undefined && currentData !== null;
 
-  if (currentData === undefined || FINAL_REASONS.includes(currentError?.reason)) {
+  if (!hasData || FINAL_REASONS.includes(currentError?.reason)) {
     return currentError && !isFetching
       ? { status: 'error', error: currentError }
       : { status: 'loading' };

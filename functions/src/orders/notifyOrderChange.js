@@ -1,5 +1,3 @@
-import { formatPaise } from '@kushal/domain/common/money.js';
-
 import { notifyUser } from '../common/notifyUser.js';
 
 const buildCancellationText = number => ({
@@ -31,7 +29,7 @@ export const notifyOrderChange = async ({ id, userId, number, totalPaise }, type
     {
       area: 'orders',
       type,
-      params: { number, amount: formatPaise(totalPaise) },
+      params: { number, amountPaise: totalPaise },
       route: { name: 'Order', params: { orderId: id } },
       urgentText: URGENT_TEXT_BUILDERS[type]?.(number),
     },

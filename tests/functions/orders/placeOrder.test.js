@@ -21,6 +21,14 @@ test('stores the order with its amounts, number and time', async () => {
   });
 });
 
+test('puts the total in the notification as amountPaise, which the inbox formats', async () => {
+  await placeOrder();
+
+  expect(server.services.pushGateway.sentNotifications).toMatchObject([
+    { params: { amountPaise: 16000 } },
+  ]);
+});
+
 test('takes the quantity from stock', async () => {
   await placeOrder({ qty: 3 });
 
