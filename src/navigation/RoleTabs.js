@@ -18,9 +18,7 @@ export const RoleTabs = () => {
   if (!isOnboarded) return <OnboardingPage />;
 
   const icons = TAB_ICONS_BY_ROLE[activeRole];
-  const screens = Object.keys(icons).flatMap(name =>
-    SCREENS.filter(screen => screen.name === name)
-  );
+  const screens = Object.keys(icons).map(name => SCREENS.find(screen => screen.name === name));
 
   return (
     <Tabs.Navigator

@@ -2,7 +2,7 @@ import { getKolkataInstant } from '@kushal/domain/common/time.js';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../hooks/useFormatters.js';
-import { formatAgeAndSex } from '../utilities/formatPatient.js';
+import { formatAgeAndSex } from '../utilities/formatAgeAndSex.js';
 import { AppText } from './AppText.js';
 import { Column } from './Column.js';
 import { Divider } from './Divider.js';

@@ -1,6 +1,7 @@
 import { collection, limit, query, where } from 'firebase/firestore';
 
 import { api, defineCallable } from '../api.js';
+import { buildPrefixConstraints } from '../buildPrefixConstraints.js';
 import { createReadFn } from '../createQueryFn.js';
 import { definePagedQuery } from '../definePagedQuery.js';
 import { fetchDocuments } from '../documents.js';
@@ -23,11 +24,7 @@ export const serviceAreasApi = api
       }),
       listServiceAreas: definePagedQuery(builder, {
         buildQuery: (prefix, { firestore }) =>
-          queryActiveAreas(
-            firestore,
-            where('pinCode', '>=', prefix),
-            where('pinCode', '<', `${prefix}\uf8ff`)
-          ),
+          queryActiveAreas(firestore, ...buildPrefixConstraints('pinCode', prefix)),
         orderField: 'pinCode',
         providesTags: ['ServiceArea'],
       }),

@@ -96,9 +96,4 @@ export const productsApi = api.enhanceEndpoints({ addTagTypes: ['Product'] }).in
   }),
 });
 
-export const {
-  useGetProductQuery,
-  useGetProductsQuery,
-  useGetProductSupplierQuery,
-  useLazyGetProductsQuery,
-} = productsApi;
+export const { useGetProductQuery, useGetProductsQuery, useGetProductSupplierQuery } = productsApi;

@@ -1,6 +1,7 @@
 import { collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
 
 import { api, defineCallable } from '../api.js';
+import { buildPrefixConstraints } from '../buildPrefixConstraints.js';
 import { createQueryFn } from '../createQueryFn.js';
 import { defineLiveQuery } from '../defineLiveQuery.js';
 import { refreshFacilityCache } from './refreshFacilityCache.js';
@@ -9,9 +10,6 @@ const IMPORT_TIMEOUT_MS = 60000;
 
 /** Each search text opens a listener, so an unused one is closed soon. */
 const OPERATOR_LIST_OPTIONS = { keepUnusedDataFor: 30 };
-
-/** Sorts after every character of a name key. */
-const PREFIX_END = '\uf8ff';
 
 export const facilitiesApi = api.enhanceEndpoints({ addTagTypes: ['Facilities'] }).injectEndpoints({
   endpoints: builder => ({
@@ -33,8 +31,7 @@ export const facilitiesApi = api.enhanceEndpoints({ addTagTypes: ['Facilities'] 
         query(
           collection(firestore, 'facilities'),
           ...(type ? [where('type', '==', type)] : []),
-          where('nameKey', '>=', namePrefix),
-          where('nameKey', '<', namePrefix + PREFIX_END),
+          ...buildPrefixConstraints('nameKey', namePrefix),
           orderBy('nameKey'),
           limit(itemLimit)
         ),

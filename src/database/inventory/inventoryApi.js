@@ -4,6 +4,7 @@ import { MINUTE_MS } from '@kushal/domain/common/time.js';
 import { collection, query, where } from 'firebase/firestore';
 
 import { api, defineCallable } from '../api.js';
+import { buildPrefixConstraints } from '../buildPrefixConstraints.js';
 import { createReadFn } from '../createQueryFn.js';
 import { definePagedQuery } from '../definePagedQuery.js';
 import { fetchRequiredDocument } from '../documents.js';
@@ -17,11 +18,8 @@ const FILTER_CONSTRAINTS = {
   inactive: () => [where('active', '==', false)],
 };
 
-const queryByNamePrefix = (documents, text, constraints = []) => {
-  const prefix = buildNameKey(text);
-  const range = [where('nameKey', '>=', prefix), where('nameKey', '<', `${prefix}\uf8ff`)];
-  return query(documents, ...constraints, ...range);
-};
+const queryByNamePrefix = (documents, text, constraints = []) =>
+  query(documents, ...constraints, ...buildPrefixConstraints('nameKey', buildNameKey(text)));
 
 const defineDocumentQuery = (builder, collectionName, options) =>
   builder.query({

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useNow } from '../../hooks/useNow.js';
-import { formatAgeAndSex } from '../../utilities/formatPatient.js';
+import { formatAgeAndSex } from '../../utilities/formatAgeAndSex.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Avatar } from '../../widgets/Avatar.js';
 import { Column } from '../../widgets/Column.js';

@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { labRequestsApi } from '../../database/diagnostics/labRequestsApi.js';
 import { usePagedLiveQuery } from '../../hooks/usePagedLiveQuery.js';
 import { DIAGNOSTIC_ROUTES } from '../../routes/diagnostics.js';
-import { Chip } from '../../widgets/Chip.js';
-import { ChipRow } from '../../widgets/ChipRow.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
+import { FilterChips } from '../../widgets/FilterChips.js';
 import { Page } from '../../widgets/Page.js';
 import { PagedList } from '../../widgets/PagedList.js';
 import { Skeleton } from '../../widgets/Skeleton.js';
@@ -29,16 +28,12 @@ export const LabRequestQueuePage = () => {
       title={t('queue.title')}
       isScrollable={false}
       toolbar={
-        <ChipRow>
-          {LAB_REQUEST_STATUSES.map(option => (
-            <Chip
-              key={option}
-              label={t(`queue.statuses.${option}`)}
-              isSelected={option === status}
-              onPress={() => setStatus(option)}
-            />
-          ))}
-        </ChipRow>
+        <FilterChips
+          values={LAB_REQUEST_STATUSES}
+          selectedValue={status}
+          getLabel={option => t(`queue.statuses.${option}`)}
+          onSelect={setStatus}
+        />
       }
     >
       <PagedList

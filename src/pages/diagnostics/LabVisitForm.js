@@ -15,22 +15,15 @@ import { selectUserId } from '../../selectors/session.js';
 import { waitForOutbox } from '../../sync/writes.js';
 import { createId } from '../../utilities/createId.js';
 import { Card } from '../../widgets/Card.js';
-import { Field } from '../../widgets/form/Field.js';
 import { FormField } from '../../widgets/form/FormField.js';
 import { FormPage } from '../../widgets/form/FormPage.js';
+import { ProfileField } from '../../widgets/form/ProfileField.js';
 import { ListRow } from '../../widgets/ListRow.js';
 import { Notice } from '../../widgets/Notice.js';
-import { ProfileChips } from '../../widgets/ProfileChips.js';
 import { SwitchRow } from '../../widgets/SwitchRow.js';
 import { CollectionAddressField } from './CollectionAddressField.js';
 import { TestSummaryCard } from './TestSummaryCard.js';
 import { VisitDateField } from './VisitDateField.js';
-
-const ProfileField = ({ label, value, onChange, error }) => (
-  <Field label={label} error={error}>
-    <ProfileChips selectedId={value} onSelect={onChange} />
-  </Field>
-);
 
 /** Requests `labTest` at `lab`, which is undefined until the facilities are cached. */
 export const LabVisitForm = ({ labTest, lab }) => {

@@ -1,10 +1,10 @@
-import { calculateAge } from '@kushal/domain/common/time.js';
 import { canAttachReport, isOpenRequest } from '@kushal/domain/diagnostics/labRequestRules.js';
 import { useTranslation } from 'react-i18next';
 
 import { useWatchLabRequestQuery } from '../../database/diagnostics/labRequestsApi.js';
 import { useLinks } from '../../hooks/useLinks.js';
 import { useNow } from '../../hooks/useNow.js';
+import { formatAgeAndSex } from '../../utilities/formatAgeAndSex.js';
 import { formatPhoneNumber } from '../../utilities/formatPhoneNumber.js';
 import { ListRow } from '../../widgets/ListRow.js';
 import { Page } from '../../widgets/Page.js';
@@ -24,11 +24,6 @@ export const OperatorLabRequestPage = ({
   const request = requestQuery.currentData;
   const hasActions = request && (isOpenRequest(request) || canAttachReport(request));
 
-  const describePatient = ({ dob, sex }) =>
-    [dob && t('queue.age', { age: calculateAge(dob, now) }), sex && t(`sexes.${sex}`)]
-      .filter(Boolean)
-      .join(' · ');
-
   const renderRequest = ({ patient, contact, lab }) => (
     <LabRequestDetails
       request={request}
@@ -39,7 +34,7 @@ export const OperatorLabRequestPage = ({
           icon={contact.phone ? 'phone-outline' : 'email-outline'}
           overline={t('queue.patientContact')}
           title={contact.phone ? formatPhoneNumber(contact.phone) : contact.email}
-          subtitle={describePatient(patient)}
+          subtitle={formatAgeAndSex(patient, now, t)}
           onPress={() =>
             contact.phone ? dialNumber(contact.phone) : openUrl(`mailto:${contact.email}`)
           }

@@ -38,7 +38,7 @@ export const ClinicFormPage = () => {
 
   return (
     <Page title={t('clinic.title')}>
-      <QueryView query={doctorQuery}>{() => null}</QueryView>
+      <QueryView query={doctorQuery} />
     </Page>
   );
 };

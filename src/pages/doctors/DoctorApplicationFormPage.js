@@ -91,7 +91,7 @@ export const DoctorApplicationFormPage = () => {
 
   return (
     <Page title={t('application.title')}>
-      <QueryView query={applicationQuery}>{() => null}</QueryView>
+      <QueryView query={applicationQuery} />
     </Page>
   );
 };

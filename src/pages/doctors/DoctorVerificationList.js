@@ -7,10 +7,9 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue.js';
 import { usePagedLiveQuery } from '../../hooks/usePagedLiveQuery.js';
 import { DOCTOR_ROUTES } from '../../routes/doctors.js';
 import { Card } from '../../widgets/Card.js';
-import { Chip } from '../../widgets/Chip.js';
-import { ChipRow } from '../../widgets/ChipRow.js';
 import { Column } from '../../widgets/Column.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
+import { FilterChips } from '../../widgets/FilterChips.js';
 import { Icon } from '../../widgets/Icon.js';
 import { PagedList } from '../../widgets/PagedList.js';
 import { Row } from '../../widgets/Row.js';
@@ -65,16 +64,12 @@ export const DoctorVerificationList = () => {
 
   const header = (
     <>
-      <ChipRow>
-        {Object.keys(APPLICATION_STATUS_STYLES).map(value => (
-          <Chip
-            key={value}
-            label={t(`verification.statuses.${value}`)}
-            isSelected={value === status}
-            onPress={() => setStatus(value)}
-          />
-        ))}
-      </ChipRow>
+      <FilterChips
+        values={Object.keys(APPLICATION_STATUS_STYLES)}
+        selectedValue={status}
+        getLabel={value => t(`verification.statuses.${value}`)}
+        onSelect={setStatus}
+      />
       {isVerified && (
         <SearchField placeholder={t('verification.search')} value={text} onChangeText={setText} />
       )}

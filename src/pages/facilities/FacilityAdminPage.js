@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FACILITY_ROUTES } from '../../routes/facilities.js';
-import { Chip } from '../../widgets/Chip.js';
-import { ChipRow } from '../../widgets/ChipRow.js';
+import { FilterChips } from '../../widgets/FilterChips.js';
 import { IconButton } from '../../widgets/IconButton.js';
 import { Page } from '../../widgets/Page.js';
 import { SearchField } from '../../widgets/SearchField.js';
@@ -41,16 +40,12 @@ export const FacilityAdminPage = ({ navigation }) => {
             onChangeText={setSearchText}
             placeholder={t('admin.search')}
           />
-          <ChipRow>
-            {[null, ...FACILITY_TYPES].map(option => (
-              <Chip
-                key={String(option)}
-                label={option ? t(`typesPlural.${option}`) : t('all')}
-                isSelected={option === type}
-                onPress={() => setType(option)}
-              />
-            ))}
-          </ChipRow>
+          <FilterChips
+            values={[null, ...FACILITY_TYPES]}
+            selectedValue={type}
+            getLabel={option => (option ? t(`typesPlural.${option}`) : t('all'))}
+            onSelect={setType}
+          />
         </>
       }
     >

@@ -2,11 +2,11 @@ import { normalizeContactNumber, normalizeDigits } from '@kushal/domain/common/n
 import { isWithinRegion } from '@kushal/domain/common/region.js';
 
 /** Returns NaN, which the schema refuses, for text that is not a number. */
-const parseNumber = text => Number(normalizeDigits(text).trim().replace(',', '.') || NaN);
+const parseCoordinate = text => Number(normalizeDigits(text).trim().replace(',', '.') || NaN);
 
 /** Returns `{ lat, lng }` for the typed coordinates, or null unless they are in the region. */
 export const readPosition = ({ lat, lng }) => {
-  const position = { lat: parseNumber(lat), lng: parseNumber(lng) };
+  const position = { lat: parseCoordinate(lat), lng: parseCoordinate(lng) };
   return isWithinRegion(position) ? position : null;
 };
 
@@ -30,7 +30,7 @@ export const toFacilityFields = values => ({
   name: values.name.trim(),
   address: values.address.trim(),
   phone: normalizeContactNumber(values.phone) ?? '',
-  lat: parseNumber(values.lat),
-  lng: parseNumber(values.lng),
+  lat: parseCoordinate(values.lat),
+  lng: parseCoordinate(values.lng),
   hours: values.open24h ? [] : values.hours.map(({ key, ...period }) => period),
 });

@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FilterChips } from '../../widgets/FilterChips.js';
 import { ConfirmationFooter } from './ConfirmationFooter.js';
 import { InventoryRow } from './InventoryRow.js';
 import { StockAdjustmentSheet } from './StockAdjustmentSheet.js';
@@ -8,8 +9,6 @@ import { UnconfirmedRow } from './UnconfirmedRow.js';
 import { useInventoryList } from './useInventoryList.js';
 import { INVENTORY_ROUTES } from '../../routes/inventory.js';
 import { Button } from '../../widgets/Button.js';
-import { Chip } from '../../widgets/Chip.js';
-import { ChipRow } from '../../widgets/ChipRow.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
 import { IconButton } from '../../widgets/IconButton.js';
 import { Notice } from '../../widgets/Notice.js';
@@ -80,16 +79,12 @@ export const InventoryPage = ({ navigation }) => {
             onChangeText={changeSearchText}
             placeholder={t('list.search')}
           />
-          <ChipRow>
-            {FILTERS.map(name => (
-              <Chip
-                key={name}
-                label={t(`list.filters.${name}`)}
-                isSelected={name === filter}
-                onPress={() => changeFilter(name)}
-              />
-            ))}
-          </ChipRow>
+          <FilterChips
+            values={FILTERS}
+            selectedValue={filter}
+            getLabel={name => t(`list.filters.${name}`)}
+            onSelect={changeFilter}
+          />
         </>
       }
       footer={

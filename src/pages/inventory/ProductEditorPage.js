@@ -15,9 +15,7 @@ export const ProductEditorPage = ({ route }) => {
   if (!productId || query.currentData) return <ProductForm product={query.currentData} />;
   return (
     <Page title={t('product.editTitle')}>
-      <QueryView query={query} skeleton={<Skeleton leading="none" />}>
-        {() => null}
-      </QueryView>
+      <QueryView query={query} skeleton={<Skeleton leading="none" />} />
     </Page>
   );
 };

@@ -1,4 +1,3 @@
-import { normalizeDigits } from '@kushal/domain/common/normalize.js';
 import { isRestrictedMedicine } from '@kushal/domain/prescriptions/prescribing.js';
 import {
   DOSE_UNITS,
@@ -10,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import { validatePrescriptionItemForm } from '../../generated/prescriptionsValidators.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
+import { parseDecimal } from '../../utilities/parseDecimal.js';
 import { BottomSheet } from '../../widgets/BottomSheet.js';
 import { Button } from '../../widgets/Button.js';
 import { ConfirmSheet } from '../../widgets/ConfirmSheet.js';
@@ -19,17 +19,12 @@ import { FormTextField } from '../../widgets/form/FormTextField.js';
 import { Row } from '../../widgets/Row.js';
 import { DoseTimesField } from './DoseTimesField.js';
 
-/** Text that is not a plain decimal number becomes 0, which the schema refuses. */
-const parseNumber = text => {
-  const digits = normalizeDigits(text).trim();
-  return /^\d*\.?\d+$/.test(digits) ? Number(digits) : 0;
-};
-
+/** Text that is not a number becomes 0, which the schema refuses. */
 const toItem = values => ({
   ...values,
   name: values.name.trim(),
-  doseAmount: parseNumber(values.doseAmount),
-  dayCount: parseNumber(values.dayCount),
+  doseAmount: parseDecimal(values.doseAmount) ?? 0,
+  dayCount: parseDecimal(values.dayCount) ?? 0,
 });
 
 /** Edits one medicine of a prescription while it is mounted. A typed one has no `productId`. */

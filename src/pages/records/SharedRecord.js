@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useGetSharedRecordQuery } from '../../database/records/recordsApi.js';
 import { useWatchShareQuery } from '../../database/records/sharesApi.js';
 import { useNow } from '../../hooks/useNow.js';
-import { formatAgeAndSex } from '../../utilities/formatPatient.js';
+import { formatAgeAndSex } from '../../utilities/formatAgeAndSex.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
 import { QueryView } from '../../widgets/QueryView.js';
 import { RecordContent } from './RecordContent.js';

@@ -12,22 +12,15 @@ import { useToast } from '../../hooks/useToast.js';
 import { REMINDER_ROUTES } from '../../routes/reminders.js';
 import { ChoiceField } from '../../widgets/form/ChoiceField.js';
 import { DateField } from '../../widgets/form/DateField.js';
-import { Field } from '../../widgets/form/Field.js';
 import { FormField } from '../../widgets/form/FormField.js';
 import { FormPage } from '../../widgets/form/FormPage.js';
 import { FormTextField } from '../../widgets/form/FormTextField.js';
-import { ProfileChips } from '../../widgets/ProfileChips.js';
+import { ProfileField } from '../../widgets/form/ProfileField.js';
 import { SectionHeader } from '../../widgets/SectionHeader.js';
 import { DuplicateNotice } from './DuplicateNotice.js';
 import { MedicineFields } from './MedicineFields.js';
 import { checkReminderData, toReminderData } from './reminderFormValues.js';
 import { TimeListField } from './TimeListField.js';
-
-const ProfileField = ({ value, onChange, ...fieldProps }) => (
-  <Field {...fieldProps}>
-    <ProfileChips selectedId={value} onSelect={onChange} />
-  </Field>
-);
 
 /** Creates a reminder, or edits the one with `reminderId`. */
 export const ReminderForm = ({ reminderId, defaultValues }) => {

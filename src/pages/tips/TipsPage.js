@@ -7,9 +7,8 @@ import { useDispatch } from 'react-redux';
 import { tipsApi } from '../../database/tips/tipsApi.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { TIP_ROUTES } from '../../routes/tips.js';
-import { Chip } from '../../widgets/Chip.js';
-import { ChipRow } from '../../widgets/ChipRow.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
+import { FilterChips } from '../../widgets/FilterChips.js';
 import { Page } from '../../widgets/Page.js';
 import { PagedList } from '../../widgets/PagedList.js';
 import { SegmentedControl } from '../../widgets/SegmentedControl.js';
@@ -49,17 +48,12 @@ export const TipsPage = ({ navigation }) => {
             value={language}
             onChange={setChosenLanguage}
           />
-          <ChipRow>
-            <Chip label={t('all')} isSelected={topic === null} onPress={() => setTopic(null)} />
-            {TIP_TOPICS.map(value => (
-              <Chip
-                key={value}
-                label={t(`topics.${value}`)}
-                isSelected={value === topic}
-                onPress={() => setTopic(value)}
-              />
-            ))}
-          </ChipRow>
+          <FilterChips
+            values={[null, ...TIP_TOPICS]}
+            selectedValue={topic}
+            getLabel={value => (value ? t(`topics.${value}`) : t('all'))}
+            onSelect={setTopic}
+          />
         </>
       }
     >

@@ -7,8 +7,7 @@ import {
   useWatchLastChangedOrderQuery,
 } from '../../../database/orders/dispatchApi.js';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue.js';
-import { Chip } from '../../../widgets/Chip.js';
-import { ChipRow } from '../../../widgets/ChipRow.js';
+import { FilterChips } from '../../../widgets/FilterChips.js';
 
 /** A burst of orders causes one recount. */
 const RECOUNT_DELAY_MS = 500;
@@ -27,19 +26,17 @@ export const QueueChips = ({ selectedName, onSelect }) => {
   const { t } = useTranslation('orders');
   const counts = useQueueCounts();
 
+  const getLabel = name => {
+    const title = t(name === 'payments' ? 'board.payments' : `statuses.${name}`);
+    return counts ? `${title} · ${formatCount(counts[name])}` : title;
+  };
+
   return (
-    <ChipRow>
-      {QUEUE_NAMES.map(name => {
-        const title = t(name === 'payments' ? 'board.payments' : `statuses.${name}`);
-        return (
-          <Chip
-            key={name}
-            label={counts ? `${title} · ${formatCount(counts[name])}` : title}
-            isSelected={name === selectedName}
-            onPress={() => onSelect(name)}
-          />
-        );
-      })}
-    </ChipRow>
+    <FilterChips
+      values={QUEUE_NAMES}
+      selectedValue={selectedName}
+      getLabel={getLabel}
+      onSelect={onSelect}
+    />
   );
 };
