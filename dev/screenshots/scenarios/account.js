@@ -1,5 +1,6 @@
 import { emptyPagedQuery } from '../emptyPagedQuery.js';
 import { listQueryScenarios } from '../listQueryScenarios.js';
+import { listReplicaScenarios } from '../replicaScenarios.js';
 
 const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
 
@@ -22,7 +23,9 @@ export const accountScenarios = [
   { route: 'Home', state: 'filled', login: 'patient' },
   { route: 'Home', state: 'offline', login: 'patient' },
   { route: 'Home', state: 'empty' },
+  { route: 'Home', state: 'error', login: 'patient' },
   { route: 'SignIn', state: 'empty' },
+  { route: 'SignIn', state: 'offline' },
   { route: 'SignIn', state: 'error', prepare: requestCode },
   {
     route: 'SignIn',
@@ -54,6 +57,7 @@ export const accountScenarios = [
   },
   { route: 'Profiles', state: 'filled', login: 'patient' },
   { route: 'Profiles', state: 'offline', login: 'patient' },
+  ...listReplicaScenarios('Profiles', 'profiles'),
   {
     route: 'ProfileForm',
     state: 'filled',
@@ -68,6 +72,8 @@ export const accountScenarios = [
   },
   { route: 'Addresses', state: 'filled', login: 'patient' },
   { route: 'Addresses', state: 'empty', login: 'newPatient' },
+  { route: 'Addresses', state: 'offline', login: 'patient' },
+  ...listReplicaScenarios('Addresses', 'addresses'),
   {
     route: 'AddressForm',
     state: 'pending',
@@ -90,6 +96,12 @@ export const accountScenarios = [
   ...listQueryScenarios({ route: 'Inbox', login: 'patient', empty: { login: 'newPatient' } }),
   { route: 'Help', state: 'filled' },
   { route: 'Privacy', state: 'filled', login: 'patient' },
+  {
+    route: 'Privacy',
+    state: 'error',
+    login: 'patient',
+    prepare: page => pressButton(page, 'Download my data'),
+  },
   { route: 'DeleteAccount', state: 'filled', login: 'patient' },
   { route: 'OperatorMore', state: 'filled', login: 'operator' },
   ...listQueryScenarios({

@@ -1,6 +1,7 @@
 import { CATALOGUE_ROUTES } from '../../../src/routes/catalogue.js';
 import { REMINDER_ROUTES } from '../../../src/routes/reminders.js';
 import { dispatchAction } from '../../preview/openPreview.js';
+import { emptyPagedQuery } from '../emptyPagedQuery.js';
 import { listQueryScenarios } from '../listQueryScenarios.js';
 
 const { MEDICINES, PRODUCT, SEARCH } = CATALOGUE_ROUTES;
@@ -29,7 +30,10 @@ const buildPickerScenario = (state, text, expectedText) => ({
 });
 
 export const catalogueScenarios = [
-  ...listQueryScenarios({ route: MEDICINES }),
+  ...listQueryScenarios({
+    route: MEDICINES,
+    empty: { prepare: page => emptyPagedQuery(page, 'listOffers') },
+  }),
 
   ...listQueryScenarios({
     route: SEARCH,

@@ -49,6 +49,8 @@ export const recordsScenarios = [
   { ...form, state: 'empty' },
   { ...form, state: 'filled', prepare: fillForm },
   { ...form, state: 'edit', params: discharge.params },
+  ...['loading', 'error'].map(state => ({ ...form, state, params: discharge.params })),
+  { ...form, state: 'offline' },
   { ...form, state: 'invalid', prepare: pressButtons('Save record') },
   { ...form, state: 'condition', prepare: pressButtons('Condition') },
   {

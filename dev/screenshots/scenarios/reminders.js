@@ -1,6 +1,7 @@
 import { getKolkataDate, getKolkataInstant } from '@kushal/domain/common/time.js';
 
 import { dispatchAction } from '../../preview/openPreview.js';
+import { listReplicaScenarios } from '../replicaScenarios.js';
 
 const TELVORA_PARAMS = { reminderId: 'sample-reminder-telvora' };
 
@@ -12,8 +13,12 @@ const waitForReplica = page =>
     return receivedAt.profiles && receivedAt.reminders && receivedAt.doseLogs;
   });
 
-const setReplica = (page, collectionName, documents, receivedAt = Date.now()) =>
-  dispatchAction(page, 'replica/documentsReceived', { collectionName, documents, receivedAt });
+const setReplica = (page, collectionName, documents) =>
+  dispatchAction(page, 'replica/documentsReceived', {
+    collectionName,
+    documents,
+    receivedAt: Date.now(),
+  });
 
 const disconnectReplica = async page => {
   await waitForReplica(page);
@@ -38,11 +43,6 @@ const showMorning = async page => {
   await setReplica(page, 'doseLogs', [...logs.filter(({ date }) => date < today), ...morningLogs]);
   await page.clock.setSystemTime(getKolkataInstant(today, '09:41'));
   await dispatchAction(page, 'reminders/reconciliationRequested');
-};
-
-const showNewPhone = async page => {
-  await disconnectReplica(page);
-  await setReplica(page, 'reminders', [], null);
 };
 
 const linkDiscontinuedProduct = async page => {
@@ -83,7 +83,6 @@ export const remindersScenarios = [
   ...buildScenarios({ route: 'Reminders' }, [
     { state: 'filled' },
     { state: 'offline' },
-    { state: 'loading', setUp: showNewPhone },
     { state: 'empty', login: 'newPatient', setUp: waitForReplica },
     { state: 'medicines', prepare: scrollTo('Hide medicine names') },
     { state: 'alert', prepare: showAlert },
@@ -95,20 +94,26 @@ export const remindersScenarios = [
       setUp: restrictNotifications(restriction, true),
     })),
   ]),
+  ...listReplicaScenarios('Reminders', 'reminders'),
   ...buildScenarios({ route: 'Reminder', params: TELVORA_PARAMS }, [
     { state: 'filled' },
+    { state: 'offline' },
     { state: 'count', prepare: clickButton('Update count') },
     { state: 'delete', prepare: clickButton('Delete reminder') },
     { state: 'missing', params: { reminderId: 'deleted' } },
   ]),
   ...buildScenarios({ route: 'ReminderForm', setUp: waitForReplica }, [
     { state: 'empty' },
+    { state: 'offline' },
+    { state: 'loading', params: { productId: 'sample-glucorin-500' } },
     { state: 'invalid', prepare: submitWithoutTimes },
     { state: 'duplicate', params: { productId: 'sample-glucorin-500' } },
     { state: 'edit', params: TELVORA_PARAMS, prepare: scrollTo('Tablets in one dose') },
   ]),
+  ...listReplicaScenarios('Adherence', 'reminders'),
   ...buildScenarios({ route: 'Adherence' }, [
     { state: 'filled' },
+    { state: 'offline' },
     { state: 'empty', login: 'newPatient', setUp: waitForReplica },
   ]),
   ...buildScenarios(
@@ -117,7 +122,7 @@ export const remindersScenarios = [
       params: { recordId: 'sample-record-doctor-prescription' },
       setUp: waitForReplica,
     },
-    [{ state: 'filled' }, { state: 'loading' }, { state: 'error' }]
+    [{ state: 'filled' }, { state: 'loading' }, { state: 'error' }, { state: 'offline' }]
   ),
   ...buildScenarios({ route: 'Refill', params: TELVORA_PARAMS, setUp: waitForReplica }, [
     { state: 'loading' },

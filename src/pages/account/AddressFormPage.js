@@ -10,7 +10,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { selectAddresses, selectAddressesById } from '../../selectors/account.js';
 import { selectUser } from '../../selectors/session.js';
 import { selectArea } from '../../selectors/settings.js';
-import { DeleteButton } from '../../widgets/DeleteButton.js';
+import { formatPhoneNumber } from '../../utilities/formatPhoneNumber.js';
 import { FormPage } from '../../widgets/form/FormPage.js';
 import { FormTextField } from '../../widgets/form/FormTextField.js';
 import { ServiceAreaNotice } from './ServiceAreaNotice.js';
@@ -34,11 +34,12 @@ export const AddressFormPage = ({ navigation, route }) => {
 
   const form = useSchemaForm({
     validate: validateAddressForm,
-    defaultValues: address ?? {
+    defaultValues: {
       label: isFirstAddress ? t('address.defaultLabel') : '',
       line: '',
       pinCode: area?.pinCode ?? '',
-      phone: user.phone ?? '',
+      ...address,
+      phone: formatPhoneNumber(address?.phone ?? user.phone ?? ''),
     },
     toData: toAddress,
   });
@@ -61,6 +62,14 @@ export const AddressFormPage = ({ navigation, route }) => {
       title={t(address ? 'address.editTitle' : 'address.addTitle')}
       form={form}
       onSubmit={saveAndClose}
+      deletion={
+        address && {
+          label: t('address.delete'),
+          title: t('deleteTitle', { name: address.label }),
+          message: t('address.deleteMessage'),
+          onDelete: deleteAndClose,
+        }
+      }
     >
       <FormTextField
         control={control}
@@ -91,14 +100,6 @@ export const AddressFormPage = ({ navigation, route }) => {
         label={t('address.label')}
         hint={t('address.labelHint')}
       />
-      {address && (
-        <DeleteButton
-          label={t('address.delete')}
-          title={t('deleteTitle', { name: address.label })}
-          message={t('address.deleteMessage')}
-          onDelete={deleteAndClose}
-        />
-      )}
     </FormPage>
   );
 };

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { enterText, pressControl } from '../../../tests/support/interactions.js';
 import { setUpClient } from '../../../tests/support/setUpClient.js';
 import { ACCOUNT_ROUTES } from '../../routes/account.js';
 
@@ -41,4 +42,20 @@ test('asks before going back discards typed text', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Back' }));
 
   expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+});
+
+test('deleting an edited address leaves the form without asking about the edit', async () => {
+  const user = await server.createUser({ phone: '+919830000000' });
+  await renderApp({ user, route: { name: ACCOUNT_ROUTES.ADDRESSES } });
+  await pressControl('Add an address');
+  await enterText('House and street', '14 Dover Lane');
+  await pressControl('Save');
+  await pressControl(/14 Dover Lane/);
+  await enterText('House and street', '15 Dover Lane');
+
+  await pressControl('Delete this address');
+  await pressControl('Delete');
+
+  expect(await screen.findByText('Where should we deliver?')).toBeOnTheScreen();
+  expect(screen.queryByText('Leave without saving?')).toBeNull();
 });

@@ -3,6 +3,7 @@ import { DomainError } from '@kushal/domain/common/DomainError.js';
 import { normalizePinCode } from '@kushal/domain/common/normalize.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useServices } from '../../hooks/useServices.js';
@@ -12,6 +13,7 @@ import { toAppError } from '../../utilities/toAppError.js';
 import { Button } from '../../widgets/Button.js';
 import { TextField } from '../../widgets/form/TextField.js';
 import { Page } from '../../widgets/Page.js';
+import { IntroductionCard } from './IntroductionCard.js';
 import { ServiceAreaNotice } from './ServiceAreaNotice.js';
 
 const getAreaOfPinCode = pinCode =>
@@ -31,7 +33,10 @@ export const AreaForm = ({ onDone, secondaryAction, ...pageProps }) => {
     setText(nextText);
     setError(null);
     const nextPinCode = normalizePinCode(nextText);
-    if (nextPinCode) dispatch(areaChanged(getAreaOfPinCode(nextPinCode)));
+    if (!nextPinCode) return;
+    dispatch(areaChanged(getAreaOfPinCode(nextPinCode)));
+    // On a small phone the keyboard covers the notice about delivery.
+    Keyboard.dismiss();
   };
 
   const fillFromLocation = async () => {
@@ -60,6 +65,7 @@ export const AreaForm = ({ onDone, secondaryAction, ...pageProps }) => {
       }
       {...pageProps}
     >
+      <IntroductionCard pictogram="location" message={t('area.hint')} />
       <Button
         variant="outlined"
         icon="crosshairs-gps"
@@ -68,7 +74,6 @@ export const AreaForm = ({ onDone, secondaryAction, ...pageProps }) => {
       />
       <TextField
         label={t('area.pinCode')}
-        hint={t('area.hint')}
         value={text}
         onChangeText={changeText}
         error={error}

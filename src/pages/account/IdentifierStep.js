@@ -71,7 +71,15 @@ export const IdentifierStep = ({
   const buttonLabel = requestError?.reason === 'unreachable' ? 'actions.retry' : 'signIn.sendCode';
 
   return (
-    <Page title={title} footer={<Button label={t(buttonLabel)} onPress={sendCode} />}>
+    <Page
+      title={title}
+      footer={
+        <>
+          <ErrorNotice error={requestError} />
+          <Button label={t(buttonLabel)} onPress={sendCode} />
+        </>
+      }
+    >
       {introduction}
       {isSmsEnabled && !fixedMethod && (
         <SegmentedControl
@@ -95,7 +103,6 @@ export const IdentifierStep = ({
       <AppText variant="caption" color="secondaryText">
         {t('signIn.codeHint')}
       </AppText>
-      <ErrorNotice error={requestError} />
     </Page>
   );
 };

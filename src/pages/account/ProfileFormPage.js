@@ -9,7 +9,6 @@ import { deleteProfile, saveProfile } from '../../actions/account.js';
 import { validateProfileForm } from '../../generated/accountValidators.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { selectProfilesById } from '../../selectors/account.js';
-import { DeleteButton } from '../../widgets/DeleteButton.js';
 import { ChoiceField } from '../../widgets/form/ChoiceField.js';
 import { DateField } from '../../widgets/form/DateField.js';
 import { FormField } from '../../widgets/form/FormField.js';
@@ -54,6 +53,15 @@ export const ProfileFormPage = ({ navigation, route }) => {
       title={t(profile ? 'profile.editTitle' : 'profile.addTitle')}
       form={form}
       onSubmit={saveAndClose}
+      deletion={
+        profile &&
+        relation !== 'self' && {
+          label: t('profile.delete'),
+          title: t('deleteTitle', { name: profile.name }),
+          message: t('profile.deleteMessage'),
+          onDelete: deleteAndClose,
+        }
+      }
     >
       <FormTextField
         control={control}
@@ -78,6 +86,7 @@ export const ProfileFormPage = ({ navigation, route }) => {
         label={t('profile.dob')}
         hint={t('profile.dobHint')}
         maximumDate={today}
+        startsWithYear
         isOptional
       />
       <FormField
@@ -90,14 +99,6 @@ export const ProfileFormPage = ({ navigation, route }) => {
       />
       {relation === 'child' && (
         <Notice icon="shield-account-outline" message={t('profile.guardianConsent')} />
-      )}
-      {profile && relation !== 'self' && (
-        <DeleteButton
-          label={t('profile.delete')}
-          title={t('deleteTitle', { name: profile.name })}
-          message={t('profile.deleteMessage')}
-          onDelete={deleteAndClose}
-        />
       )}
     </FormPage>
   );

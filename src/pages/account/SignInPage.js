@@ -3,12 +3,9 @@ import { useSelector } from 'react-redux';
 
 import { useSignInWithCodeMutation } from '../../database/account/signInApi.js';
 import { selectIsAuthenticated, selectIsConsentPending } from '../../selectors/session.js';
-import { AppText } from '../../widgets/AppText.js';
-import { Card } from '../../widgets/Card.js';
-import { Pictogram } from '../../widgets/Pictogram.js';
-import { Row } from '../../widgets/Row.js';
 import { CodeVerification } from './CodeVerification.js';
 import { ConsentStep } from './ConsentStep.js';
+import { IntroductionCard } from './IntroductionCard.js';
 
 /** Signs a guest in. `AccountGate` replaces it with the requested screen afterwards. */
 export const SignInPage = () => {
@@ -21,14 +18,7 @@ export const SignInPage = () => {
   return (
     <CodeVerification
       title={t('actions.signIn')}
-      introduction={
-        <Card tone="primary">
-          <Row gap="md">
-            <Pictogram name="shield" size={64} />
-            <AppText>{t('signIn.introduction')}</AppText>
-          </Row>
-        </Card>
-      }
+      introduction={<IntroductionCard pictogram="shield" message={t('signIn.introduction')} />}
       isFinishing={isAuthenticated}
       onSubmit={data => signInWithCode({ ...data, language: i18n.language })}
     />

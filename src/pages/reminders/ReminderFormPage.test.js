@@ -1,6 +1,7 @@
 import { getLocalTime } from '@kushal/domain/reminders/localTime.js';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { enterText, pressControl } from '../../../tests/support/interactions.js';
 import { setUpReminders } from '../../../tests/support/setUpReminders.js';
 import { REMINDER_ROUTES } from '../../routes/reminders.js';
 
@@ -87,4 +88,15 @@ test('an edited time replaces the trigger and reaches the server', async () => {
     expect((await server.getDocument(`reminders/${reminderIds[0]}`)).times).toEqual(['17:50']);
   });
   expect(phone.listAlarmTimes().map(getLocalTime)).toEqual(['17:50']);
+});
+
+test('selects a family member who is added from the form', async () => {
+  await renderWithReminders({ route });
+
+  await pressControl('Add family');
+  await enterText('Name', 'Baba');
+  await pressControl('Parent');
+  await pressControl('Save');
+
+  expect(await screen.findByRole('button', { name: 'Baba', selected: true })).toBeOnTheScreen();
 });

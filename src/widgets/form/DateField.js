@@ -2,12 +2,14 @@ import { DATE_FORMAT, TIME_FORMAT } from '@kushal/domain/common/time.js';
 import moment from 'moment';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useServices } from '../../hooks/useServices.js';
+import { SPACING } from '../../styles/tokens.js';
 import { AppText } from '../AppText.js';
-import { Button } from '../Button.js';
 import { Icon } from '../Icon.js';
+import { IconButton } from '../IconButton.js';
 import { inputStyles } from '../InputBox.js';
 import { Touchable } from '../Touchable.js';
 import { Field } from './Field.js';
@@ -19,7 +21,7 @@ const MODES = {
 
 /**
  * Opens the platform's picker. `value` is YYYY-MM-DD, or HH:mm when `mode` is time, or null.
- * `minimumDate` and `maximumDate` are YYYY-MM-DD.
+ * `minimumDate` and `maximumDate` are YYYY-MM-DD. `startsWithYear` suits a date of birth.
  */
 export const DateField = ({
   mode = 'date',
@@ -27,6 +29,7 @@ export const DateField = ({
   onChange,
   minimumDate,
   maximumDate,
+  startsWithYear,
   ...fieldProps
 }) => {
   const { t } = useTranslation();
@@ -46,30 +49,32 @@ export const DateField = ({
 
   return (
     <Field {...fieldProps}>
-      <Touchable
-        aria-label={fieldProps.label}
-        aria-valuetext={valueText}
-        onPress={() => setIsPickerOpen(true)}
-        style={[inputStyles.box, fieldProps.error && inputStyles.error]}
-      >
-        <Icon name={icon} color="secondaryText" />
-        <AppText color={value ? 'text' : 'secondaryText'}>{valueText}</AppText>
-      </Touchable>
-      {fieldProps.isOptional && Boolean(value) && (
-        <Button
-          variant="text"
-          isCompact
-          label={t('actions.clear')}
-          onPress={() => onChange(null)}
-          style={{ alignSelf: 'flex-start' }}
-        />
-      )}
+      <View style={[inputStyles.box, styles.box, fieldProps.error && inputStyles.error]}>
+        <Touchable
+          aria-label={fieldProps.label}
+          aria-valuetext={valueText}
+          onPress={() => setIsPickerOpen(true)}
+          style={styles.value}
+        >
+          <Icon name={icon} color="secondaryText" />
+          <AppText color={value ? 'text' : 'secondaryText'}>{valueText}</AppText>
+        </Touchable>
+        {fieldProps.isOptional && Boolean(value) && (
+          <IconButton
+            icon="close"
+            color="secondaryText"
+            label={t('actions.clear')}
+            onPress={() => onChange(null)}
+          />
+        )}
+      </View>
       {isPickerOpen && (
         <DatePicker
           mode={mode}
           value={toDate(value ?? minimumDate) ?? new Date()}
           minimumDate={toDate(minimumDate)}
           maximumDate={toDate(maximumDate)}
+          startOnYearSelection={startsWithYear}
           confirmLabel={t('actions.done')}
           cancelLabel={t('actions.cancel')}
           onConfirm={confirmDate}
@@ -79,3 +84,16 @@ export const DateField = ({
     </Field>
   );
 };
+
+const styles = StyleSheet.create({
+  box: { gap: 0, paddingHorizontal: 0 },
+  value: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+  },
+});

@@ -7,18 +7,21 @@ import { reportAppError } from '../../utilities/toAppError.js';
 import { Button } from '../Button.js';
 import { Column } from '../Column.js';
 import { ConfirmSheet } from '../ConfirmSheet.js';
+import { DeleteButton } from '../DeleteButton.js';
 import { ErrorNotice } from '../ErrorNotice.js';
 import { Page } from '../Page.js';
 
 /**
  * A `Page` for a `useSchemaForm` form, with a pinned submit button. When `onSubmit(data)` rejects,
  * the message appears above the button and the values stay. Going back with edits asks first.
+ * `deletion`, the props of a `DeleteButton`, adds one whose `onDelete` may leave without that question.
  */
 export const FormPage = ({
   form,
   onSubmit,
   submitLabel,
   hasUnsavedInput,
+  deletion,
   footer,
   children,
   ...pageProps
@@ -28,28 +31,32 @@ export const FormPage = ({
   const { crashReporter } = useServices();
   const [submitError, setSubmitError] = useState(null);
   const [blockedAction, setBlockedAction] = useState(null);
-  const isSubmittingRef = useRef(false);
+  const isWritingRef = useRef(false);
   const isDirty = form.formState.isDirty || hasUnsavedInput;
 
   useEffect(
     () =>
       navigation.addListener('beforeRemove', event => {
-        if (!isDirty || isSubmittingRef.current) return;
+        if (!isDirty || isWritingRef.current) return;
         event.preventDefault();
         setBlockedAction(event.data.action);
       }),
     [navigation, isDirty]
   );
 
-  const submitData = async data => {
-    isSubmittingRef.current = true;
+  const runWrite = async write => {
+    isWritingRef.current = true;
     try {
-      await onSubmit(data);
-    } catch (error) {
-      setSubmitError(reportAppError(error, crashReporter));
+      await write();
+    } finally {
+      isWritingRef.current = false;
     }
-    isSubmittingRef.current = false;
   };
+
+  const submitData = data =>
+    runWrite(() => onSubmit(data)).catch(error =>
+      setSubmitError(reportAppError(error, crashReporter))
+    );
 
   const submitForm = () => {
     setSubmitError(null);
@@ -69,7 +76,10 @@ export const FormPage = ({
       }
       {...pageProps}
     >
-      <Column gap="lg">{children}</Column>
+      <Column gap="lg">
+        {children}
+        {deletion && <DeleteButton {...deletion} onDelete={() => runWrite(deletion.onDelete)} />}
+      </Column>
       <ConfirmSheet
         isVisible={blockedAction !== null}
         title={t('discard.title')}
