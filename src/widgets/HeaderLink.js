@@ -20,7 +20,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    maxWidth: '45%',
+    maxWidth: '60%',
     minHeight: TOUCH_TARGET,
     paddingRight: SPACING.md,
   },

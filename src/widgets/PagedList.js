@@ -22,6 +22,7 @@ export const PagedList = ({
   header,
   footer,
   emptyState,
+  errorState,
   skeleton = <Skeleton />,
   ...listProps
 }) => {
@@ -41,7 +42,7 @@ export const PagedList = ({
 
   const placeholders = {
     loading: skeleton,
-    error: <ErrorState error={error} onRetry={query.refetch} />,
+    error: errorState ?? <ErrorState error={error} onRetry={query.refetch} />,
     ready: emptyState,
   };
 

@@ -87,6 +87,11 @@ export const appointmentsScenarios = [
   { page: 'Appointment', state: 'started', setUp: openStartedAppointment({ mode: 'video' }) },
   ...listQueryScenarios(buildRescheduleScenario('requested')),
   buildReviewScenario('completed', 'filled', page => page.getByLabel('4 stars').click()),
+  buildReviewScenario('completed', 'offline'),
+  buildReviewScenario('completed', 'error', async page => {
+    await page.getByLabel('4 stars').click();
+    await pressButtons('Send review')(page);
+  }),
   buildReviewScenario('completed', 'invalid', pressButtons('Send review')),
   ...listQueryScenarios({
     ...emergency,

@@ -52,6 +52,7 @@ export const ChildProfileSheet = ({ submitLabel, onSaved, onClose }) => {
         name="dob"
         label={t('emergency.childDob')}
         maximumDate={getKolkataDate(now)}
+        startsWithYear
         isOptional
       />
       <AppText variant="caption" color="secondaryText">

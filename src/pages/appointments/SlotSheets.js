@@ -22,22 +22,22 @@ const ALTERNATIVE_COUNT = 3;
 /** These refusals mean that the patient can book the same doctor at another time. */
 export const SLOT_ERROR_REASONS = ['slot_taken', 'slot_expired'];
 
-/** A `SlotPicker` in a sheet. Mount it only while it is open. */
-export const SlotPickerSheet = ({ doctor, mode, labelKey, onSelect, onClose }) => {
+/** Returns the `BottomSheet` props that show a `SlotPicker`. */
+const usePickerSheetProps = ({ doctor, mode, labelKey, onSelect }) => {
   const { t } = useTranslation('doctors');
   const selection = useSlotSelection(doctor, mode);
 
-  return (
-    <BottomSheet
-      isVisible
-      title={t('picker.choose')}
-      onClose={onClose}
-      footer={<SlotButton slot={selection.selectedSlot} labelKey={labelKey} onPress={onSelect} />}
-    >
-      <SlotPicker selection={selection} />
-    </BottomSheet>
-  );
+  return {
+    title: t('picker.choose'),
+    footer: <SlotButton slot={selection.selectedSlot} labelKey={labelKey} onPress={onSelect} />,
+    children: <SlotPicker selection={selection} />,
+  };
 };
+
+/** A `SlotPicker` in a sheet. Mount it only while it is open. */
+export const SlotPickerSheet = ({ onClose, ...pickerProps }) => (
+  <BottomSheet isVisible onClose={onClose} {...usePickerSheetProps(pickerProps)} />
+);
 
 /** Explains why `lostSlot` could not be booked, and offers the nearest free slots. */
 export const SlotTakenSheet = ({ doctor, lostSlot, reason, onSelect, onClose }) => {
@@ -47,11 +47,9 @@ export const SlotTakenSheet = ({ doctor, lostSlot, reason, onSelect, onClose }) 
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const slots = listNearestSlots(listBookableSlots(doctor, useNow()), lostSlot, ALTERNATIVE_COUNT);
 
-  if (isPickerOpen) {
-    return (
-      <SlotPickerSheet doctor={doctor} mode={lostSlot.mode} onSelect={onSelect} onClose={onClose} />
-    );
-  }
+  // The picker shares this sheet, because iOS cannot present a modal while another is closing.
+  const pickerSheetProps = usePickerSheetProps({ doctor, mode: lostSlot.mode, onSelect });
+  if (isPickerOpen) return <BottomSheet isVisible onClose={onClose} {...pickerSheetProps} />;
 
   const selectedSlot = slots.find(({ start }) => start === selectedStart) ?? slots[0];
   const isSameDay = slots.every(({ date }) => date === getKolkataDate(lostSlot.start));

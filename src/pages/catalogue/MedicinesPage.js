@@ -5,8 +5,10 @@ import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { CATALOGUE_ROUTES } from '../../routes/catalogue.js';
 import { ORDER_ROUTES } from '../../routes/orders.js';
 import { AppText } from '../../widgets/AppText.js';
+import { Button } from '../../widgets/Button.js';
 import { Card } from '../../widgets/Card.js';
 import { CartButton } from '../../widgets/CartButton.js';
+import { ErrorNotice } from '../../widgets/ErrorNotice.js';
 import { Icon } from '../../widgets/Icon.js';
 import { inputStyles } from '../../widgets/InputBox.js';
 import { ListRow } from '../../widgets/ListRow.js';
@@ -62,6 +64,11 @@ export const MedicinesPage = ({ navigation }) => {
           </>
         }
         skeleton={<Skeleton count={2} hasFooter />}
+        errorState={
+          <ErrorNotice error={offers.error}>
+            <Button variant="outlined" label={t('actions.retry')} onPress={offers.refetch} />
+          </ErrorNotice>
+        }
         emptyState={<Notice icon="tag-outline" message={t('medicines.noOffers')} />}
       />
     </Page>

@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { DOCTOR_INDEX_MAX_AGE_SECONDS, doctorsApi } from '../../database/doctors/doctorsApi.js';
@@ -10,12 +9,12 @@ import { ACCOUNT_ROUTES } from '../../routes/account.js';
 import { APPOINTMENT_ROUTES } from '../../routes/appointments.js';
 import { FACILITY_ROUTES } from '../../routes/facilities.js';
 import { selectPosition } from '../../selectors/facilities.js';
-import { SPACING } from '../../styles/tokens.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Button } from '../../widgets/Button.js';
 import { Chip } from '../../widgets/Chip.js';
 import { ChipRow } from '../../widgets/ChipRow.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
+import { HeaderLink } from '../../widgets/HeaderLink.js';
 import { Page } from '../../widgets/Page.js';
 import { PagedList } from '../../widgets/PagedList.js';
 import { Row } from '../../widgets/Row.js';
@@ -133,12 +132,10 @@ export const DoctorsPage = ({ navigation, route: { params } }) => {
       title={t('tabs.Doctors')}
       isScrollable={false}
       actions={
-        <Button
-          variant="text"
+        <HeaderLink
           icon="calendar-check-outline"
           label={t('appointments:list.title')}
           onPress={() => navigation.navigate(APPOINTMENT_ROUTES.APPOINTMENTS)}
-          style={styles.headerButton}
         />
       }
     >
@@ -161,7 +158,3 @@ export const DoctorsPage = ({ navigation, route: { params } }) => {
     </Page>
   );
 };
-
-const styles = StyleSheet.create({
-  headerButton: { maxWidth: '60%', marginRight: SPACING.sm },
-});

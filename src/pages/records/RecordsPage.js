@@ -1,17 +1,16 @@
 import { RECORD_TYPES } from '@kushal/domain/records/buildRecord.js';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useDebouncedValue } from '../../hooks/useDebouncedValue.js';
 import { RECORD_ROUTES } from '../../routes/records.js';
 import { selectProfilesById } from '../../selectors/account.js';
-import { SPACING } from '../../styles/tokens.js';
 import { Button } from '../../widgets/Button.js';
 import { Chip } from '../../widgets/Chip.js';
 import { ChipRow } from '../../widgets/ChipRow.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
+import { HeaderLink } from '../../widgets/HeaderLink.js';
 import { Page } from '../../widgets/Page.js';
 import { PagedList } from '../../widgets/PagedList.js';
 import { ProfileChips } from '../../widgets/ProfileChips.js';
@@ -90,12 +89,10 @@ export const RecordsPage = ({ navigation }) => {
     <Page
       title={t('tabs.Records')}
       actions={
-        <Button
-          variant="text"
+        <HeaderLink
           icon="shield-account-outline"
           label={t('list.sharing')}
           onPress={() => navigation.navigate(RECORD_ROUTES.RECORD_SHARES)}
-          style={styles.headerButton}
         />
       }
       footer={
@@ -119,7 +116,3 @@ export const RecordsPage = ({ navigation }) => {
     </Page>
   );
 };
-
-const styles = StyleSheet.create({
-  headerButton: { maxWidth: '55%', marginRight: SPACING.sm },
-});
