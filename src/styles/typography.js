@@ -14,6 +14,18 @@ const VARIANTS = {
   label: { fontSize: 13, weight: 'SemiBold' },
 };
 
+/** The letters of each script. They leave out the danda, which both scripts use. */
+const SCRIPT_PATTERNS = { bn: /[\u0985-\u09b9]/, hi: /[\u0904-\u0939]/ };
+
+/**
+ * Returns the language whose font has the letters of `text`, preferring `appLanguage`. A name, a
+ * message or a review can be in any script.
+ */
+export const getFontLanguage = (text, appLanguage) => {
+  if (typeof text !== 'string' || SCRIPT_PATTERNS[appLanguage]?.test(text)) return appLanguage;
+  return ['bn', 'hi'].find(language => SCRIPT_PATTERNS[language].test(text)) ?? appLanguage;
+};
+
 /** Returns the text style of `variant`. Bengali and Hindi lines are taller, for stacked marks. */
 export const getTextStyle = (variant, language) => {
   const { fontSize, isHeading, weight = 'Bold' } = VARIANTS[variant];

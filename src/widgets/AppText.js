@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 
 import { COLORS } from '../styles/tokens.js';
-import { getTextStyle, isHeadingVariant } from '../styles/typography.js';
+import { getFontLanguage, getTextStyle, isHeadingVariant } from '../styles/typography.js';
 
 /**
  * All text in the app. `variant` names a style in typography.js and `color` a key of COLORS.
- * `language` selects the font of text that is not in the app's language.
+ * The font follows the script of the text, unless `language` selects one.
  */
 export const AppText = ({
   variant = 'body',
@@ -18,7 +18,7 @@ export const AppText = ({
   ...props
 }) => {
   const { i18n } = useTranslation();
-  const textStyle = getTextStyle(variant, language ?? i18n.language);
+  const textStyle = getTextStyle(variant, language ?? getFontLanguage(children, i18n.language));
 
   return (
     <Text

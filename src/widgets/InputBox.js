@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { COLORS, RADII, SPACING, TOUCH_TARGET } from '../styles/tokens.js';
-import { getTextStyle } from '../styles/typography.js';
+import { getFontLanguage, getTextStyle } from '../styles/typography.js';
 
 /** An outlined text input between `leading` and `trailing` elements. Other props go to the input. */
 export const InputBox = ({
@@ -17,7 +17,10 @@ export const InputBox = ({
 }) => {
   const { i18n } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
-  const { fontFamily, fontSize } = getTextStyle('body', i18n.language);
+  const { fontFamily, fontSize } = getTextStyle(
+    'body',
+    getFontLanguage(inputProps.value, i18n.language)
+  );
 
   const handleBlur = () => {
     setIsFocused(false);
