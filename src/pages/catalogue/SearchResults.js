@@ -2,8 +2,10 @@ import { memo, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { useProductSearch } from '../../hooks/useProductSearch.js';
 import { COLORS } from '../../styles/tokens.js';
 import { AppText } from '../../widgets/AppText.js';
+import { CorrectedTerm } from '../../widgets/catalogue/CorrectedTerm.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
 import { PagedList } from '../../widgets/PagedList.js';
 import { Row } from '../../widgets/Row.js';
@@ -11,9 +13,7 @@ import { SectionHeader } from '../../widgets/SectionHeader.js';
 import { Skeleton } from '../../widgets/Skeleton.js';
 import { DoctorMatches } from '../doctors/DoctorMatches.js';
 import { useDoctorSearch } from '../doctors/useDoctorSearch.js';
-import { CorrectedTerm } from './CorrectedTerm.js';
 import { renderProductCard } from './ProductCard.js';
-import { useProductSearch } from './useProductSearch.js';
 import { useRecentSearchRecorder } from './useRecentSearchRecorder.js';
 
 const MIN_DOCTOR_QUERY_LENGTH = 3;

@@ -3,21 +3,21 @@ import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { useFacilityCache } from '../../hooks/useFacilityCache.js';
+import { useLocateUser } from '../../hooks/useLocateUser.js';
+import { useWeekTime } from '../../hooks/useWeekTime.js';
 import { DIAGNOSTIC_ROUTES } from '../../routes/diagnostics.js';
 import { selectNearbyFacilities, selectPosition } from '../../selectors/facilities.js';
 import { AppText } from '../../widgets/AppText.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
+import { PinCodeCard } from '../../widgets/facilities/PinCodeCard.js';
+import { PositionChip } from '../../widgets/facilities/PositionChip.js';
 import { HeaderLink } from '../../widgets/HeaderLink.js';
 import { LastUpdated } from '../../widgets/LastUpdated.js';
 import { Page } from '../../widgets/Page.js';
 import { PagedList } from '../../widgets/PagedList.js';
 import { Row } from '../../widgets/Row.js';
 import { SearchField } from '../../widgets/SearchField.js';
-import { PinCodeCard } from '../facilities/PinCodeCard.js';
-import { PositionChip } from '../facilities/PositionChip.js';
-import { useFacilityCache } from '../facilities/useFacilityCache.js';
-import { useLocateUser } from '../facilities/useLocateUser.js';
-import { useWeekTime } from '../facilities/useWeekTime.js';
 import { LabCard } from './LabCard.js';
 import { TestNameMatches } from './TestNameMatches.js';
 

@@ -5,10 +5,10 @@ import { useFormatters } from '../../hooks/useFormatters.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Card } from '../../widgets/Card.js';
 import { Column } from '../../widgets/Column.js';
+import { FacilityIcon } from '../../widgets/facilities/FacilityIcon.js';
+import { FacilityTags } from '../../widgets/facilities/FacilityTags.js';
 import { Icon } from '../../widgets/Icon.js';
 import { Row } from '../../widgets/Row.js';
-import { FacilityIcon } from '../facilities/FacilityIcon.js';
-import { FacilityTags } from '../facilities/FacilityTags.js';
 
 /** A lab's name, distance and hours. Pressing it opens `routeName` with the lab's id. */
 export const LabCard = memo(({ facility, distanceKm, weekTime, routeName }) => {

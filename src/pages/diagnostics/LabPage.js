@@ -4,13 +4,13 @@ import { useSelector } from 'react-redux';
 import { labTestsApi } from '../../database/diagnostics/labTestsApi.js';
 import { useLinks } from '../../hooks/useLinks.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
+import { useWeekTime } from '../../hooks/useWeekTime.js';
 import { FACILITY_ROUTES } from '../../routes/facilities.js';
 import { selectNearbyFacilities } from '../../selectors/facilities.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
 import { Page } from '../../widgets/Page.js';
 import { PagedList } from '../../widgets/PagedList.js';
 import { Skeleton } from '../../widgets/Skeleton.js';
-import { useWeekTime } from '../facilities/useWeekTime.js';
 import { LabCard } from './LabCard.js';
 import { TestOfferCard } from './TestOfferCard.js';
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { labTestsApi } from '../../database/diagnostics/labTestsApi.js';
+import { useFacilityCache } from '../../hooks/useFacilityCache.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { selectFacilitiesById, selectPosition } from '../../selectors/facilities.js';
@@ -14,7 +15,6 @@ import { Page } from '../../widgets/Page.js';
 import { PagedList } from '../../widgets/PagedList.js';
 import { Row } from '../../widgets/Row.js';
 import { Skeleton } from '../../widgets/Skeleton.js';
-import { useFacilityCache } from '../facilities/useFacilityCache.js';
 import { TestOfferCard } from './TestOfferCard.js';
 
 export const TestPricesPage = ({

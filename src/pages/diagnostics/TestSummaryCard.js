@@ -5,8 +5,8 @@ import { AppText } from '../../widgets/AppText.js';
 import { Card } from '../../widgets/Card.js';
 import { Column } from '../../widgets/Column.js';
 import { Divider } from '../../widgets/Divider.js';
+import { FacilityIcon } from '../../widgets/facilities/FacilityIcon.js';
 import { Row } from '../../widgets/Row.js';
-import { FacilityIcon } from '../facilities/FacilityIcon.js';
 
 export const TestSummaryCard = ({ name, labName, pricePaise }) => {
   const { t } = useTranslation('diagnostics');

@@ -5,6 +5,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetDoctorQuery } from '../../database/doctors/doctorsApi.js';
+import { useDistanceText } from '../../hooks/useDistanceText.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useNow } from '../../hooks/useNow.js';
 import { DOCTOR_ROUTES } from '../../routes/doctors.js';
@@ -17,7 +18,6 @@ import { Row } from '../../widgets/Row.js';
 import { Tag } from '../../widgets/Tag.js';
 import { DoctorIdentity } from './DoctorIdentity.js';
 import { joinDetails } from './joinDetails.js';
-import { useDistanceText } from './useDistanceText.js';
 
 const NextSlot = ({ doctor }) => {
   const { t } = useTranslation('doctors');

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { AppText } from '../../widgets/AppText.js';
+import { ClinicCard } from '../../widgets/doctors/ClinicCard.js';
 import { FileViewer } from '../../widgets/FileViewer.js';
 import { Notice } from '../../widgets/Notice.js';
 import { Page } from '../../widgets/Page.js';
 import { QueryView } from '../../widgets/QueryView.js';
 import { SectionHeader } from '../../widgets/SectionHeader.js';
 import { APPLICATION_STATUS_STYLES } from './applicationStatuses.js';
-import { ClinicCard } from './ClinicCard.js';
 import { CredentialsCard } from './CredentialsCard.js';
 import { useApplication } from './useApplication.js';
 import { VerificationActions } from './VerificationActions.js';

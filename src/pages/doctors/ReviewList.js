@@ -15,6 +15,7 @@ import { SPACING } from '../../styles/tokens.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Button } from '../../widgets/Button.js';
 import { Card } from '../../widgets/Card.js';
+import { Stars } from '../../widgets/doctors/Stars.js';
 import { IconButton } from '../../widgets/IconButton.js';
 import { Notice } from '../../widgets/Notice.js';
 import { QueryView } from '../../widgets/QueryView.js';
@@ -22,7 +23,6 @@ import { ReasonSheet } from '../../widgets/ReasonSheet.js';
 import { Row } from '../../widgets/Row.js';
 import { SectionHeader } from '../../widgets/SectionHeader.js';
 import { Skeleton } from '../../widgets/Skeleton.js';
-import { Stars } from './Stars.js';
 
 /** A review is in its writer's language. The Bengali font also has Latin letters. */
 const getFontLanguage = text => (/[\u0904-\u0939]/.test(text) ? 'hi' : 'bn');

@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { DOCTOR_ROUTES } from '../../routes/doctors.js';
 import { ConfirmSheet } from '../../widgets/ConfirmSheet.js';
+import { MODE_ICONS } from '../../widgets/doctors/modes.js';
 import { IconButton } from '../../widgets/IconButton.js';
 import { ListRow } from '../../widgets/ListRow.js';
 import { joinDetails } from './joinDetails.js';
-import { MODE_ICONS } from './modes.js';
 
 /** A weekly group of sessions, or an extra session on one date. It opens the session's form. */
 export const SessionRow = ({ session }) => {

@@ -15,13 +15,13 @@ import { selectUserId } from '../../selectors/session.js';
 import { Button } from '../../widgets/Button.js';
 import { Card } from '../../widgets/Card.js';
 import { ConfirmSheet } from '../../widgets/ConfirmSheet.js';
+import { listModeOptions } from '../../widgets/doctors/modes.js';
 import { ChoiceField } from '../../widgets/form/ChoiceField.js';
 import { DateField } from '../../widgets/form/DateField.js';
 import { FormField } from '../../widgets/form/FormField.js';
 import { FormPage } from '../../widgets/form/FormPage.js';
 import { Row } from '../../widgets/Row.js';
 import { SwitchRow } from '../../widgets/SwitchRow.js';
-import { listModeOptions } from './modes.js';
 import { useLiveDoctor } from './useLiveDoctor.js';
 import { useScheduleEditor } from './useScheduleEditor.js';
 

@@ -5,12 +5,12 @@ import { useFormatters } from '../../hooks/useFormatters.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Button } from '../../widgets/Button.js';
 import { Column } from '../../widgets/Column.js';
+import { listModeOptions } from '../../widgets/doctors/modes.js';
 import { Icon } from '../../widgets/Icon.js';
 import { Notice } from '../../widgets/Notice.js';
 import { Row } from '../../widgets/Row.js';
 import { SegmentedControl } from '../../widgets/SegmentedControl.js';
 import { DayStrip } from './DayStrip.js';
-import { listModeOptions } from './modes.js';
 import { SlotGrid } from './SlotGrid.js';
 
 const DAY_PARTS = [

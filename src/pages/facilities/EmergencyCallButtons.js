@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useLinks } from '../../hooks/useLinks.js';
+import { useWeekTime } from '../../hooks/useWeekTime.js';
 import { selectNearbyFacilities } from '../../selectors/facilities.js';
 import { COLORS, RADII, SPACING } from '../../styles/tokens.js';
 import { AppText } from '../../widgets/AppText.js';
@@ -13,7 +14,6 @@ import { Column } from '../../widgets/Column.js';
 import { Icon } from '../../widgets/Icon.js';
 import { Row } from '../../widgets/Row.js';
 import { Touchable } from '../../widgets/Touchable.js';
-import { useWeekTime } from './useWeekTime.js';
 
 const BUTTON_HEIGHT = 56;
 

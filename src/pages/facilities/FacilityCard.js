@@ -9,12 +9,12 @@ import { COLORS, SPACING } from '../../styles/tokens.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Card } from '../../widgets/Card.js';
 import { Column } from '../../widgets/Column.js';
+import { formatTag } from '../../widgets/facilities/facilityLabels.js';
+import { FacilityTags } from '../../widgets/facilities/FacilityTags.js';
 import { Icon } from '../../widgets/Icon.js';
 import { Row } from '../../widgets/Row.js';
 import { Touchable } from '../../widgets/Touchable.js';
 import { ContactButtons } from './ContactButtons.js';
-import { formatTag } from './facilityLabels.js';
-import { FacilityTags } from './FacilityTags.js';
 
 const MAX_SUMMARY_TAG_COUNT = 3;
 

@@ -5,21 +5,21 @@ import { useSelector } from 'react-redux';
 
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useLinks } from '../../hooks/useLinks.js';
+import { useWeekTime } from '../../hooks/useWeekTime.js';
 import { selectPosition } from '../../selectors/facilities.js';
 import { formatPhoneNumber } from '../../utilities/formatPhoneNumber.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Card } from '../../widgets/Card.js';
 import { Column } from '../../widgets/Column.js';
+import { FacilityIcon } from '../../widgets/facilities/FacilityIcon.js';
+import { formatTag, toMarker } from '../../widgets/facilities/facilityLabels.js';
+import { FacilityTags } from '../../widgets/facilities/FacilityTags.js';
 import { Icon } from '../../widgets/Icon.js';
 import { ListRow } from '../../widgets/ListRow.js';
 import { Row } from '../../widgets/Row.js';
 import { SectionHeader } from '../../widgets/SectionHeader.js';
-import { FacilityIcon } from './FacilityIcon.js';
-import { formatTag, toMarker } from './facilityLabels.js';
 import { FacilityMap } from './FacilityMap.js';
-import { FacilityTags } from './FacilityTags.js';
 import { OpeningHoursCard } from './OpeningHoursCard.js';
-import { useWeekTime } from './useWeekTime.js';
 import { VerificationTag } from './VerificationTag.js';
 
 const MAP_HEIGHT = 150;

@@ -12,8 +12,8 @@ import { BottomSheet } from '../../widgets/BottomSheet.js';
 import { Card } from '../../widgets/Card.js';
 import { Chip } from '../../widgets/Chip.js';
 import { ChipRow } from '../../widgets/ChipRow.js';
+import { FACILITY_ICONS, formatTag } from '../../widgets/facilities/facilityLabels.js';
 import { RadioRow } from '../../widgets/RadioRow.js';
-import { FACILITY_ICONS, formatTag } from './facilityLabels.js';
 
 const DISTANCES_KM = [2, 5, 10, 20];
 

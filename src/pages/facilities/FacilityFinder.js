@@ -7,8 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { useFacilityCache } from '../../hooks/useFacilityCache.js';
+import { useLocateUser } from '../../hooks/useLocateUser.js';
+import { useWeekTime } from '../../hooks/useWeekTime.js';
 import { selectNearbyFacilities, selectPosition } from '../../selectors/facilities.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
+import { PinCodeCard } from '../../widgets/facilities/PinCodeCard.js';
+import { PositionChip } from '../../widgets/facilities/PositionChip.js';
 import { LastUpdated } from '../../widgets/LastUpdated.js';
 import { Notice } from '../../widgets/Notice.js';
 import { PagedList } from '../../widgets/PagedList.js';
@@ -16,13 +21,8 @@ import { Skeleton } from '../../widgets/Skeleton.js';
 import { FacilityCard } from './FacilityCard.js';
 import { DEFAULT_FILTERS, FacilityFilterChips, NO_FILTERS } from './FacilityFilterChips.js';
 import { FacilityMap } from './FacilityMap.js';
-import { PinCodeCard } from './PinCodeCard.js';
-import { PositionChip } from './PositionChip.js';
 import { RecommendedHospitalRow } from './RecommendedHospitalRow.js';
-import { useFacilityCache } from './useFacilityCache.js';
-import { useLocateUser } from './useLocateUser.js';
 import { useMapSelection } from './useMapSelection.js';
-import { useWeekTime } from './useWeekTime.js';
 
 const MAP_HEIGHT = 168;
 

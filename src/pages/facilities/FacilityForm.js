@@ -17,13 +17,13 @@ import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { FACILITY_ROUTES } from '../../routes/facilities.js';
 import { createId } from '../../utilities/createId.js';
 import { Card } from '../../widgets/Card.js';
+import { formatTag } from '../../widgets/facilities/facilityLabels.js';
 import { ChoiceField } from '../../widgets/form/ChoiceField.js';
 import { FormField } from '../../widgets/form/FormField.js';
 import { FormPage } from '../../widgets/form/FormPage.js';
 import { FormTextField } from '../../widgets/form/FormTextField.js';
 import { SwitchRow } from '../../widgets/SwitchRow.js';
 import { toFacilityFields, toFormValues } from './facilityFormValues.js';
-import { formatTag } from './facilityLabels.js';
 import { HoursField } from './HoursField.js';
 import { PositionFields } from './PositionFields.js';
 

@@ -5,12 +5,12 @@ import { AppText } from '../../widgets/AppText.js';
 import { Card } from '../../widgets/Card.js';
 import { Column } from '../../widgets/Column.js';
 import { Divider } from '../../widgets/Divider.js';
+import { FACILITY_ICONS } from '../../widgets/facilities/facilityLabels.js';
 import { Icon } from '../../widgets/Icon.js';
 import { ListRow } from '../../widgets/ListRow.js';
 import { Row } from '../../widgets/Row.js';
 import { SectionHeader } from '../../widgets/SectionHeader.js';
 import { Tag } from '../../widgets/Tag.js';
-import { FACILITY_ICONS } from './facilityLabels.js';
 
 const COUNTS = [
   { name: 'newCount', color: 'success' },

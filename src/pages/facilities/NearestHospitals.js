@@ -2,18 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { useFacilityCache } from '../../hooks/useFacilityCache.js';
+import { useLocateUser } from '../../hooks/useLocateUser.js';
+import { useWeekTime } from '../../hooks/useWeekTime.js';
 import { FACILITY_ROUTES } from '../../routes/facilities.js';
 import { selectNearbyFacilities, selectPosition } from '../../selectors/facilities.js';
 import { Column } from '../../widgets/Column.js';
+import { PinCodeCard } from '../../widgets/facilities/PinCodeCard.js';
 import { LastUpdated } from '../../widgets/LastUpdated.js';
 import { Notice } from '../../widgets/Notice.js';
 import { SectionHeader } from '../../widgets/SectionHeader.js';
 import { Skeleton } from '../../widgets/Skeleton.js';
 import { FacilityCard } from './FacilityCard.js';
-import { PinCodeCard } from './PinCodeCard.js';
-import { useFacilityCache } from './useFacilityCache.js';
-import { useLocateUser } from './useLocateUser.js';
-import { useWeekTime } from './useWeekTime.js';
 
 const HOSPITAL_COUNT = 3;
 

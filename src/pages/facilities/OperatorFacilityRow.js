@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../widgets/AppText.js';
 import { Card } from '../../widgets/Card.js';
 import { Column } from '../../widgets/Column.js';
+import { FacilityIcon } from '../../widgets/facilities/FacilityIcon.js';
 import { Icon } from '../../widgets/Icon.js';
 import { Row } from '../../widgets/Row.js';
 import { Touchable } from '../../widgets/Touchable.js';
-import { FacilityIcon } from './FacilityIcon.js';
 import { VerificationButtons } from './VerificationButtons.js';
 import { VerificationTag } from './VerificationTag.js';
 

@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices.js';
 import { Chip } from '../../widgets/Chip.js';
 import { Column } from '../../widgets/Column.js';
+import { toMarker } from '../../widgets/facilities/facilityLabels.js';
+import { LocalitySheet } from '../../widgets/facilities/LocalitySheet.js';
 import { Field } from '../../widgets/form/Field.js';
 import { FormTextField } from '../../widgets/form/FormTextField.js';
 import { Row } from '../../widgets/Row.js';
 import { readPosition } from './facilityFormValues.js';
-import { toMarker } from './facilityLabels.js';
 import { FacilityMap } from './FacilityMap.js';
-import { LocalitySheet } from './LocalitySheet.js';
 
 const MAP_HEIGHT = 200;
 const COORDINATE_DIGIT_COUNT = 5;

@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useRef, useState } from 'react';
 
 import { SPACING } from '../../styles/tokens.js';
-import { toMarker } from './facilityLabels.js';
+import { toMarker } from '../../widgets/facilities/facilityLabels.js';
 
 /** A cheap phone draws this many native markers smoothly. */
 const MAX_MARKER_COUNT = 30;

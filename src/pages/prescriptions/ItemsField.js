@@ -9,12 +9,12 @@ import { Platform } from 'react-native';
 
 import { Button } from '../../widgets/Button.js';
 import { Card } from '../../widgets/Card.js';
+import { ProductPickerSheet } from '../../widgets/catalogue/ProductPickerSheet.js';
 import { Column } from '../../widgets/Column.js';
 import { Field } from '../../widgets/form/Field.js';
 import { IconButton } from '../../widgets/IconButton.js';
 import { PrescriptionItem } from '../../widgets/PrescriptionItem.js';
 import { Row } from '../../widgets/Row.js';
-import { ProductPickerSheet } from '../catalogue/ProductPickerSheet.js';
 import { ItemFormSheet } from './ItemFormSheet.js';
 
 /** iOS does not present a modal while it is dismissing another. */

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { editRecord } from '../../actions/records.js';
+import { useEditedRecord } from '../../hooks/useEditedRecord.js';
 import { selectProfilesById } from '../../selectors/account.js';
 import { FormPage } from '../../widgets/form/FormPage.js';
 import { RecordDetailsFields } from './RecordDetailsFields.js';
-import { useEditedRecord } from './useEditedRecord.js';
 import { useRecordForm } from './useRecordForm.js';
 import { useRecordShares } from './useRecordShares.js';
 

@@ -5,16 +5,16 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { deleteRecord } from '../../actions/records.js';
 
+import { useEditedRecord } from '../../hooks/useEditedRecord.js';
 import { RECORD_ROUTES } from '../../routes/records.js';
 import { selectProfilesById } from '../../selectors/account.js';
 import { ConfirmSheet } from '../../widgets/ConfirmSheet.js';
 import { IconButton } from '../../widgets/IconButton.js';
 import { Page } from '../../widgets/Page.js';
 import { QueryView } from '../../widgets/QueryView.js';
+import { RecordContent } from '../../widgets/records/RecordContent.js';
 import { PrescriptionActions } from '../prescriptions/PrescriptionActions.js';
-import { RecordContent } from './RecordContent.js';
 import { ShareToggles } from './ShareToggles.js';
-import { useEditedRecord } from './useEditedRecord.js';
 import { useOwnRecord } from './useOwnRecord.js';
 
 const OwnRecord = ({ record: storedRecord }) => {

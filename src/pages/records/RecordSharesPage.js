@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { useShareGroups } from '../../hooks/useShareGroups.js';
 import { navigateToTab } from '../../routes/app.js';
 import { RECORD_ROUTES } from '../../routes/records.js';
 import { selectUserId } from '../../selectors/session.js';
@@ -9,8 +10,7 @@ import { EmptyState } from '../../widgets/EmptyState.js';
 import { Notice } from '../../widgets/Notice.js';
 import { Page } from '../../widgets/Page.js';
 import { PagedList } from '../../widgets/PagedList.js';
-import { ShareGroupCard } from './ShareGroupCard.js';
-import { useShareGroups } from './useShareGroups.js';
+import { ShareGroupCard } from '../../widgets/records/ShareGroupCard.js';
 
 /** Shows the owner which doctor can see which record. */
 export const RecordSharesPage = ({ navigation }) => {

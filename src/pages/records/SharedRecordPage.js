@@ -3,8 +3,8 @@ import { useSelector } from 'react-redux';
 
 import { selectUserId } from '../../selectors/session.js';
 import { Page } from '../../widgets/Page.js';
-import { OnlineOnly } from './OnlineOnly.js';
-import { SharedRecord } from './SharedRecord.js';
+import { OnlineOnly } from '../../widgets/records/OnlineOnly.js';
+import { SharedRecord } from '../../widgets/records/SharedRecord.js';
 
 export const SharedRecordPage = ({ navigation, route }) => {
   const { t } = useTranslation('records');

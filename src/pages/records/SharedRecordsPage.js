@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { useShareGroups } from '../../hooks/useShareGroups.js';
 import { navigateToTab } from '../../routes/app.js';
 import { CHAT_ROUTES } from '../../routes/chat.js';
 import { RECORD_ROUTES } from '../../routes/records.js';
@@ -9,9 +10,8 @@ import { selectUserId } from '../../selectors/session.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
 import { Page } from '../../widgets/Page.js';
 import { PagedList } from '../../widgets/PagedList.js';
-import { OnlineOnly } from './OnlineOnly.js';
-import { ShareGroupCard } from './ShareGroupCard.js';
-import { useShareGroups } from './useShareGroups.js';
+import { OnlineOnly } from '../../widgets/records/OnlineOnly.js';
+import { ShareGroupCard } from '../../widgets/records/ShareGroupCard.js';
 
 const PatientList = ({ navigation, patientUserId }) => {
   const { t } = useTranslation('records');

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../widgets/Button.js';
 import { Card } from '../../widgets/Card.js';
+import { ProductPickerSheet } from '../../widgets/catalogue/ProductPickerSheet.js';
 import { Chip } from '../../widgets/Chip.js';
 import { ChipRow } from '../../widgets/ChipRow.js';
 import { Column } from '../../widgets/Column.js';
@@ -17,7 +18,6 @@ import { FormField } from '../../widgets/form/FormField.js';
 import { FormTextField } from '../../widgets/form/FormTextField.js';
 import { IconButton } from '../../widgets/IconButton.js';
 import { ListRow } from '../../widgets/ListRow.js';
-import { ProductPickerSheet } from '../catalogue/ProductPickerSheet.js';
 import { MedicinePictogram } from './MedicinePictogram.js';
 import { getProductValues } from './reminderFormValues.js';
 

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-
-import { Card } from '../../widgets/Card.js';
-import { FileViewer } from '../../widgets/FileViewer.js';
-import { PrescriptionDocument } from '../../widgets/PrescriptionDocument.js';
-import { RecordSummary } from '../../widgets/RecordSummary.js';
-import { Row } from '../../widgets/Row.js';
-import { Tag } from '../../widgets/Tag.js';
+import { Card } from '../Card.js';
+import { FileViewer } from '../FileViewer.js';
+import { PrescriptionDocument } from '../PrescriptionDocument.js';
+import { RecordSummary } from '../RecordSummary.js';
+import { Row } from '../Row.js';
+import { Tag } from '../Tag.js';
 
 /** A record as its owner and a doctor both read it. Only the owner gets `canSaveCopy`. */
 export const RecordContent = ({ record, patientName, canSaveCopy }) => {

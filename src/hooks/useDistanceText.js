@@ -1,8 +1,7 @@
 import { calculateDistanceKm } from '@kushal/domain/common/distance.js';
 import { useSelector } from 'react-redux';
-
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { selectPosition } from '../../selectors/facilities.js';
+import { selectPosition } from '../selectors/facilities.js';
+import { useFormatters } from './useFormatters.js';
 
 /** Returns the formatted distance from the user to `{ lat, lng }`, or null when it is unknown. */
 export const useDistanceText = destination => {

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-
 import { COLORS, RADII } from '../../styles/tokens.js';
-import { Icon } from '../../widgets/Icon.js';
-import { Pictogram } from '../../widgets/Pictogram.js';
+import { Icon } from '../Icon.js';
+import { Pictogram } from '../Pictogram.js';
 
 const PICTOGRAMS = { hospital: 'hospital', lab: 'labFlask', ambulance: 'ambulance' };
 

@@ -4,15 +4,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-
 import { useErrorMessage } from '../../hooks/useErrorMessage.js';
 import { selectPosition } from '../../selectors/facilities.js';
 import { SPACING } from '../../styles/tokens.js';
-import { AppText } from '../../widgets/AppText.js';
-import { Button } from '../../widgets/Button.js';
-import { Card } from '../../widgets/Card.js';
-import { InputBox } from '../../widgets/InputBox.js';
-import { Row } from '../../widgets/Row.js';
+import { AppText } from '../AppText.js';
+import { Button } from '../Button.js';
+import { Card } from '../Card.js';
+import { InputBox } from '../InputBox.js';
+import { Row } from '../Row.js';
 import { LocalitySheet } from './LocalitySheet.js';
 
 /** Asks for a pin code while the device has no position. `locator` is from `useLocateUser`. */

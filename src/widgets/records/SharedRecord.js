@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-
 import { useGetSharedRecordQuery } from '../../database/records/recordsApi.js';
 import { useWatchShareQuery } from '../../database/records/sharesApi.js';
 import { useNow } from '../../hooks/useNow.js';
 import { formatAgeAndSex } from '../../utilities/formatAgeAndSex.js';
-import { EmptyState } from '../../widgets/EmptyState.js';
-import { QueryView } from '../../widgets/QueryView.js';
+import { EmptyState } from '../EmptyState.js';
+import { QueryView } from '../QueryView.js';
 import { RecordContent } from './RecordContent.js';
 
 const GrantedRecord = ({ share: { recordId, patient } }) => {

@@ -1,8 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
-
-import { overridePosition, useGetPositionQuery } from '../../database/facilities/positionApi.js';
-import { areaChanged } from '../../reducers/settings.js';
-import { selectUserPosition } from '../../selectors/settings.js';
+import { overridePosition, useGetPositionQuery } from '../database/facilities/positionApi.js';
+import { areaChanged } from '../reducers/settings.js';
+import { selectUserPosition } from '../selectors/settings.js';
 
 /** Asks the device for its position. `selectPosition` returns the result, or the saved area. */
 export const useLocateUser = () => {

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-
 import { selectPosition } from '../../selectors/facilities.js';
-import { Chip } from '../../widgets/Chip.js';
+import { Chip } from '../Chip.js';
 import { LocalitySheet } from './LocalitySheet.js';
 
 /** Says where distances are measured from, and changes it. `locator` is from `useLocateUser`. */

@@ -2,18 +2,17 @@ import { parseQuery } from '@kushal/domain/search/parseQuery.js';
 import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { useDebouncedValue } from '../../hooks/useDebouncedValue.js';
+import { useProductSearch } from '../../hooks/useProductSearch.js';
 import { SPACING } from '../../styles/tokens.js';
-import { BottomSheet } from '../../widgets/BottomSheet.js';
-import { Divider } from '../../widgets/Divider.js';
-import { EmptyState } from '../../widgets/EmptyState.js';
-import { ListRow } from '../../widgets/ListRow.js';
-import { PagedList } from '../../widgets/PagedList.js';
-import { ProductPictogram } from '../../widgets/ProductPictogram.js';
-import { SearchField } from '../../widgets/SearchField.js';
+import { BottomSheet } from '../BottomSheet.js';
+import { Divider } from '../Divider.js';
+import { EmptyState } from '../EmptyState.js';
+import { ListRow } from '../ListRow.js';
+import { PagedList } from '../PagedList.js';
+import { ProductPictogram } from '../ProductPictogram.js';
+import { SearchField } from '../SearchField.js';
 import { CorrectedTerm } from './CorrectedTerm.js';
-import { useProductSearch } from './useProductSearch.js';
 
 const PickerRow = memo(({ product, onSelect }) => (
   <ListRow

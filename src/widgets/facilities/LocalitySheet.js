@@ -3,16 +3,15 @@ import { buildNameKey } from '@kushal/domain/facilities/buildNameKey.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import { SPACING } from '../../styles/tokens.js';
-import { AppText } from '../../widgets/AppText.js';
-import { BottomSheet } from '../../widgets/BottomSheet.js';
-import { Button } from '../../widgets/Button.js';
-import { Divider } from '../../widgets/Divider.js';
-import { EmptyState } from '../../widgets/EmptyState.js';
-import { ListRow } from '../../widgets/ListRow.js';
-import { PagedList } from '../../widgets/PagedList.js';
-import { SearchField } from '../../widgets/SearchField.js';
+import { AppText } from '../AppText.js';
+import { BottomSheet } from '../BottomSheet.js';
+import { Button } from '../Button.js';
+import { Divider } from '../Divider.js';
+import { EmptyState } from '../EmptyState.js';
+import { ListRow } from '../ListRow.js';
+import { PagedList } from '../PagedList.js';
+import { SearchField } from '../SearchField.js';
 
 const LOCALITIES = PIN_CODE_AREAS.map(area => ({
   id: area.pinCode,

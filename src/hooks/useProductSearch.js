@@ -1,7 +1,6 @@
 import { removeDuplicateProducts } from '@kushal/domain/search/createSearchEngine.js';
 import { useMemo } from 'react';
-
-import { productsApi } from '../../database/catalogue/productsApi.js';
+import { productsApi } from '../database/catalogue/productsApi.js';
 
 /**
  * Searches for `text` with `filters`, and returns a query for `PagedList`. Each argument has its

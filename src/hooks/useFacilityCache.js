@@ -1,8 +1,7 @@
 import { useSelector } from 'react-redux';
-
-import { useRefreshFacilitiesQuery } from '../../database/facilities/facilitiesApi.js';
-import { selectFacilities, selectFacilitiesUpdatedAt } from '../../selectors/facilities.js';
-import { selectIsOnline } from '../../selectors/runtime.js';
+import { useRefreshFacilitiesQuery } from '../database/facilities/facilitiesApi.js';
+import { selectFacilities, selectFacilitiesUpdatedAt } from '../selectors/facilities.js';
+import { selectIsOnline } from '../selectors/runtime.js';
 
 /**
  * Refreshes the cached facilities. `toListQuery(items)` wraps items that were derived from the

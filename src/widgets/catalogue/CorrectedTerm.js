@@ -1,6 +1,5 @@
 import { Trans, useTranslation } from 'react-i18next';
-
-import { AppText } from '../../widgets/AppText.js';
+import { AppText } from '../AppText.js';
 
 export const CorrectedTerm = ({ term }) => {
   const { t } = useTranslation('catalogue');

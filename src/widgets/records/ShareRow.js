@@ -2,18 +2,17 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
-
 import { revokeShare } from '../../actions/records.js';
 import { useGetSharedRecordQuery } from '../../database/records/recordsApi.js';
 import { useErrorMessage } from '../../hooks/useErrorMessage.js';
 import { useToast } from '../../hooks/useToast.js';
 import { SPACING } from '../../styles/tokens.js';
-import { AppText } from '../../widgets/AppText.js';
-import { Button } from '../../widgets/Button.js';
-import { Column } from '../../widgets/Column.js';
-import { Icon } from '../../widgets/Icon.js';
-import { RecordSummary } from '../../widgets/RecordSummary.js';
-import { Touchable } from '../../widgets/Touchable.js';
+import { AppText } from '../AppText.js';
+import { Button } from '../Button.js';
+import { Column } from '../Column.js';
+import { Icon } from '../Icon.js';
+import { RecordSummary } from '../RecordSummary.js';
+import { Touchable } from '../Touchable.js';
 
 const RevokeButton = ({ share }) => {
   const { t } = useTranslation('records');

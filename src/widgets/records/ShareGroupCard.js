@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-
 import { useNow } from '../../hooks/useNow.js';
 import { formatAgeAndSex } from '../../utilities/formatAgeAndSex.js';
-import { Avatar } from '../../widgets/Avatar.js';
-import { Card } from '../../widgets/Card.js';
-import { ListRow } from '../../widgets/ListRow.js';
+import { Avatar } from '../Avatar.js';
+import { Card } from '../Card.js';
+import { ListRow } from '../ListRow.js';
 import { ShareRow } from './ShareRow.js';
 
 /** The owner's shares with one doctor, or a doctor's shares from one patient. */

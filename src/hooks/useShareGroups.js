@@ -1,8 +1,7 @@
 import { groupBy } from '@kushal/domain/common/groupBy.js';
 import { useMemo } from 'react';
-
-import { sharesApi } from '../../database/records/sharesApi.js';
-import { usePagedLiveQuery } from '../../hooks/usePagedLiveQuery.js';
+import { sharesApi } from '../database/records/sharesApi.js';
+import { usePagedLiveQuery } from './usePagedLiveQuery.js';
 
 const groupShares = (shares, groupField) =>
   groupBy(shares, share => share[groupField]).map(group => ({

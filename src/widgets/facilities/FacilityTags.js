@@ -1,9 +1,8 @@
 import { getOpeningStatus } from '@kushal/domain/facilities/openingHours.js';
 import { useTranslation } from 'react-i18next';
-
 import { useFormatters } from '../../hooks/useFormatters.js';
-import { Row } from '../../widgets/Row.js';
-import { Tag } from '../../widgets/Tag.js';
+import { Row } from '../Row.js';
+import { Tag } from '../Tag.js';
 
 const TONE_BY_STATE = {
   always_open: 'success',

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-
 import { useLinks } from '../../hooks/useLinks.js';
-import { AppText } from '../../widgets/AppText.js';
-import { Button } from '../../widgets/Button.js';
-import { Card } from '../../widgets/Card.js';
-import { Column } from '../../widgets/Column.js';
-import { Icon } from '../../widgets/Icon.js';
-import { Row } from '../../widgets/Row.js';
+import { AppText } from '../AppText.js';
+import { Button } from '../Button.js';
+import { Card } from '../Card.js';
+import { Column } from '../Column.js';
+import { Icon } from '../Icon.js';
+import { Row } from '../Row.js';
 
 /** A clinic's address, with Call and Directions. `clinic` has the shape that `copyClinic` gives. */
 export const ClinicCard = ({ clinic }) => {
