@@ -5,7 +5,6 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 
 import { LOOPBACK_HOST, PROJECT_ID } from '../environment.js';
-import { joinRules } from './joinRules.js';
 
 const READY_MESSAGE = 'All emulators ready';
 
@@ -39,7 +38,6 @@ export const startEmulators = async ({ ports, dataDirectory }) => {
   const logPath = path.join(runDirectory, 'emulators.log');
   mkdirSync(runDirectory, { recursive: true });
   if (dataDirectory) mkdirSync(dataDirectory, { recursive: true });
-  joinRules();
 
   const child = spawn(
     'firebase',

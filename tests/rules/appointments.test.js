@@ -30,3 +30,5 @@ describe.each([
     allowed: { get: readers, list: readers },
   });
 });
+
+rules.testListLimit('reviews', 50, where('doctorId', '==', 'doctor'));

@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@kushal/domain/common/time.js';
 import { getRoomClosingTime } from '@kushal/domain/video/room.js';
 
-import { setUpRules } from '../support/setUpRules.js';
+import { setUpRules, SIGNED_IN_ACTORS } from '../support/setUpRules.js';
 
 const rules = setUpRules();
 
@@ -67,4 +67,17 @@ test("denies writing under the other participant's id", async () => {
   await rules.writeDocuments({ 'appointments/visit': APPOINTMENT });
 
   expect(await rules.canSet('owner', 'callSignals/visit_doctor', SIGNAL)).toBe(false);
+});
+
+test('shows a signed-in user that a signal is missing', async () => {
+  expect(await rules.listReaders('callSignals/missing')).toEqual(SIGNED_IN_ACTORS);
+});
+
+test("denies a suspended doctor the patient's signal", async () => {
+  await rules.writeDocuments({
+    'appointments/visit': { ...APPOINTMENT, doctorId: 'suspendedDoctor' },
+    'callSignals/visit_owner': SIGNAL,
+  });
+
+  expect(await rules.listReaders('callSignals/visit_owner')).toEqual(['owner']);
 });

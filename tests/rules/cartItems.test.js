@@ -44,3 +44,7 @@ test.each(['owner', 'otherPatient'])('denies %s a change of the owner', async ac
     await rules.canSet(actor, 'cartItems/owner_tablet', { ...item, userId: 'otherPatient' })
   ).toBe(false);
 });
+
+test('allows only the owner in its id to delete a missing item', async () => {
+  expect(await rules.listDeleters('cartItems/owner_tablet')).toEqual(['owner']);
+});

@@ -24,9 +24,17 @@ describe.each([
 });
 
 test('denies a suspended doctor their own thread', async () => {
-  await rules.writeDocuments({ 'chatThreads/stored': { ...thread, doctorId: 'suspendedDoctor' } });
+  await rules.writeDocuments({
+    'chatThreads/owner_suspendedDoctor': { ...thread, doctorId: 'suspendedDoctor' },
+  });
 
-  const request = getDocFromServer(doc(rules.getClient('suspendedDoctor'), 'chatThreads/stored'));
+  const request = getDocFromServer(
+    doc(rules.getClient('suspendedDoctor'), 'chatThreads/owner_suspendedDoctor')
+  );
 
   expect(await isAllowed(request)).toBe(false);
+});
+
+test('shows only its participants that a thread is missing', async () => {
+  expect(await rules.listReaders('chatThreads/owner_doctor')).toEqual(['owner', 'doctor']);
 });

@@ -1,8 +1,12 @@
 import { EVERY_ACTOR, setUpRules } from '../support/setUpRules.js';
 
-setUpRules().describeAccess({
+const rules = setUpRules();
+
+rules.describeAccess({
   collectionPath: 'facilityTombstones',
   document: { revision: 1 },
   update: { revision: 2 },
   allowed: { list: EVERY_ACTOR },
 });
+
+rules.testListLimit('facilityTombstones', 250);

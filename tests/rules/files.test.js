@@ -2,7 +2,7 @@ import { CHUNK_BYTES, MAX_UPLOAD_BYTES } from '@kushal/domain/records/files.js';
 import { Bytes, deleteDoc, doc, getDocFromServer, serverTimestamp } from 'firebase/firestore';
 
 import { buildFileBytes } from '../support/createTestRecord.js';
-import { isAllowed, setUpRules } from '../support/setUpRules.js';
+import { isAllowed, setUpRules, SIGNED_IN_ACTORS } from '../support/setUpRules.js';
 
 const rules = setUpRules();
 
@@ -26,7 +26,7 @@ const buildChunk = (byteCount, signature) => ({
 
 describe.each([
   ['upload', { readers: ['owner', 'doctor'], creators: ['owner'], deleters: ['owner'] }],
-  ['record', { readers: ['owner', 'doctor'], creators: [], deleters: ['owner'] }],
+  ['record', { readers: ['owner', 'doctor'], creators: [], deleters: [] }],
   ['order', { readers: ['owner', 'operator'], creators: [], deleters: [] }],
   ['application', { readers: ['owner', 'operator'], creators: [], deleters: [] }],
 ])('a file of kind %s', (kind, { readers, creators, deleters }) => {
@@ -101,3 +101,14 @@ test('denies a doctor a file that the shared record does not list', async () => 
 
   expect(await isAllowed(getDocFromServer(reference))).toBe(false);
 });
+
+test('shows a signed-in user that a file is missing', async () => {
+  expect(await rules.listReaders('files/missing')).toEqual(SIGNED_IN_ACTORS);
+});
+
+test.each(['files/missing', 'files/missing/chunks/0'])(
+  'allows a signed-in user a replayed delete of %s',
+  async documentPath => {
+    expect(await rules.listDeleters(documentPath)).toEqual(SIGNED_IN_ACTORS);
+  }
+);

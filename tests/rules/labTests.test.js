@@ -16,3 +16,5 @@ describe.each([
     allowed: { get: readers, list: readers },
   });
 });
+
+rules.testListLimit('labTests', 100, where('active', '==', true));

@@ -1,7 +1,7 @@
 import { buildMessage } from '@kushal/domain/chat/threads.js';
 import { serverTimestamp, Timestamp, where } from 'firebase/firestore';
 
-import { setUpRules } from '../support/setUpRules.js';
+import { setUpRules, SIGNED_IN_ACTORS } from '../support/setUpRules.js';
 
 const rules = setUpRules();
 
@@ -98,4 +98,24 @@ test.each([
   await writeThread({ [side]: true });
 
   expect(await canSend({ senderId })).toBe(false);
+});
+
+test('shows a signed-in user that a message is missing', async () => {
+  expect(await rules.listReaders('messages/missing')).toEqual(SIGNED_IN_ACTORS);
+});
+
+test('denies a suspended doctor the messages of their thread', async () => {
+  await rules.writeDocuments({
+    'messages/stored': buildTestMessage({ doctorId: 'suspendedDoctor' }),
+  });
+
+  expect(await rules.listReaders('messages/stored')).toEqual(['owner']);
+});
+
+test('denies a suspended doctor a reply', async () => {
+  await rules.writeDocuments({
+    'chatThreads/owner_suspendedDoctor': { blockedBy: { patient: false, doctor: false } },
+  });
+
+  expect(await canSend({ doctorId: 'suspendedDoctor', senderId: 'suspendedDoctor' })).toBe(false);
 });

@@ -1,6 +1,6 @@
 import { where } from 'firebase/firestore';
 
-import { setUpRules } from '../support/setUpRules.js';
+import { setUpRules, SIGNED_IN_ACTORS } from '../support/setUpRules.js';
 
 const rules = setUpRules();
 
@@ -41,6 +41,22 @@ describe.each([
   });
 });
 
+describe('a missing share', () => {
+  beforeEach(() => rules.writeDocuments(fixtures));
+
+  test('is visible only to the owner of the record and the doctor in its id', async () => {
+    expect(await rules.listReaders('recordShares/report_doctor')).toEqual(['owner', 'doctor']);
+  });
+
+  test('of a deleted record is visible to a signed-in user', async () => {
+    expect(await rules.listReaders('recordShares/deleted_doctor')).toEqual(SIGNED_IN_ACTORS);
+  });
+
+  test('cannot be detected by deleting it', async () => {
+    expect(await rules.listDeleters('recordShares/report_doctor')).toEqual([]);
+  });
+});
+
 test.each([
   ['an extra field', 'report_doctor', { canEdit: true }],
   ['an id that names another doctor', 'report_otherDoctor', {}],
@@ -56,4 +72,13 @@ test.each([
   expect(await rules.canSet('owner', `recordShares/${shareId}`, { ...share, ...fields })).toBe(
     false
   );
+});
+
+test('denies a suspended doctor their own share', async () => {
+  await rules.writeDocuments({
+    ...fixtures,
+    'recordShares/report_suspendedDoctor': { ...share, doctorId: 'suspendedDoctor' },
+  });
+
+  expect(await rules.listReaders('recordShares/report_suspendedDoctor')).toEqual(['owner']);
 });

@@ -2,7 +2,7 @@ import { buildRecord } from '@kushal/domain/records/buildRecord.js';
 import { MAX_PAGE_COUNT, MAX_UPLOAD_BYTES } from '@kushal/domain/records/files.js';
 import { deleteDoc, doc, getDocFromServer, where } from 'firebase/firestore';
 
-import { isAllowed, setUpRules } from '../support/setUpRules.js';
+import { isAllowed, setUpRules, SIGNED_IN_ACTORS } from '../support/setUpRules.js';
 
 const rules = setUpRules();
 
@@ -49,6 +49,8 @@ rules.describeAccess({
 
 test.each([
   ['an extra field', { isVerified: true }],
+  ['another owner', { userId: 'otherPatient' }],
+  ['a creation time that is text', { createdAt: 'today' }],
   ['an empty title', { title: '' }],
   ['a title of 101 characters', { title: 'a'.repeat(101) }],
   ['an unknown type', { type: 'invoice' }],
@@ -87,10 +89,18 @@ test.each([
   ['owner', { userId: 'otherPatient' }],
   ['pages', { fileIds: ['page1'] }],
   ['source', { source: 'lab' }],
+  ['profile to that of another user', { profileId: 'otherPatient_self' }],
 ])('denies a change of the %s', async (description, fields) => {
   await rules.writeDocuments({ 'records/stored': record });
 
   expect(await rules.canSet('owner', 'records/stored', { ...record, ...fields })).toBe(false);
+});
+
+test("denies moving another user's record to the caller's profile", async () => {
+  await rules.writeDocuments({ 'records/stored': record });
+  const movedRecord = { ...record, profileId: 'otherPatient_self' };
+
+  expect(await rules.canSet('otherPatient', 'records/stored', movedRecord)).toBe(false);
 });
 
 test('denies a doctor whose share came from another user', async () => {
@@ -115,4 +125,8 @@ describe.each(['doctor', 'lab'])('a record whose source is %s', source => {
   test('can be deleted by its owner', async () => {
     expect(await isAllowed(deleteDoc(doc(rules.getClient('owner'), 'records/stored')))).toBe(true);
   });
+});
+
+test('shows a signed-in user that a record is missing', async () => {
+  expect(await rules.listReaders('records/missing')).toEqual(SIGNED_IN_ACTORS);
 });

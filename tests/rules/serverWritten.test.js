@@ -48,3 +48,5 @@ rules.describeAccess({
     allowed: {},
   });
 });
+
+rules.testListLimit('serviceAreas', 500, where('active', '==', true));

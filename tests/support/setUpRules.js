@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import {
@@ -16,7 +17,9 @@ import {
 } from 'firebase/firestore';
 
 import { getPorts, LOOPBACK_HOST } from '../../dev/environment.js';
-import { joinRules } from '../../dev/servers/joinRules.js';
+
+/** `npm run test:rules:mutation` sets the variable to a weakened copy. */
+const RULES_PATH = process.env.FIRESTORE_RULES_PATH ?? 'firestore.rules';
 
 /**
  * Each actor's uid is its name, and the value is its role claim. A fixture relates `doctor` and
@@ -34,6 +37,7 @@ const ROLE_CLAIMS = {
 };
 
 export const EVERY_ACTOR = Object.keys(ROLE_CLAIMS);
+export const SIGNED_IN_ACTORS = EVERY_ACTOR.filter(actor => actor !== 'guest');
 
 const ACTOR_DOCUMENTS = {
   'users/owner': { role: 'patient', language: 'en' },
@@ -84,7 +88,11 @@ export const setUpRules = () => {
     setLogLevel('silent');
     environment = await initializeTestEnvironment({
       projectId: `demo-${randomUUID().slice(0, 8)}`,
-      firestore: { host: LOOPBACK_HOST, port: getPorts().firestore, rules: joinRules() },
+      firestore: {
+        host: LOOPBACK_HOST,
+        port: getPorts().firestore,
+        rules: readFileSync(RULES_PATH, 'utf8'),
+      },
     });
     const createContext = (actor, role) =>
       role
@@ -146,9 +154,36 @@ export const setUpRules = () => {
     });
   };
 
+  /** Defines the test that a guest lists at most `maxLimit` documents of a public collection. */
+  const testListLimit = (collectionPath, maxLimit, ...constraints) => {
+    const canList = documentCount => {
+      const documents = collection(clients.guest, collectionPath);
+      return isAllowed(getDocsFromServer(query(documents, ...constraints, limit(documentCount))));
+    };
+    test(`limits a list of ${collectionPath} to ${maxLimit} documents`, async () => {
+      expect([await canList(maxLimit), await canList(maxLimit + 1)]).toEqual([true, false]);
+    });
+  };
+
+  const listAllowedActors = async sendRequest => {
+    const outcomes = await Promise.all(
+      EVERY_ACTOR.map(actor => isAllowed(sendRequest(clients[actor])))
+    );
+    return EVERY_ACTOR.filter((actor, index) => outcomes[index]);
+  };
+
   return {
     describeAccess,
+    testListLimit,
+    listReaders: documentPath =>
+      listAllowedActors(client => getDocFromServer(doc(client, documentPath))),
+    /** The requests are concurrent, so this is for a `documentPath` that does not exist. */
+    listDeleters: documentPath => listAllowedActors(client => deleteDoc(doc(client, documentPath))),
     writeDocuments,
+    deleteDocument: documentPath =>
+      environment.withSecurityRulesDisabled(context =>
+        deleteDoc(doc(context.firestore(), documentPath))
+      ),
     getClient: actor => clients[actor],
     /** Resolves to whether `actor` may write `fields` as the whole document at `documentPath`. */
     canSet: (actor, documentPath, fields) =>
