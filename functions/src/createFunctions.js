@@ -5,6 +5,7 @@ import { HttpsError, onCall } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 
 import { JOBS, TRIGGERS } from './areas.js';
+import { redactError } from './common/redactError.js';
 import { invokeCallable } from './invokeCallable.js';
 
 const STATUS_BY_REASON = {
@@ -24,6 +25,15 @@ const toHttpsError = ({ reason, details, message }) =>
 /** Google's front end appends the client address, so only the last entry is trustworthy. */
 const getIpAddress = ({ headers }) =>
   headers['x-forwarded-for']?.split(',').at(-1).trim() ?? 'unknown';
+
+/** The runtime logs whatever a function throws. */
+const withRedactedErrors = run => async event => {
+  try {
+    await run(event);
+  } catch (error) {
+    throw redactError(error);
+  }
+};
 
 const mapDefinitions = (definitions, createFunction) =>
   Object.fromEntries(
@@ -45,20 +55,24 @@ export const createFunctions = ({ getServices, secrets = [] }) => {
         getServices()
       );
     } catch (error) {
-      throw error instanceof DomainError ? toHttpsError(error) : error;
+      throw error instanceof DomainError ? toHttpsError(error) : redactError(error);
     }
   });
 
   return {
     [CALLABLE_FUNCTION_NAME]: callableFunction,
     jobs: mapDefinitions(JOBS, ({ intervalMinutes, run }) =>
-      onSchedule({ ...options, schedule: `every ${intervalMinutes} minutes` }, () =>
-        run(getServices())
+      onSchedule(
+        { ...options, schedule: `every ${intervalMinutes} minutes` },
+        withRedactedErrors(() => run(getServices()))
       )
     ),
     triggers: mapDefinitions(TRIGGERS, ({ document, handleCreation }) =>
-      onDocumentCreated({ ...options, document, retry: true }, ({ params, data }) =>
-        handleCreation({ params, data: data.data() }, getServices())
+      onDocumentCreated(
+        { ...options, document, retry: true },
+        withRedactedErrors(({ params, data }) =>
+          handleCreation({ params, data: data.data() }, getServices())
+        )
       )
     ),
   };

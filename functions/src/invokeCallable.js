@@ -4,9 +4,10 @@ import { MINUTE_MS } from '@kushal/domain/common/time.js';
 import { CALLABLES } from './areas.js';
 import { assertValid } from './common/assertValid.js';
 import { authorizeCaller } from './common/authorizeCaller.js';
+import { computeKeyedHash } from './common/computeKeyedHash.js';
 import { consumeRateLimit } from './common/consumeRateLimit.js';
 
-/** Applies to each user and callable. A public callable limits its callers itself. */
+/** A limit counts one callable's calls for each user, or for each IP address when it is public. */
 export const DEFAULT_RATE_LIMIT = { limit: 120, windowMs: MINUTE_MS };
 
 /** Checks the caller's role, `data` and the rate limit, then runs the callable `name`. */
@@ -16,13 +17,8 @@ export const invokeCallable = async ({ name, data, auth, ipAddress }, services) 
 
   const caller = await authorizeCaller({ access, auth }, services);
   assertValid(schema, data);
-  if (caller) {
-    const key = `${name}_${caller.id}`;
-    const isWithinLimit = await consumeRateLimit(
-      { key, userId: caller.id, ...rateLimit },
-      services
-    );
-    if (!isWithinLimit) throw new DomainError('rate_limited');
-  }
-  return handle({ caller, data, ipAddress }, services);
+  const key = `${name}_${caller?.id ?? computeKeyedHash(ipAddress, services)}`;
+  const isWithinLimit = await consumeRateLimit({ key, userId: caller?.id, ...rateLimit }, services);
+  if (!isWithinLimit) throw new DomainError('rate_limited');
+  return handle({ caller, data }, services);
 };

@@ -1,8 +1,11 @@
+import fc from 'fast-check';
+
 import { getKolkataInstant, MINUTE_MS } from '../common/time.js';
 import {
   canCancelAppointment,
   findBookingConflict,
   isChildProfile,
+  isRequestExpired,
   listDoctorTransitions,
 } from './appointmentRules.js';
 
@@ -81,5 +84,64 @@ describe('findBookingConflict', () => {
     const booking = buildAppointment({ emergency: true });
 
     expect(findBookingConflict(booking, [booking])).toBe('emergency_booked');
+  });
+});
+
+describe('for any sequence of changes', () => {
+  const stepsArbitrary = fc.array(
+    fc.record({
+      actor: fc.constantFrom('doctor', 'patient', 'system'),
+      choiceIndex: fc.nat(2),
+      elapsedMinutes: fc.nat(90),
+    }),
+    { minLength: 1, maxLength: 12 }
+  );
+
+  const listChoices = (actor, appointment, now) => {
+    if (actor === 'doctor') return listDoctorTransitions(appointment, now);
+    if (actor === 'patient') return canCancelAppointment(appointment, now) ? ['cancelled'] : [];
+    return isRequestExpired(appointment, now) ? ['declined'] : [];
+  };
+
+  /** Returns each `{ actor, status, now }` that `steps` apply to a request made 4 hours ahead. */
+  const listChanges = steps => {
+    const changes = [];
+    let now = getTimeBeforeStart(240);
+    for (const { actor, choiceIndex, elapsedMinutes } of steps) {
+      now += elapsedMinutes * MINUTE_MS;
+      const appointment = { start: START, status: changes.at(-1)?.status ?? 'requested' };
+      const choices = listChoices(actor, appointment, now);
+      const status = choices[choiceIndex % choices.length];
+      if (status) changes.push({ actor, status, now });
+    }
+    return changes;
+  };
+
+  test('an appointment is answered once and ends once', () => {
+    fc.assert(
+      fc.property(stepsArbitrary, steps => {
+        const statuses = listChanges(steps).map(({ status }) => status);
+
+        expect(statuses.join()).toMatch(
+          /^(|declined|cancelled|confirmed(,(cancelled|completed|no_show))?)$/
+        );
+      })
+    );
+  });
+
+  test('no change happens outside its period', () => {
+    const isOutsidePeriod = ({ actor, status, now }) => {
+      const minutesToStart = (START - now) / MINUTE_MS;
+      if (actor === 'patient') return minutesToStart < 120;
+      if (actor === 'system') return minutesToStart > 30;
+      if (status === 'confirmed') return minutesToStart <= 30;
+      return ['completed', 'no_show'].includes(status) && minutesToStart > 0;
+    };
+
+    fc.assert(
+      fc.property(stepsArbitrary, steps => {
+        expect(listChanges(steps).filter(isOutsidePeriod)).toEqual([]);
+      })
+    );
   });
 });

@@ -3,12 +3,13 @@ import { DomainError } from '@kushal/domain/common/DomainError.js';
 import { buildObjectSchema, LANGUAGE_SCHEMA } from '@kushal/domain/common/schemaTypes.js';
 import { DAY_MS, HOUR_MS } from '@kushal/domain/common/time.js';
 
+import { computeKeyedHash } from '../common/computeKeyedHash.js';
 import { consumeRateLimit } from '../common/consumeRateLimit.js';
-import { computeKeyedHash, issueCode, parseIdentifier, revokeCode } from './signInCodes.js';
+import { issueCode, parseIdentifier, revokeCode } from './signInCodes.js';
 
 /** Mobile carriers put many users behind one address, so this limit is the looser one. */
-const HOURLY_LIMIT_PER_ADDRESS = 60;
-const HOURLY_LIMIT_PER_IDENTIFIER = 10;
+const ADDRESS_RATE_LIMIT = { limit: 60, windowMs: HOUR_MS };
+const IDENTIFIER_RATE_LIMIT = { limit: 10, windowMs: HOUR_MS };
 
 const MESSAGES = {
   en: code => `${code} is your Kushal code. It works for 10 minutes. Do not share it.`,
@@ -16,9 +17,9 @@ const MESSAGES = {
   hi: code => `${code} आपका कुशल कोड है। यह 10 मिनट तक चलेगा। इसे किसी को न बताएँ।`,
 };
 
-const checkHourlyLimit = async (subject, limit, services) => {
-  const key = `signIn_${computeKeyedHash(subject, services)}`;
-  const isWithinLimit = await consumeRateLimit({ key, limit, windowMs: HOUR_MS }, services);
+const checkIdentifierLimit = async (identifier, services) => {
+  const key = `signIn_${computeKeyedHash(identifier, services)}`;
+  const isWithinLimit = await consumeRateLimit({ key, ...IDENTIFIER_RATE_LIMIT }, services);
   if (!isWithinLimit) throw new DomainError('rate_limited');
 };
 
@@ -33,10 +34,10 @@ const sendSms = async (to, text, services) => {
 export const requestSignInCode = {
   access: 'public',
   schema: buildObjectSchema({ identifier: IDENTIFIER_SCHEMA, language: LANGUAGE_SCHEMA }),
-  handle: async ({ data, ipAddress }, services) => {
+  rateLimit: ADDRESS_RATE_LIMIT,
+  handle: async ({ data }, services) => {
     const { kind, value: to } = parseIdentifier(data.identifier);
-    await checkHourlyLimit(ipAddress, HOURLY_LIMIT_PER_ADDRESS, services);
-    await checkHourlyLimit(to, HOURLY_LIMIT_PER_IDENTIFIER, services);
+    await checkIdentifierLimit(to, services);
     const text = MESSAGES[data.language](await issueCode(to, services));
 
     try {

@@ -1,4 +1,4 @@
-import { createHmac, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 
 import {
   RESEND_DELAY_MS,
@@ -10,12 +10,10 @@ import { DomainError } from '@kushal/domain/common/DomainError.js';
 import { DAY_MS } from '@kushal/domain/common/time.js';
 
 import { commitWithRetry, updateIfUnchanged } from '../common/commitWithRetry.js';
+import { computeKeyedHash } from '../common/computeKeyedHash.js';
 
 const MAX_ATTEMPTS_PER_CODE = 5;
 const MAX_FAILURES_PER_DAY = 15;
-
-export const computeKeyedHash = (text, { config }) =>
-  createHmac('sha256', config.signInSecret).update(text).digest('hex');
 
 /** Returns `{ kind, value }`. Throws `invalid_identifier` for any other text. */
 export const parseIdentifier = text => {

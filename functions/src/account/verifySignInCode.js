@@ -1,5 +1,6 @@
 import { IDENTIFIER_SCHEMA, SIGN_IN_CODE_SCHEMA } from '@kushal/domain/account/schemas.js';
 import { buildObjectSchema, LANGUAGE_SCHEMA } from '@kushal/domain/common/schemaTypes.js';
+import { HOUR_MS } from '@kushal/domain/common/time.js';
 
 import { commitWithRetry } from '../common/commitWithRetry.js';
 import { getDocument } from '../common/documents.js';
@@ -47,6 +48,8 @@ export const verifySignInCode = {
     code: SIGN_IN_CODE_SCHEMA,
     language: LANGUAGE_SCHEMA,
   }),
+  // An address gets 60 codes an hour, with 5 attempts each.
+  rateLimit: { limit: 300, windowMs: HOUR_MS },
   handle: async ({ data }, services) => {
     const identifier = parseIdentifier(data.identifier);
     await redeemCode(identifier.value, data.code, services);

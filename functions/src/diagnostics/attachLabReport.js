@@ -14,7 +14,8 @@ import { updateAsOperator } from './updateAsOperator.js';
 
 /** The report of a deleted profile goes to the self profile, under the patient's name. */
 const buildReportFields = async ({ userId, profileId, patient, test, date }, firestore) => {
-  const hasProfile = Boolean(await getDocument(firestore.doc(`profiles/${profileId}`)));
+  const profile = await getDocument(firestore.doc(`profiles/${profileId}`));
+  const hasProfile = profile?.userId === userId;
   return {
     userId,
     profileId: hasProfile ? profileId : `${userId}_self`,

@@ -34,7 +34,13 @@ export const doctorsArea = {
       handle: submitApplication,
     },
     saveSchedule: { access: 'doctor', schema: scheduleChangeSchema, handle: saveSchedule },
-    updateClinic: { access: 'doctor', schema: clinicFormSchema, handle: updateClinic },
+    updateClinic: {
+      access: 'doctor',
+      schema: clinicFormSchema,
+      // A change of address sends an SMS to each booked patient.
+      rateLimit: { limit: 10, windowMs: HOUR_MS },
+      handle: updateClinic,
+    },
     updateDoctorSettings: {
       access: 'doctor',
       schema: buildObjectSchema(SETTING_PROPERTIES, Object.keys(SETTING_PROPERTIES)),

@@ -1,6 +1,11 @@
 import { buildObjectSchema, ID_SCHEMA } from '@kushal/domain/common/schemaTypes.js';
 
-import { deleteDocuments, getDocument, queryOwnDocuments } from '../common/documents.js';
+import {
+  deleteDocuments,
+  getDocument,
+  listDocuments,
+  queryOwnDocuments,
+} from '../common/documents.js';
 import { deleteFiles } from './deleteFiles.js';
 
 /** The record goes last, so a retry after a partial failure still finds its files. */
@@ -13,7 +18,14 @@ const handle = async ({ caller, data: { recordId } }, services) => {
   await deleteDocuments(
     queryOwnDocuments(firestore, 'recordShares', caller.id).where('recordId', '==', recordId)
   );
-  await deleteFiles(record.fileIds, services);
+  // `fileIds` can name a file that was removed, whose id another user may since have taken.
+  const files = await listDocuments(
+    queryOwnDocuments(firestore, 'files', caller.id).where('recordId', '==', recordId).select()
+  );
+  await deleteFiles(
+    files.map(({ id }) => id),
+    services
+  );
   await reference.delete();
   return {};
 };
