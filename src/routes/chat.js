@@ -3,7 +3,7 @@ export const CHAT_ROUTES = {
   CHAT_THREADS: 'ChatThreads',
   /** The tab of a doctor. */
   DOCTOR_CHATS: 'DoctorChats',
-  /** Params: doctorId. From a doctor also patientUserId, and appointmentId? and patientName?. */
+  /** Params: doctorId, and patientUserId when the doctor opens it. */
   CHAT: 'Chat',
   ABUSE_REPORTS: 'AbuseReports',
 };

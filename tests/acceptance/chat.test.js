@@ -1,16 +1,24 @@
 import { randomUUID } from 'node:crypto';
 
 import { buildMessage, buildThreadId } from '@kushal/domain/chat/threads.js';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
 
 import { LOGINS } from '../../dev/logins.js';
 import { refreshThread } from '../../functions/src/chat/refreshThread.js';
 import { queryMessages } from '../../functions/src/chat/threads.js';
 import { listDocuments } from '../../functions/src/common/documents.js';
+import { APPOINTMENT_ROUTES } from '../../src/routes/appointments.js';
 import { CHAT_ROUTES } from '../../src/routes/chat.js';
 import { DOCTOR_ROUTES } from '../../src/routes/doctors.js';
 import { createConsultation } from '../support/createConsultation.js';
 import { createTestRecord } from '../support/createTestRecord.js';
+import { enterText, pressControl } from '../support/interactions.js';
 import { setUpClient } from '../support/setUpClient.js';
 
 const { server, renderApp } = setUpClient();
@@ -18,9 +26,10 @@ const { server, renderApp } = setUpClient();
 let patient;
 let doctor;
 let participants;
+let createVideoVisit;
 
 beforeEach(async () => {
-  ({ patient, doctor, participants } = await createConsultation(server));
+  ({ patient, doctor, participants, createVideoVisit } = await createConsultation(server));
 });
 
 const getChatRoute = () => ({ name: CHAT_ROUTES.CHAT, params: participants });
@@ -213,7 +222,19 @@ test("an operator's block closes the reported chat", async () => {
   fireEvent.press((await screen.findAllByText('Block chat'))[0]);
   fireEvent.press(screen.getByText('Yes, block'));
 
-  await waitFor(() => expect(screen.queryByText('Yes, block')).not.toBeOnTheScreen());
+  await waitForElementToBeRemoved(() => screen.queryByText('Yes, block'));
   const thread = await server.getDocument(`chatThreads/${buildThreadId(participants)}`);
   expect(thread.blockedBy.doctor).toBe(true);
+});
+
+test('a doctor can write first from an appointment', async () => {
+  const appointment = await createVideoVisit(Date.now());
+  const params = { appointmentId: appointment.id };
+  await renderApp({ user: doctor, route: { name: APPOINTMENT_ROUTES.DOCTOR_APPOINTMENT, params } });
+  await pressControl('Chat');
+
+  await enterText('Write a message', 'Please keep your reports ready');
+  await pressControl('Send');
+
+  expect(await screen.findByText('Sent')).toBeOnTheScreen();
 });

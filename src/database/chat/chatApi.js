@@ -2,7 +2,9 @@ import { buildThreadId } from '@kushal/domain/chat/threads.js';
 import { collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
 
 import { api, defineCallable } from '../api.js';
+import { createReadFn } from '../createQueryFn.js';
 import { defineLiveQuery } from '../defineLiveQuery.js';
+import { fetchDocuments } from '../documents.js';
 
 const PARTICIPANT_FIELDS = { patient: 'patientUserId', doctor: 'doctorId' };
 
@@ -30,6 +32,20 @@ export const chatApi = api.injectEndpoints({
           limit(itemLimit)
         )
     ),
+    /** Any one appointment of the two, which lets the doctor write first. Null when there is none. */
+    findSharedAppointment: builder.query({
+      queryFn: createReadFn(async ({ patientUserId, doctorId }, { firestore }) => {
+        const [appointment] = await fetchDocuments(
+          query(
+            collection(firestore, 'appointments'),
+            where('userId', '==', patientUserId),
+            where('doctorId', '==', doctorId),
+            limit(1)
+          )
+        );
+        return appointment;
+      }),
+    }),
     markThreadRead: defineCallable(builder, 'markThreadRead'),
     setThreadBlocked: defineCallable(builder, 'setThreadBlocked'),
     reportChat: defineCallable(builder, 'reportChat'),
@@ -37,6 +53,7 @@ export const chatApi = api.injectEndpoints({
 });
 
 export const {
+  useFindSharedAppointmentQuery,
   useMarkThreadReadMutation,
   useReportChatMutation,
   useSetThreadBlockedMutation,

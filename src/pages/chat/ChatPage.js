@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { useWatchThreadQuery } from '../../database/chat/chatApi.js';
+import { useFindSharedAppointmentQuery, useWatchThreadQuery } from '../../database/chat/chatApi.js';
 import { useGetDoctorQuery } from '../../database/doctors/doctorsApi.js';
 import { selectUserId } from '../../selectors/session.js';
 import { Page } from '../../widgets/Page.js';
@@ -27,7 +27,7 @@ const getClosedReason = ({ participants, side, thread, doctorError }) => {
 export const ChatPage = ({ route: { params } }) => {
   const { t } = useTranslation('chat');
   const userId = useSelector(selectUserId);
-  const { doctorId, patientUserId = userId, appointmentId } = params;
+  const { doctorId, patientUserId = userId } = params;
   const participants = useMemo(() => ({ patientUserId, doctorId }), [patientUserId, doctorId]);
   const side = getSide(participants, userId);
   const isPatient = side === 'patient';
@@ -35,10 +35,13 @@ export const ChatPage = ({ route: { params } }) => {
   const { currentData: doctor, error: doctorError } = useGetDoctorQuery(doctorId, {
     skip: !isPatient,
   });
+  const { currentData: appointment, isLoading: isFindingAppointment } =
+    useFindSharedAppointmentQuery(participants, { skip: isPatient || Boolean(thread) });
 
   const closedReason = getClosedReason({ participants, side, thread, doctorError });
+  const patient = isPatient ? null : (thread ?? appointment)?.patient;
   const doctorName = doctor?.name ?? thread?.doctorName;
-  const name = isPatient ? doctorName : (thread?.patient.name ?? params.patientName);
+  const name = isPatient ? doctorName : patient?.name;
   const displayName = isPatient && name ? t('doctorName', { name }) : name;
 
   return (
@@ -48,12 +51,7 @@ export const ChatPage = ({ route: { params } }) => {
       offlineMessage={t('offline')}
       title={
         name ? (
-          <ChatTitle
-            name={name}
-            displayName={displayName}
-            doctor={doctor}
-            patient={isPatient ? null : thread?.patient}
-          />
+          <ChatTitle name={name} displayName={displayName} doctor={doctor} patient={patient} />
         ) : (
           t('title')
         )
@@ -73,7 +71,8 @@ export const ChatPage = ({ route: { params } }) => {
         ) : (
           <Composer
             participants={participants}
-            appointmentId={appointmentId}
+            appointmentId={appointment?.id}
+            isDisabled={isFindingAppointment}
             doctor={isPatient && name ? { id: doctorId, name } : null}
           />
         )

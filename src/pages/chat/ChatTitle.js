@@ -19,11 +19,11 @@ export const ChatTitle = ({ name, displayName, doctor, patient }) => {
     <Row>
       <Avatar name={name} size={40} />
       <Column fill>
-        <AppText variant="subheading" maxFontSizeMultiplier={1.4}>
+        <AppText variant="subheading" maxFontSizeMultiplier={1.2}>
           {displayName}
         </AppText>
         {Boolean(details) && (
-          <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.4}>
+          <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.2}>
             {details}
           </AppText>
         )}

@@ -16,7 +16,7 @@ import { RecordPickerSheet } from '../records/RecordPickerSheet.js';
 import { useDraft } from './useDraft.js';
 
 /** The message field. With `doctor` (`{ id, name }`), a patient can attach a record, which shares it. */
-export const Composer = ({ participants, appointmentId, doctor }) => {
+export const Composer = ({ participants, appointmentId, doctor, isDisabled }) => {
   const { t } = useTranslation('chat');
   const dispatch = useDispatch();
   const [text, setText] = useDraft(buildThreadId(participants));
@@ -24,7 +24,7 @@ export const Composer = ({ participants, appointmentId, doctor }) => {
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const body = text.trim();
   const excessLength = body.length - MAX_MESSAGE_LENGTH;
-  const canSend = excessLength <= 0 && Boolean(body || record);
+  const canSend = !isDisabled && excessLength <= 0 && Boolean(body || record);
 
   const submitMessage = async () => {
     if (record) await dispatch(shareRecord({ record, doctor }));
@@ -63,7 +63,7 @@ export const Composer = ({ participants, appointmentId, doctor }) => {
         <InputBox
           multiline
           aria-label={t('composer.label')}
-          placeholder={t('composer.label')}
+          placeholder={t('composer.placeholder')}
           value={text}
           onChangeText={setText}
           hasError={excessLength > 0}

@@ -34,8 +34,8 @@ export const ThreadRow = memo(({ thread, side }) => {
       <Row gap="md">
         <Avatar name={name} size={48} />
         <Column fill>
-          <Row align="flex-start">
-            <AppText variant="strong" style={styles.fill}>
+          <Row gap="xs" justify="space-between" wrap>
+            <AppText variant="strong" style={styles.name}>
               {side === 'patient' ? t('doctorName', { name }) : name}
             </AppText>
             <AppText variant="caption" color={unreadCount > 0 ? 'primary' : 'secondaryText'}>
@@ -47,7 +47,7 @@ export const ThreadRow = memo(({ thread, side }) => {
               variant="caption"
               color={unreadCount > 0 ? 'text' : 'secondaryText'}
               numberOfLines={2}
-              style={styles.fill}
+              style={styles.preview}
             >
               {getPreview(thread, side, t)}
             </AppText>
@@ -64,6 +64,7 @@ export const ThreadRow = memo(({ thread, side }) => {
 });
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  name: { flexShrink: 1 },
+  preview: { flex: 1 },
   badge: { backgroundColor: COLORS.primary },
 });

@@ -23,8 +23,6 @@ export const VisitMessagePage = ({
     navigation.replace(CHAT_ROUTES.CHAT, {
       doctorId: appointment.doctorId,
       patientUserId: appointment.userId,
-      appointmentId: appointment.id,
-      patientName: appointment.patient?.name,
     });
 
   return (
