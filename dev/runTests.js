@@ -3,7 +3,9 @@ import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 
 import { buildValidators } from '../scripts/validators/buildValidators.js';
+import { clearDatabase } from './clearDatabase.js';
 import { getPorts, PROJECT_ID } from './environment.js';
+import { seedDatabase } from './seed/seedDatabase.js';
 import { clearIndexUsage, readIndexUsage, saveIndexUsage } from './servers/indexUsage.js';
 import { listMissingIndexes } from './servers/listMissingIndexes.js';
 import { runWithBackend } from './servers/runWithBackend.js';
@@ -33,16 +35,17 @@ const checkIndexes = async () => {
 
 clearIndexUsage(ports);
 await buildValidators();
-await runWithBackend({ ports }, async ({ addCleanup }) => {
+await runWithBackend({ ports }, async ({ services, addCleanup }) => {
   const jestArguments = process.argv.slice(2);
   if (jestArguments.length > 0) return runJest(jestArguments, addCleanup);
 
-  // Browser tests share the preview's port, and system tests replace the shared database.
-  const exitCodes = [
-    await runJest(['--selectProjects', 'server', 'app'], addCleanup),
-    await runJest(['--selectProjects', 'browser', '--runInBand'], addCleanup),
-    await runJest(['--selectProjects', 'system', '--runInBand'], addCleanup),
-    await checkIndexes(),
-  ];
+  const exitCodes = [await runJest(['--selectProjects', 'server', 'app'], addCleanup)];
+  // System tests replace the shared database, so they run alone.
+  exitCodes.push(await runJest(['--selectProjects', 'system', '--runInBand'], addCleanup));
+  await clearDatabase(PROJECT_ID, ports);
+  await seedDatabase(services);
+  // Browser tests run last: the emulator cannot be cleared while it has a closed page's listeners.
+  exitCodes.push(await runJest(['--selectProjects', 'browser', '--runInBand'], addCleanup));
+  exitCodes.push(await checkIndexes());
   return Math.max(...exitCodes);
 });
