@@ -15,6 +15,15 @@ export const dispatchAction = (page, type, payload) =>
 /** Opens the screen `{ name, params }`. */
 export const openRoute = (page, route) => dispatchAction(page, 'runtime/routeRequested', route);
 
+/** Signs `user` (`{ id, role }`) in with a token from `services.auth`. */
+export const signInUser = async (page, { id, role }, services) => {
+  const token = await services.auth.createCustomToken(id, { role });
+  await page.evaluate(async customToken => {
+    await window.kushal.signIn(customToken);
+  }, token);
+  await page.waitForFunction(() => window.kushal.store.getState().session.user);
+};
+
 /**
  * Opens the preview on `port` in a new phone-sized browser context, and returns its page.
  * `user` (`{ id, role }`) is signed in with a token from `services.auth`.
@@ -34,13 +43,7 @@ export const openPreview = async (
   await page.goto(`http://${LOOPBACK_HOST}:${port}/`);
   await page.evaluate(() => window.kushal.rehydration);
 
-  if (user) {
-    const token = await services.auth.createCustomToken(user.id, { role: user.role });
-    await page.evaluate(async customToken => {
-      await window.kushal.signIn(customToken);
-    }, token);
-    await page.waitForFunction(() => window.kushal.store.getState().session.user);
-  }
+  if (user) await signInUser(page, user, services);
   if (isOnboarded) {
     await dispatchAction(page, 'settings/areaChanged', findPinCodeArea('700019'));
     await dispatchAction(page, 'settings/onboardingCompleted');

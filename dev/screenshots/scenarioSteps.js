@@ -1,8 +1,17 @@
+import { signInUser } from '../preview/openPreview.js';
+
 /** Returns a step that presses the last button with each of `names`, in order. */
 export const pressButtons =
   (...names) =>
   async page => {
     for (const name of names) await page.getByRole('button', { name }).last().click();
+  };
+
+/** Like `pressButtons`, for the first match: a list repeats a button in each row. */
+export const pressFirstButtons =
+  (...names) =>
+  async page => {
+    for (const name of names) await page.getByRole('button', { name }).first().click();
   };
 
 export const scrollToEnd = async page => {
@@ -11,10 +20,5 @@ export const scrollToEnd = async page => {
 };
 
 /** Returns a step that signs a guest in as a seeded user who is not in LOGINS. */
-export const signInAs = (userId, role) => async (page, services) => {
-  const token = await services.auth.createCustomToken(userId, { role });
-  await page.evaluate(async customToken => {
-    await window.kushal.signIn(customToken);
-  }, token);
-  await page.waitForFunction(() => window.kushal.store.getState().session.user);
-};
+export const signInAs = (userId, role) => (page, services) =>
+  signInUser(page, { id: userId, role }, services);

@@ -10,7 +10,7 @@ export const requestNotificationPermission =
   };
 
 /** Opens the settings page for `restriction`, unless the permission dialog already lifts it. */
-export const liftRestriction =
+export const resolveRestriction =
   restriction =>
   async (dispatch, getState, { notificationScheduler }) => {
     if (restriction === 'notifications') {

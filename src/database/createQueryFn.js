@@ -4,7 +4,7 @@ import { reportAppError } from '../utilities/toAppError.js';
 import { withTimeout } from '../utilities/withTimeout.js';
 
 /** Returns the second parameter of every endpoint function: the services, `userId` and the store. */
-export const getEndpointContext = ({ extra, getState, dispatch }) => ({
+const getEndpointContext = ({ extra, getState, dispatch }) => ({
   ...extra,
   userId: getState().session.user?.id ?? null,
   getState,

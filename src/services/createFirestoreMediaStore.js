@@ -5,7 +5,7 @@ import {
   getFileRecordId,
   joinChunks,
   MAX_CHUNK_COUNT,
-  splitIntoChunks,
+  splitFileIntoChunks,
 } from '@kushal/domain/records/files.js';
 import { Bytes, collection, doc, serverTimestamp, writeBatch } from 'firebase/firestore';
 
@@ -34,7 +34,7 @@ export const createFirestoreMediaStore = ({ firestore, auth, timeouts }) => {
 
   const writeChunks = async (key, bytes, { onProgress, signal }) => {
     let sentByteCount = 0;
-    for (const [index, chunk] of splitIntoChunks(bytes).entries()) {
+    for (const [index, chunk] of splitFileIntoChunks(bytes).entries()) {
       const fields = { bytes: Bytes.fromUint8Array(chunk) };
       const isSameChunk = stored => stored.bytes.isEqual(fields.bytes);
       const write = createOnce(getChunkReference(key, index), fields, isSameChunk);

@@ -12,7 +12,7 @@ import { createReminderSimulation } from '../../tests/support/createReminderSimu
 
 const START_TIME = parseLocalTime('2027-01-11 10:00');
 
-const startWith = async (platform, reminders, settings = {}) => {
+const startSimulation = async (platform, reminders, settings = {}) => {
   const simulation = createReminderSimulation({ platform, startTime: START_TIME });
   Object.assign(simulation.device.settings, settings);
   simulation.sources.reminders = reminders.map(buildTestReminder);
@@ -27,7 +27,7 @@ const listDeliveryTimes = async (simulation, localTime) => {
 
 describe.each(['android', 'ios'])('on %s', platform => {
   test('5 medicines 3 times a day fire for 90 days with the app never run again', async () => {
-    const simulation = await startWith(
+    const simulation = await startSimulation(
       platform,
       [0, 1, 2, 3, 4].map(index => ({
         id: `medicine${index}`,
@@ -43,7 +43,9 @@ describe.each(['android', 'ios'])('on %s', platform => {
   });
 
   test('a daily 17:00 reminder that starts tomorrow does not fire today', async () => {
-    const simulation = await startWith(platform, [{ times: ['17:00'], startDate: '2027-01-12' }]);
+    const simulation = await startSimulation(platform, [
+      { times: ['17:00'], startDate: '2027-01-12' },
+    ]);
 
     expect(await listDeliveryTimes(simulation, '2027-01-12 23:00')).toEqual([
       parseLocalTime('2027-01-12 17:00'),
@@ -52,7 +54,7 @@ describe.each(['android', 'ios'])('on %s', platform => {
 
   test("a course fires through its last day's 20:00 and never after", async () => {
     const course = { times: ['08:00', '20:00'], endDate: '2027-01-15' };
-    const simulation = await startWith(platform, [course]);
+    const simulation = await startSimulation(platform, [course]);
     simulation.device.removeHandlers();
 
     const deliveryTimes = await listDeliveryTimes(simulation, '2027-03-01 00:00');
@@ -62,7 +64,7 @@ describe.each(['android', 'ios'])('on %s', platform => {
   });
 
   test('editing 16:00 to 17:50 leaves one trigger', async () => {
-    const simulation = await startWith(platform, [{ times: ['16:00'] }]);
+    const simulation = await startSimulation(platform, [{ times: ['16:00'] }]);
 
     simulation.sources.reminders = [buildTestReminder({ times: ['17:50'] })];
     await simulation.reconcile();
@@ -71,7 +73,7 @@ describe.each(['android', 'ios'])('on %s', platform => {
   });
 
   test('a dose taken early does not fire, and the next day does', async () => {
-    const simulation = await startWith(platform, [{ times: ['10:30'] }]);
+    const simulation = await startSimulation(platform, [{ times: ['10:30'] }]);
 
     simulation.sources.doseLogs = buildTestDoseLogs({ '2027-01-11 10:30': 'taken' });
     await simulation.reconcile();
@@ -82,7 +84,7 @@ describe.each(['android', 'ios'])('on %s', platform => {
   });
 
   test('answering a dose in the app removes its displayed notification', async () => {
-    const simulation = await startWith(platform, [{ times: ['10:30'] }]);
+    const simulation = await startSimulation(platform, [{ times: ['10:30'] }]);
     await simulation.device.advanceTo(parseLocalTime('2027-01-11 10:35'));
     expect(simulation.device.listDisplayed()).toHaveLength(1);
 
@@ -93,7 +95,10 @@ describe.each(['android', 'ios'])('on %s', platform => {
   });
 
   test('an unchanged plan schedules nothing again', async () => {
-    const simulation = await startWith(platform, [{}, { id: 'b', days: [2], times: ['09:00'] }]);
+    const simulation = await startSimulation(platform, [
+      {},
+      { id: 'b', days: [2], times: ['09:00'] },
+    ]);
     const createTrigger = jest.spyOn(simulation.device.notifee, 'createTriggerNotification');
 
     await simulation.device.advanceTo(parseLocalTime('2027-01-20 12:00'));
@@ -105,7 +110,7 @@ describe.each(['android', 'ios'])('on %s', platform => {
 
 test('a start after a force stop sets only the alarms that are still ahead', async () => {
   const course = { times: ['12:00', '13:00', '14:01'], endDate: '2027-01-11' };
-  const simulation = await startWith('android', [course]);
+  const simulation = await startSimulation('android', [course]);
   simulation.device.forceStop();
   await simulation.device.advanceTo(parseLocalTime('2027-01-11 13:30'));
 
@@ -116,7 +121,7 @@ test('a start after a force stop sets only the alarms that are still ahead', asy
 });
 
 test('a start after a force stop sets a repeating alarm again', async () => {
-  const simulation = await startWith('android', [{}]);
+  const simulation = await startSimulation('android', [{}]);
   simulation.device.forceStop();
 
   await simulation.startProcess();
@@ -125,7 +130,7 @@ test('a start after a force stop sets a repeating alarm again', async () => {
 });
 
 test('a repeating Android alarm keeps its time of day when the UTC offset changes', async () => {
-  const simulation = await startWith('android', [{}]);
+  const simulation = await startSimulation('android', [{}]);
 
   const deliveryTimes = await listDeliveryTimes(simulation, '2027-04-01 00:00');
 
@@ -134,7 +139,7 @@ test('a repeating Android alarm keeps its time of day when the UTC offset change
 
 test('deliveries extend a long course on Android without the app being opened', async () => {
   const course = { times: ['08:00', '14:00', '20:00'], endDate: '2027-03-01' };
-  const simulation = await startWith('android', [course]);
+  const simulation = await startSimulation('android', [course]);
   const endTime = parseLocalTime('2027-04-01 00:00');
 
   expect(await listDeliveryTimes(simulation, '2027-04-01 00:00')).toEqual(
@@ -147,13 +152,13 @@ describe('without the exact-alarm permission', () => {
   const dueAt = parseLocalTime('2027-01-11 10:30');
 
   test('a dose gets an inexact alarm', async () => {
-    const { device } = await startWith('android', [{ times: ['10:30'] }], settings);
+    const { device } = await startSimulation('android', [{ times: ['10:30'] }], settings);
 
     expect(device.listAlarmTimes()).toEqual([dueAt + INEXACT_DELAY_MS]);
   });
 
   test('the alarm becomes exact after the grant', async () => {
-    const simulation = await startWith('android', [{ times: ['10:30'] }], settings);
+    const simulation = await startSimulation('android', [{ times: ['10:30'] }], settings);
 
     simulation.device.settings.canUseExactAlarms = true;
     await simulation.reconcile();
@@ -163,7 +168,7 @@ describe('without the exact-alarm permission', () => {
 
   test('reconciling does not cancel an alarm that is running late', async () => {
     const course = { times: ['10:30'], endDate: '2027-01-11' };
-    const simulation = await startWith('android', [course], settings);
+    const simulation = await startSimulation('android', [course], settings);
     await simulation.device.advanceTo(dueAt + MINUTE_MS);
 
     await simulation.reconcile();
@@ -172,7 +177,7 @@ describe('without the exact-alarm permission', () => {
   });
 
   test('deleting a reminder cancels its alarm that is running late', async () => {
-    const simulation = await startWith('android', [{ times: ['10:30'] }], settings);
+    const simulation = await startSimulation('android', [{ times: ['10:30'] }], settings);
     await simulation.device.advanceTo(dueAt + MINUTE_MS);
 
     simulation.sources.reminders = [];
@@ -183,7 +188,7 @@ describe('without the exact-alarm permission', () => {
 });
 
 test('one trigger that the system refuses does not stop the others', async () => {
-  const simulation = await startWith('android', []);
+  const simulation = await startSimulation('android', []);
   const error = new Error('Refused');
   jest.spyOn(simulation.device.notifee, 'createTriggerNotification').mockRejectedValueOnce(error);
   simulation.sources.reminders = [buildTestReminder({ times: ['12:00', '13:00'] })];

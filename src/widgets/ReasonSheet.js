@@ -15,11 +15,11 @@ const MAX_REASON_LENGTH = 300;
 export const ReasonSheet = ({ title, message, confirmLabel, isOptional, onConfirm, onClose }) => {
   const { t } = useTranslation();
   const [text, setText] = useState('');
-  const [hasTried, setHasTried] = useState(false);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
   const isMissing = !isOptional && text.trim() === '';
 
   const confirmAndClose = async () => {
-    setHasTried(true);
+    setWasSubmitted(true);
     if (isMissing) return;
     await onConfirm(text.trim());
     onClose();
@@ -39,7 +39,7 @@ export const ReasonSheet = ({ title, message, confirmLabel, isOptional, onConfir
         label={t('doctors:reasonLabel')}
         value={text}
         onChangeText={setText}
-        error={hasTried && isMissing ? { reason: 'field_required' } : undefined}
+        error={wasSubmitted && isMissing ? { reason: 'field_required' } : undefined}
         isOptional={isOptional}
         maxLength={MAX_REASON_LENGTH}
         multiline

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createDevServerServices } from '../../dev/createDevServerServices.js';
 import { getPorts } from '../../dev/environment.js';
-import { chooseRecordFile } from '../../dev/preview/chooseRecordFile.js';
+import { chooseFile } from '../../dev/preview/chooseFile.js';
 import { launchChromium } from '../../dev/preview/launchChromium.js';
 import { openPreview } from '../../dev/preview/openPreview.js';
 import { startPreview } from '../../dev/preview/startPreview.js';
@@ -60,7 +60,7 @@ const signUp = async email => {
 };
 
 const uploadPrescription = async () => {
-  await chooseRecordFile(page, SAMPLE_PAGE_PATHS.prescription);
+  await chooseFile(page, SAMPLE_PAGE_PATHS.prescription);
   await page.getByRole('button', { name: 'Page 1', exact: true }).waitFor();
   await pressButton('Save record');
   await page.getByText('Prescription attached').waitFor();

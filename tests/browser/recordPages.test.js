@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { createDevServerServices } from '../../dev/createDevServerServices.js';
 import { getPorts } from '../../dev/environment.js';
-import { chooseRecordFile } from '../../dev/preview/chooseRecordFile.js';
+import { chooseFile } from '../../dev/preview/chooseFile.js';
 import { launchChromium } from '../../dev/preview/launchChromium.js';
 import { openPreview, openRoute } from '../../dev/preview/openPreview.js';
 import { startPreview } from '../../dev/preview/startPreview.js';
@@ -56,7 +56,7 @@ beforeEach(async () => {
 afterAll(() => Promise.all([browser.close(), stopPreview(), services.firestore.terminate()]));
 
 test('stores a 12 MB JPEG with EXIF orientation 6 upright and under the limit', async () => {
-  await chooseRecordFile(page, {
+  await chooseFile(page, {
     name: 'photo.jpg',
     mimeType: 'image/jpeg',
     buffer: buildCameraJpeg(),
@@ -74,7 +74,7 @@ test('stores a 12 MB JPEG with EXIF orientation 6 upright and under the limit', 
 });
 
 test('opens an encrypted PDF with the right password after a wrong one', async () => {
-  await chooseRecordFile(page, LOCKED_PDF.path);
+  await chooseFile(page, LOCKED_PDF.path);
   await clickButton('Page 1');
 
   await page.getByLabel('Password').fill('wrong');

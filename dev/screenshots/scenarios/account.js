@@ -1,18 +1,17 @@
 import { emptyPagedQuery } from '../emptyPagedQuery.js';
 import { listQueryScenarios } from '../listQueryScenarios.js';
 import { listReplicaScenarios } from '../replicaScenarios.js';
-
-const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
+import { pressButtons } from '../scenarioSteps.js';
 
 const enterPinCode = pinCode => async page => {
-  await pressButton(page, 'Continue');
+  await pressButtons('Continue')(page);
   await page.getByLabel('Pin code').fill(pinCode);
 };
 
 const requestCode = async page => {
   await page.getByRole('tab', { name: 'E-mail' }).click();
   await page.getByLabel('E-mail address').fill(`guest${Date.now() % 100000}@example.com`);
-  await pressButton(page, 'Send code');
+  await pressButtons('Send code')(page);
 };
 
 export const accountScenarios = [
@@ -48,12 +47,12 @@ export const accountScenarios = [
   { route: 'Account', state: 'empty' },
   { route: 'Account', state: 'filled', login: 'patient' },
   { route: 'Account', state: 'doctor', login: 'doctor' },
-  { route: 'Account', state: 'language', prepare: page => pressButton(page, 'Language') },
+  { route: 'Account', state: 'language', prepare: pressButtons('Language') },
   {
     route: 'Account',
     state: 'signOut',
     login: 'patient',
-    prepare: page => pressButton(page, 'Sign out'),
+    prepare: pressButtons('Sign out'),
   },
   { route: 'Profiles', state: 'filled', login: 'patient' },
   { route: 'Profiles', state: 'offline', login: 'patient' },
@@ -68,7 +67,7 @@ export const accountScenarios = [
     route: 'ProfileForm',
     state: 'invalid',
     login: 'patient',
-    prepare: page => pressButton(page, 'Save'),
+    prepare: pressButtons('Save'),
   },
   { route: 'Addresses', state: 'filled', login: 'patient' },
   { route: 'Addresses', state: 'empty', login: 'newPatient' },
@@ -81,8 +80,8 @@ export const accountScenarios = [
     prepare: async page => {
       await page.context().setOffline(true);
       await page.getByLabel('House and street').fill('7 Lake Road');
-      await pressButton(page, 'Save');
-      await pressButton(page, 'waiting to be sent');
+      await pressButtons('Save')(page);
+      await pressButtons('waiting to be sent')(page);
     },
   },
   { route: 'AddressForm', state: 'empty', login: 'newPatient' },
@@ -100,7 +99,7 @@ export const accountScenarios = [
     route: 'Privacy',
     state: 'error',
     login: 'patient',
-    prepare: page => pressButton(page, 'Download my data'),
+    prepare: pressButtons('Download my data'),
   },
   { route: 'DeleteAccount', state: 'filled', login: 'patient' },
   { route: 'OperatorMore', state: 'filled', login: 'operator' },
@@ -114,9 +113,9 @@ export const accountScenarios = [
     state: 'invalid',
     login: 'operator',
     prepare: async page => {
-      await pressButton(page, 'Add pin codes');
+      await pressButtons('Add pin codes')(page);
       await page.getByLabel('Pin codes', { exact: true }).fill('711101, 71110');
-      await pressButton(page, 'Save');
+      await pressButtons('Save')(page);
     },
   },
   ...listQueryScenarios({
@@ -128,6 +127,6 @@ export const accountScenarios = [
     route: 'AuditEvents',
     state: 'expanded',
     login: 'operator',
-    prepare: page => pressButton(page, 'Changed delivery pin codes'),
+    prepare: pressButtons('Changed delivery pin codes'),
   },
 ];

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { buildSelfProfileId } from '@kushal/domain/account/profiles.js';
 import {
   addDays,
   DAY_MS,
@@ -42,7 +43,11 @@ const openStartedAppointment = fields => async (page, services) => {
     { id: randomUUID(), name: 'Rimi Dutta', dob: '2020-04-09' },
     services
   );
-  const appointment = { doctorId: 'sample-doctor-02', profileId: `${user.id}_self`, ...fields };
+  const appointment = {
+    doctorId: 'sample-doctor-02',
+    profileId: buildSelfProfileId(user.id),
+    ...fields,
+  };
   const { id } = await createAppointment(
     { ...appointment, start: Date.now() - MINUTE_MS },
     services

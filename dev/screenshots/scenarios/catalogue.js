@@ -3,10 +3,9 @@ import { REMINDER_ROUTES } from '../../../src/routes/reminders.js';
 import { dispatchAction } from '../../preview/openPreview.js';
 import { emptyPagedQuery } from '../emptyPagedQuery.js';
 import { listQueryScenarios } from '../listQueryScenarios.js';
+import { pressFirstButtons } from '../scenarioSteps.js';
 
 const { MEDICINES, PRODUCT, SEARCH } = CATALOGUE_ROUTES;
-
-const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
 
 const buildSearchScenario = (state, params, steps) => ({ route: SEARCH, state, params, ...steps });
 
@@ -23,7 +22,7 @@ const buildPickerScenario = (state, text, expectedText) => ({
   state,
   login: 'patient',
   prepare: async page => {
-    await pressButton(page, 'Find it in Kushal');
+    await pressFirstButtons('Find it in Kushal')(page);
     await page.getByPlaceholder('Search medicines').fill(text);
     await page.getByText(expectedText).waitFor();
   },
@@ -56,14 +55,14 @@ export const catalogueScenarios = [
     'cart',
     { query: 'paracitamol', category: 'medicine' },
     {
-      prepare: page => pressButton(page, /^Add /),
+      prepare: pressFirstButtons(/^Add /),
     }
   ),
   buildSearchScenario('category', { category: 'equipment' }),
   buildSearchScenario(
     'filters',
     { category: 'medicine' },
-    { prepare: page => pressButton(page, 'Filters') }
+    { prepare: pressFirstButtons('Filters') }
   ),
   buildSearchScenario('filteredEmpty', { query: 'telvora', category: 'cosmetic' }),
   buildSearchScenario('doctors', { query: 'sen', includesDoctors: true }),
@@ -71,7 +70,7 @@ export const catalogueScenarios = [
 
   ...listQueryScenarios({ route: PRODUCT, params: { productId: 'sample-telvora-40' } }),
   buildProductScenario('inCart', 'sample-febrinor-500', {
-    prepare: page => pressButton(page, 'Add to cart'),
+    prepare: pressFirstButtons('Add to cart'),
   }),
   buildProductScenario('controlled', 'sample-morvana-10'),
   buildProductScenario('discontinued', 'sample-gastrinor-40-capsule'),

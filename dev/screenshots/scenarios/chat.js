@@ -4,6 +4,7 @@ import { CHAT_ROUTES } from '../../../src/routes/chat.js';
 import { LOGINS } from '../../logins.js';
 import { dispatchAction } from '../../preview/openPreview.js';
 import { listQueryScenarios } from '../listQueryScenarios.js';
+import { pressFirstButtons } from '../scenarioSteps.js';
 
 const participants = { patientUserId: LOGINS.patient.id, doctorId: LOGINS.doctor.id };
 
@@ -19,12 +20,6 @@ const chat = {
   login: 'patient',
   setUp: dropReadReceipts,
 };
-
-const pressButtons =
-  (...names) =>
-  async page => {
-    for (const name of names) await page.getByRole('button', { name }).first().click();
-  };
 
 /** Replaces a query's result in the page, for a state that the seeded documents do not have. */
 const changeQueryResult = (page, endpointName, changes) =>
@@ -47,7 +42,7 @@ const changeQueryResult = (page, endpointName, changes) =>
 const sendOffline = async page => {
   await page.context().setOffline(true);
   await page.getByLabel('Write a message').fill('Thank you, I will note it down.');
-  await pressButtons('Send')(page);
+  await pressFirstButtons('Send')(page);
 };
 
 export const chatScenarios = [
@@ -92,9 +87,9 @@ export const chatScenarios = [
     state: 'tooLong',
     prepare: page => page.getByLabel('Write a message').fill('My knee hurts. '.repeat(135)),
   },
-  { ...chat, state: 'attachment', prepare: pressButtons('Attach a record', /prescription/i) },
-  { ...chat, state: 'menu', prepare: pressButtons('Report or block') },
-  { ...chat, state: 'report', prepare: pressButtons('Report or block', 'Report this chat') },
+  { ...chat, state: 'attachment', prepare: pressFirstButtons('Attach a record', /prescription/i) },
+  { ...chat, state: 'menu', prepare: pressFirstButtons('Report or block') },
+  { ...chat, state: 'report', prepare: pressFirstButtons('Report or block', 'Report this chat') },
   {
     ...chat,
     state: 'blocked',
@@ -109,6 +104,6 @@ export const chatScenarios = [
     route: CHAT_ROUTES.ABUSE_REPORTS,
     login: 'operator',
     state: 'confirm',
-    prepare: pressButtons('Block chat'),
+    prepare: pressFirstButtons('Block chat'),
   },
 ];

@@ -21,15 +21,16 @@ const emptyQueue = page =>
     patches: [{ op: 'replace', path: [], value: [] }],
   });
 
-const openRequest = (route, login, state) => ({
+const buildRequestScenario = (route, login, state) => ({
   route,
   login,
   state,
   params: { requestId: `sample-lab-request-${state}` },
 });
 
-const patientRequest = state => openRequest('LabRequest', 'patient', state);
-const operatorRequest = state => openRequest('OperatorLabRequest', 'operator', state);
+const buildPatientScenario = state => buildRequestScenario('LabRequest', 'patient', state);
+const buildOperatorScenario = state =>
+  buildRequestScenario('OperatorLabRequest', 'operator', state);
 const visitForm = { route: 'LabVisit', login: 'patient', params: LAB_TEST };
 
 export const diagnosticsScenarios = [
@@ -60,19 +61,23 @@ export const diagnosticsScenarios = [
     },
   },
   ...listQueryScenarios({ route: 'LabRequests', login: 'patient', empty: { login: 'newPatient' } }),
-  ...listQueryScenarios(patientRequest('scheduled')),
-  ...['requested', 'done', 'reported', 'cancelled'].map(patientRequest),
+  ...listQueryScenarios(buildPatientScenario('scheduled')),
+  ...['requested', 'done', 'reported', 'cancelled'].map(buildPatientScenario),
   ...listQueryScenarios({
     route: 'LabRequestQueue',
     login: 'operator',
     empty: { prepare: emptyQueue },
   }),
-  ...listQueryScenarios(operatorRequest('requested')),
-  ...['scheduled', 'done'].map(operatorRequest),
-  { ...operatorRequest('requested'), state: 'scheduling', prepare: pressButtons('Schedule') },
-  { ...operatorRequest('requested'), state: 'declining', prepare: pressButtons('Cancel request') },
+  ...listQueryScenarios(buildOperatorScenario('requested')),
+  ...['scheduled', 'done'].map(buildOperatorScenario),
+  { ...buildOperatorScenario('requested'), state: 'scheduling', prepare: pressButtons('Schedule') },
   {
-    ...operatorRequest('done'),
+    ...buildOperatorScenario('requested'),
+    state: 'declining',
+    prepare: pressButtons('Cancel request'),
+  },
+  {
+    ...buildOperatorScenario('done'),
     page: 'LabReport',
     state: 'empty',
     prepare: pressButtons('Attach report'),

@@ -1,3 +1,4 @@
+import { chooseFile } from '../../preview/chooseFile.js';
 import { listQueryScenarios } from '../listQueryScenarios.js';
 import { pressButtons } from '../scenarioSteps.js';
 
@@ -13,9 +14,7 @@ const allowLocation = async (page, position = { latitude: 22.528, longitude: 88.
 const locateInBallygunge = page => allowLocation(page);
 
 const previewImport = async page => {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButtons('Choose a file')(page);
-  await (await fileChooser).setFiles('dev/samples/facilities.csv');
+  await chooseFile(page, 'dev/samples/facilities.csv');
   await page.getByText('Row 6').waitFor();
 };
 

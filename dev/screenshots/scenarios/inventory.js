@@ -1,4 +1,6 @@
+import { chooseFile } from '../../preview/chooseFile.js';
 import { listQueryScenarios } from '../listQueryScenarios.js';
+import { pressFirstButtons } from '../scenarioSteps.js';
 
 const login = 'operator';
 
@@ -9,25 +11,19 @@ H202,Cilnivia 10 Tablet,Cilnidipine 10 mg,15's,Maidan Pharma,98,148.00,15,120
 H203,Rabevana 20 Tablet,Rabeprazole 20mg,1*10,Delta Remedies,58,,18,64
 H204,Nebinor 5 Tablet,Nebivolol 5 mg,1*10,Delta Remedies,80,122.00,95,40`;
 
-const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
+const choosePriceList = (page, text) =>
+  chooseFile(page, { name: 'january-prices.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
 
-const chooseFile = async (page, text) => {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose a file');
-  const file = { name: 'january-prices.csv', mimeType: 'text/csv', buffer: Buffer.from(text) };
-  await (await fileChooser).setFiles(file);
-};
-
-const openPreview = async page => {
-  await chooseFile(page, PRICE_LIST);
+const previewPriceList = async page => {
+  await choosePriceList(page, PRICE_LIST);
   await page.getByText('january-prices.csv').waitFor();
 };
 
 /** Answers the import's calls in the browser, because a scenario must not change the seed. */
 const startImport = async (page, handleRoute) => {
-  await openPreview(page);
+  await previewPriceList(page);
   await page.route(/\/api$/, handleRoute);
-  await pressButton(page, 'Import 3 products');
+  await pressFirstButtons('Import 3 products')(page);
 };
 
 const fulfillWith = result => route =>
@@ -49,13 +45,13 @@ export const inventoryScenarios = [
     { route: 'Inventory', login },
     {
       empty: searchFor('Search by name', 'zzz'),
-      lowStock: page => pressButton(page, 'Low stock'),
+      lowStock: pressFirstButtons('Low stock'),
       unconfirmed: async page => {
-        await pressButton(page, 'To confirm');
+        await pressFirstButtons('To confirm')(page);
         await page.getByRole('checkbox').first().click();
       },
       stockAdjustment: async page => {
-        await pressButton(page, /^Change the stock/);
+        await pressFirstButtons(/^Change the stock/)(page);
         await page.getByLabel('Number of packs').fill('24');
       },
     }
@@ -63,7 +59,7 @@ export const inventoryScenarios = [
 
   ...listQueryScenarios(productEditor),
   ...listStates(productEditor, {
-    supplierPicker: page => pressButton(page, 'Hooghly Labs'),
+    supplierPicker: pressFirstButtons('Hooghly Labs'),
     narcotic: async page => {
       await page.getByLabel('Composition').fill('Morphine 10 mg');
       await page.getByText('Pack and source').scrollIntoViewIfNeeded();
@@ -71,7 +67,7 @@ export const inventoryScenarios = [
   }),
   ...listStates(
     { route: 'ProductEditor', login },
-    { empty: undefined, invalid: page => pressButton(page, 'Save') }
+    { empty: undefined, invalid: pressFirstButtons('Save') }
   ),
 
   ...listQueryScenarios({
@@ -81,7 +77,7 @@ export const inventoryScenarios = [
   }),
   ...listStates(
     { route: 'SupplierEditor', login },
-    { empty: undefined, invalid: page => pressButton(page, 'Save') }
+    { empty: undefined, invalid: pressFirstButtons('Save') }
   ),
 
   ...listStates(
@@ -89,21 +85,21 @@ export const inventoryScenarios = [
     {
       empty: undefined,
       refusedFile: async page => {
-        await chooseFile(page, 'Dear customer');
+        await choosePriceList(page, 'Dear customer');
         await page.getByRole('alert').waitFor();
       },
-      preview: openPreview,
+      preview: previewPriceList,
       changedRows: async page => {
-        await openPreview(page);
+        await previewPriceList(page);
         await page.getByRole('tab', { name: 'Changed' }).click();
       },
       refusedRows: async page => {
-        await openPreview(page);
+        await previewPriceList(page);
         await page.getByRole('tab', { name: 'Refused' }).click();
       },
       columns: async page => {
-        await openPreview(page);
-        await pressButton(page, /^Columns/);
+        await previewPriceList(page);
+        await pressFirstButtons(/^Columns/)(page);
       },
       running: page => startImport(page, () => {}),
       stopped: page => startImport(page, route => route.abort()),

@@ -1,10 +1,10 @@
-import { chooseRecordFile } from '../../preview/chooseRecordFile.js';
+import { chooseFile } from '../../preview/chooseFile.js';
 import { LOCKED_PDF, SAMPLE_PAGE_PATHS } from '../../seed/records/samplePages.js';
 import { listQueryScenarios } from '../listQueryScenarios.js';
 import { pressButtons } from '../scenarioSteps.js';
 
 const addPage = async (page, path, number = 1) => {
-  await chooseRecordFile(page, path);
+  await chooseFile(page, path);
   await page.getByRole('button', { name: `Page ${number}`, exact: true }).waitFor();
 };
 

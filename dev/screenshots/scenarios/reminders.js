@@ -2,10 +2,9 @@ import { getKolkataDate, getKolkataInstant } from '@kushal/domain/common/time.js
 
 import { dispatchAction } from '../../preview/openPreview.js';
 import { listReplicaScenarios } from '../replicaScenarios.js';
+import { pressFirstButtons } from '../scenarioSteps.js';
 
 const TELVORA_PARAMS = { reminderId: 'sample-reminder-telvora' };
-
-const clickButton = name => page => page.getByRole('button', { name }).first().click();
 
 const waitForReplica = page =>
   page.waitForFunction(() => {
@@ -71,8 +70,8 @@ const showAlert = async page => {
 const scrollTo = text => page => page.getByText(text).last().scrollIntoViewIfNeeded();
 
 const submitWithoutTimes = async page => {
-  await clickButton('Remove dose 1')(page);
-  await clickButton('Save reminder')(page);
+  await pressFirstButtons('Remove dose 1')(page);
+  await pressFirstButtons('Save reminder')(page);
 };
 
 const buildScenarios = (shared, scenarios) =>
@@ -86,7 +85,7 @@ export const remindersScenarios = [
     { state: 'empty', login: 'newPatient', setUp: waitForReplica },
     { state: 'medicines', prepare: scrollTo('Hide medicine names') },
     { state: 'alert', prepare: showAlert },
-    { state: 'dose', prepare: clickButton('Telvora 40') },
+    { state: 'dose', prepare: pressFirstButtons('Telvora 40') },
     { state: 'permission', setUp: restrictNotifications('notifications', false) },
     { state: 'exactAlarmPermission', setUp: restrictNotifications('exactAlarms', false) },
     ...['notifications', 'exactAlarms', 'battery'].map(restriction => ({
@@ -98,8 +97,8 @@ export const remindersScenarios = [
   ...buildScenarios({ route: 'Reminder', params: TELVORA_PARAMS }, [
     { state: 'filled' },
     { state: 'offline' },
-    { state: 'count', prepare: clickButton('Update count') },
-    { state: 'delete', prepare: clickButton('Delete reminder') },
+    { state: 'count', prepare: pressFirstButtons('Update count') },
+    { state: 'delete', prepare: pressFirstButtons('Delete reminder') },
     { state: 'missing', params: { reminderId: 'deleted' } },
   ]),
   ...buildScenarios({ route: 'ReminderForm', setUp: waitForReplica }, [

@@ -1,5 +1,6 @@
 import { emptyPagedQuery } from '../emptyPagedQuery.js';
 import { listQueryScenarios } from '../listQueryScenarios.js';
+import { pressButtons } from '../scenarioSteps.js';
 
 const editor = {
   route: 'TipForm',
@@ -28,6 +29,6 @@ export const tipsScenarios = [
   {
     ...editor,
     state: 'preview',
-    prepare: page => page.getByRole('button', { name: 'Preview' }).click(),
+    prepare: pressButtons('Preview'),
   },
 ];

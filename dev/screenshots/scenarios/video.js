@@ -4,13 +4,13 @@ import { buildSelfProfileId } from '@kushal/domain/account/profiles.js';
 import { DAY_MS, MINUTE_MS } from '@kushal/domain/common/time.js';
 
 import { VIDEO_ROUTES } from '../../../src/routes/video.js';
-import { openRoute } from '../../preview/openPreview.js';
+import { openRoute, signInUser } from '../../preview/openPreview.js';
 import { createAccount } from '../../seed/createAccount.js';
 import { createAppointment } from '../../seed/doctors/createAppointment.js';
 import { joinCallAsDoctor } from '../../standIns/joinCallAsDoctor.js';
 
 /** Runs in the page: a connection that shows the local camera as the peer and reports `iceState`. */
-const fakeConnection = iceState => {
+const installFakeConnection = iceState => {
   window.kushal.services.webRtc.createPeerConnection = () => {
     const connection = new EventTarget();
     const streams = [];
@@ -27,7 +27,7 @@ const fakeConnection = iceState => {
 };
 
 /** Runs in the page. */
-const fakePermission = status => {
+const installFakePermission = status => {
   window.kushal.services.permissions.request = async () => status;
 };
 
@@ -39,9 +39,7 @@ const openNewVisit = async (page, startsInMs, services) => {
     { ...fields, start: Date.now() + startsInMs },
     services
   );
-  const token = await services.auth.createCustomToken(id, { role: 'patient' });
-  await page.evaluate(customToken => window.kushal.signIn(customToken).then(() => {}), token);
-  await page.waitForFunction(() => window.kushal.store.getState().session.user);
+  await signInUser(page, { id, role: 'patient' }, services);
   await openRoute(page, {
     name: VIDEO_ROUTES.VIDEO_VISIT,
     params: { appointmentId: appointment.id },
@@ -56,8 +54,8 @@ const buildScenario = (
   page: VIDEO_ROUTES.VIDEO_VISIT,
   state,
   prepare: async (page, services) => {
-    if (iceState) await page.evaluate(fakeConnection, iceState);
-    if (permission) await page.evaluate(fakePermission, permission);
+    if (iceState) await page.evaluate(installFakeConnection, iceState);
+    if (permission) await page.evaluate(installFakePermission, permission);
     const appointment = await openNewVisit(page, startsInMs, services);
     if (iceState) await joinCallAsDoctor(appointment, services);
     await (expectedText ? page.getByText(expectedText) : page.locator('video').nth(1)).waitFor();

@@ -6,7 +6,7 @@ export const ACTIVE_STATUSES = ['requested', 'confirmed'];
 
 export const CANCELLATION_CUTOFF_MS = 2 * HOUR_MS;
 export const AUTO_DECLINE_OFFSET_MS = 30 * MINUTE_MS;
-export const MAX_UNANSWERED_REQUESTS = 5;
+const MAX_UNANSWERED_REQUESTS = 5;
 export const MAX_UPCOMING_APPOINTMENTS = 20;
 
 /** Clinics run late, so an active appointment stays upcoming for this long after its start. */

@@ -97,7 +97,7 @@ describe('for any salts and strengths', () => {
     }),
     { minLength: 1, selector: ({ salt }) => salt }
   );
-  const writePlainly = ingredients =>
+  const formatPlainComposition = ingredients =>
     ingredients.map(({ salt, milligrams }) => `${salt} ${milligrams} mg`).join(' + ');
 
   test('ignores order, case, units and punctuation', () => {
@@ -108,7 +108,7 @@ describe('for any salts and strengths', () => {
           .reverse()
           .join(' , ');
 
-        expect(buildTabletKey(rewritten)).toBe(buildTabletKey(writePlainly(ingredients)));
+        expect(buildTabletKey(rewritten)).toBe(buildTabletKey(formatPlainComposition(ingredients)));
       })
     );
   });
@@ -118,8 +118,8 @@ describe('for any salts and strengths', () => {
       fc.property(ingredientsArbitrary, ([first, ...rest]) => {
         const stronger = [{ ...first, milligrams: first.milligrams + 1 }, ...rest];
 
-        expect(buildTabletKey(writePlainly(stronger))).not.toBe(
-          buildTabletKey(writePlainly([first, ...rest]))
+        expect(buildTabletKey(formatPlainComposition(stronger))).not.toBe(
+          buildTabletKey(formatPlainComposition([first, ...rest]))
         );
       })
     );

@@ -10,7 +10,7 @@ export const doIntervalsOverlap = (first, second) =>
   first.start < second.end && second.start < first.end;
 
 /** Returns a session's interval on `date`. An `endTime` before `startTime` is on the next day. */
-export const getSessionInterval = (date, { startTime, endTime }) => {
+const getSessionInterval = (date, { startTime, endTime }) => {
   const start = getKolkataInstant(date, startTime);
   const end = getKolkataInstant(date, endTime);
   return { start, end: end < start ? end + DAY_MS : end };

@@ -1,7 +1,7 @@
 import { calculateDistanceKm } from '../common/distance.js';
 import { isOpenAt } from './openingHours.js';
 
-export const MAX_AMBULANCE_DISTANCE_KM = 10;
+const MAX_AMBULANCE_DISTANCE_KM = 10;
 
 /**
  * Returns `{ facility, distanceKm }` entries, nearest first. With a null `position` every

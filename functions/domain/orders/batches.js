@@ -4,7 +4,7 @@ import { toKolkataMoment } from '../common/time.js';
 export const isBatchRequired = ({ category }) => category === 'medicine';
 
 /** A pack that expires in `expiry` (YYYY-MM) is usable through the last day of that month. */
-export const isExpired = (expiry, now) => expiry < toKolkataMoment(now).format('YYYY-MM');
+export const isBatchExpired = (expiry, now) => expiry < toKolkataMoment(now).format('YYYY-MM');
 
 /** Parses an expiry as packs print it (03/28, 3-2028, 0328) to YYYY-MM; null when malformed. */
 export const parseExpiry = text => {

@@ -1,4 +1,4 @@
-import { formatExpiry, isExpired, parseExpiry } from './batches.js';
+import { formatExpiry, isBatchExpired, parseExpiry } from './batches.js';
 
 test.each(['03/28', '3/28', '03/2028', '3-2028', '03.28', '0328', '032028', ' 03 / 28 ', '০৩/২৮'])(
   'parses the expiry "%s"',
@@ -22,5 +22,5 @@ test.each([
   ['2027-01-31T23:59:00+05:30', false],
   ['2027-02-01T00:00:00+05:30', true],
 ])('at %s, a January pack is expired: %s', (time, expected) => {
-  expect(isExpired('2027-01', Date.parse(time))).toBe(expected);
+  expect(isBatchExpired('2027-01', Date.parse(time))).toBe(expected);
 });

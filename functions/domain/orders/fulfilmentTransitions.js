@@ -1,6 +1,6 @@
 /** Each transition returns the fields of the order that change, or throws a DomainError. */
 import { DomainError } from '../common/DomainError.js';
-import { isBatchRequired, isExpired } from './batches.js';
+import { isBatchRequired, isBatchExpired } from './batches.js';
 import {
   assertAllowed,
   buildStatusChange,
@@ -32,7 +32,8 @@ const addBatch = (item, batches, now) => {
   if (!isBatchRequired(item)) return item;
   const batch = batches.find(({ productId }) => productId === item.productId);
   if (!batch) throw new DomainError('batch_required', { name: item.name });
-  if (isExpired(batch.expiry, now)) throw new DomainError('batch_expired', { name: item.name });
+  if (isBatchExpired(batch.expiry, now))
+    throw new DomainError('batch_expired', { name: item.name });
   return { ...item, batch: { number: batch.number, expiry: batch.expiry } };
 };
 

@@ -20,7 +20,7 @@ export const DOSE_UNITS = [
 ];
 export const FOOD_TIMINGS = ['before', 'after', 'any'];
 export const MAX_ITEM_COUNT = 15;
-export const MAX_TIME_COUNT = 6;
+const MAX_TIME_COUNT = 6;
 export const MAX_MEDICINE_NAME_LENGTH = 200;
 export const MAX_ADVICE_LENGTH = 1000;
 

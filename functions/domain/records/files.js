@@ -3,7 +3,7 @@ import { DomainError } from '../common/DomainError.js';
 export const JPEG_MIME = 'image/jpeg';
 export const PNG_MIME = 'image/png';
 export const PDF_MIME = 'application/pdf';
-export const HEIC_MIME = 'image/heic';
+const HEIC_MIME = 'image/heic';
 
 /** The limit of one file, and of all the files of one record. */
 export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
@@ -40,9 +40,9 @@ export const assertStorable = (bytes, mime) => {
   if (bytes.length > MAX_UPLOAD_BYTES) throw new DomainError('file_too_large');
 };
 
-export const countChunks = byteCount => Math.ceil(byteCount / CHUNK_BYTES);
+const countChunks = byteCount => Math.ceil(byteCount / CHUNK_BYTES);
 
-export const splitIntoChunks = bytes =>
+export const splitFileIntoChunks = bytes =>
   Array.from({ length: countChunks(bytes.length) }, (_, index) =>
     bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES)
   );

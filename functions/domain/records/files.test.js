@@ -6,7 +6,7 @@ import {
   detectMime,
   getFileRecordId,
   joinChunks,
-  splitIntoChunks,
+  splitFileIntoChunks,
 } from './files.js';
 
 test.each([
@@ -25,7 +25,7 @@ test('joins split chunks, in any order, into the original bytes', () => {
   fc.assert(
     fc.property(fc.integer({ min: 1, max: 3 * CHUNK_BYTES }), byteCount => {
       const bytes = Buffer.alloc(byteCount, 'pattern');
-      const chunks = splitIntoChunks(bytes).map((chunk, index) => ({ index, bytes: chunk }));
+      const chunks = splitFileIntoChunks(bytes).map((chunk, index) => ({ index, bytes: chunk }));
       return bytes.equals(joinChunks(chunks.reverse(), byteCount));
     })
   );

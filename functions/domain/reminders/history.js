@@ -9,7 +9,7 @@ const DUE_WINDOW_MS = HOUR_MS;
 /** An unanswered dose from late yesterday stays in today's list for this long. */
 const CARRY_OVER_MS = 4 * HOUR_MS;
 
-const getStatus = ({ dueAt }, log, now) => {
+const getDoseStatus = ({ dueAt }, log, now) => {
   if (log && log.status !== 'snoozed') return log.status;
   if (log?.snoozedUntil > now) return 'snoozed';
   if (dueAt - now > DUE_WINDOW_MS) return 'upcoming';
@@ -33,7 +33,7 @@ const listDayEntries = ({ reminders, doseLogs, day, dayLogs, now }) =>
     .sort(compareDoses)
     .map(dose => {
       const log = doseLogs[dose.id] ?? null;
-      return { ...dose, log, status: getStatus(dose, log, now) };
+      return { ...dose, log, status: getDoseStatus(dose, log, now) };
     });
 
 /**

@@ -9,7 +9,7 @@ const ANDROID_LIMITS = { maxTriggerCount: 50, canDelayRepeats: true };
 const IOS_LIMITS = { maxTriggerCount: 64, canDelayRepeats: false };
 
 /** Plans at 07:00 on Monday 11 January 2027. */
-const planWith = ({ reminders = [], ...options }) =>
+const buildPlan = ({ reminders = [], ...options }) =>
   planTriggers({
     reminders: reminders.map(buildTestReminder),
     doseLogs: {},
@@ -22,32 +22,32 @@ const planWith = ({ reminders = [], ...options }) =>
 const listOfKind = (triggers, kind) => triggers.filter(({ subject }) => subject.kind === kind);
 
 test('plans one daily trigger for an open-ended daily reminder', () => {
-  expect(planWith({ reminders: [{}] })).toMatchObject([
+  expect(buildPlan({ reminders: [{}] })).toMatchObject([
     { repeat: 'daily', fireAt: parseLocalTime('2027-01-11 08:00') },
   ]);
 });
 
 test('plans one weekly trigger for each chosen weekday', () => {
-  expect(planWith({ reminders: [{ days: [1, 4] }] })).toMatchObject([
+  expect(buildPlan({ reminders: [{ days: [1, 4] }] })).toMatchObject([
     { repeat: 'weekly', fireAt: parseLocalTime('2027-01-11 08:00') },
     { repeat: 'weekly', fireAt: parseLocalTime('2027-01-14 08:00') },
   ]);
 });
 
 test("shares a trigger between one profile's doses at the same time", () => {
-  expect(planWith({ reminders: [{ id: 'a' }, { id: 'b' }] })).toMatchObject([
+  expect(buildPlan({ reminders: [{ id: 'a' }, { id: 'b' }] })).toMatchObject([
     { subject: { reminderIds: ['a', 'b'] } },
   ]);
 });
 
 test('keeps the doses of two profiles in separate triggers', () => {
-  expect(planWith({ reminders: [{ id: 'a' }, { id: 'b', profileId: 'baba' }] })).toHaveLength(2);
+  expect(buildPlan({ reminders: [{ id: 'a' }, { id: 'b', profileId: 'baba' }] })).toHaveLength(2);
 });
 
 test('names no medicine in a repeating trigger that a course shares', () => {
-  expect(planWith({ reminders: [{ id: 'a' }, { id: 'b', endDate: '2027-01-13' }] })).toMatchObject([
-    { repeat: 'daily', subject: { reminderIds: [] } },
-  ]);
+  expect(buildPlan({ reminders: [{ id: 'a' }, { id: 'b', endDate: '2027-01-13' }] })).toMatchObject(
+    [{ repeat: 'daily', subject: { reminderIds: [] } }]
+  );
 });
 
 test.each([
@@ -56,7 +56,7 @@ test.each([
 ])('plans no trigger on %s for a dose that was taken early', (platform, limits) => {
   const doseLogs = buildTestDoseLogs({ '2027-01-11 08:00': 'taken' });
 
-  const fireTimes = planWith({ reminders: [{}], doseLogs, limits }).map(({ fireAt }) => fireAt);
+  const fireTimes = buildPlan({ reminders: [{}], doseLogs, limits }).map(({ fireAt }) => fireAt);
 
   expect(Math.min(...fireTimes)).toBe(parseLocalTime('2027-01-12 08:00'));
 });
@@ -66,14 +66,14 @@ test('plans a snoozed dose again at the end of the snooze', () => {
   const doseLogs = buildTestDoseLogs({ '2027-01-11 23:30': { status: 'snoozed', snoozedUntil } });
   const now = parseLocalTime('2027-01-12 00:05');
 
-  expect(planWith({ reminders: [{ times: ['23:30'] }], doseLogs, now })[1]).toMatchObject({
+  expect(buildPlan({ reminders: [{ times: ['23:30'] }], doseLogs, now })[1]).toMatchObject({
     fireAt: snoozedUntil,
     subject: { date: '2027-01-11', time: '23:30' },
   });
 });
 
 test('asks to open the app in place of the first dose that does not fit', () => {
-  const triggers = planWith({ reminders: [{ endDate: '2027-12-31' }] });
+  const triggers = buildPlan({ reminders: [{ endDate: '2027-12-31' }] });
 
   expect(triggers).toHaveLength(50);
   expect(triggers.at(-1)).toMatchObject({
@@ -83,20 +83,20 @@ test('asks to open the app in place of the first dose that does not fit', () => 
 });
 
 test('does not ask to open the app when a course fits exactly', () => {
-  expect(listOfKind(planWith({ reminders: [{ endDate: '2027-03-01' }] }), 'renewal')).toEqual([]);
+  expect(listOfKind(buildPlan({ reminders: [{ endDate: '2027-03-01' }] }), 'renewal')).toEqual([]);
 });
 
 test('asks to open the app when a course starts beyond the planning horizon', () => {
   const course = { startDate: '2030-01-01', endDate: '2030-01-05' };
 
-  expect(planWith({ reminders: [course] })).toMatchObject([{ subject: { kind: 'renewal' } }]);
+  expect(buildPlan({ reminders: [course] })).toMatchObject([{ subject: { kind: 'renewal' } }]);
 });
 
 test('plans a refill notice five days before the tablets run out', () => {
   const countedAt = parseLocalTime('2027-01-11 07:00');
   const supply = { tabletCount: 10, tabletsPerDose: 1, countedAt };
 
-  expect(listOfKind(planWith({ reminders: [{ supply }] }), 'refill')).toMatchObject([
+  expect(listOfKind(buildPlan({ reminders: [{ supply }] }), 'refill')).toMatchObject([
     { fireAt: parseLocalTime('2027-01-16 10:00') },
   ]);
 });
@@ -106,7 +106,7 @@ test('plans a notice an hour before a confirmed appointment', () => {
     { id: 'a', status: 'confirmed', start: parseLocalTime('2027-01-11 17:30') },
   ];
 
-  expect(planWith({ appointments })).toMatchObject([
+  expect(buildPlan({ appointments })).toMatchObject([
     { fireAt: parseLocalTime('2027-01-11 16:30'), subject: { appointmentId: 'a' } },
   ]);
 });
@@ -114,5 +114,5 @@ test('plans a notice an hour before a confirmed appointment', () => {
 test.each(['requested', 'cancelled', 'declined'])('plans nothing for a %s appointment', status => {
   const appointments = [{ id: 'a', status, start: parseLocalTime('2027-01-11 17:30') }];
 
-  expect(planWith({ appointments })).toEqual([]);
+  expect(buildPlan({ appointments })).toEqual([]);
 });

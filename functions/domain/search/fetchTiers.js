@@ -1,6 +1,6 @@
 import { tokenize } from './tokenize.js';
 
-export const PAGE_SIZE = 12;
+const PAGE_SIZE = 12;
 
 /** With the 5 shards of a two-word query, a page costs at most 30 reads. */
 const MAX_PRODUCT_READ_COUNT = 25;

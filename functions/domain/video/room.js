@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '../common/time.js';
 
-export const WAITING_ROOM_MS = 15 * MINUTE_MS;
+const WAITING_ROOM_MS = 15 * MINUTE_MS;
 
 /** A doctor can run late, so a room stays open after its slot ends. The rules repeat this value. */
 const OVERRUN_MS = HOUR_MS;

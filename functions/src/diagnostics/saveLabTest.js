@@ -9,13 +9,13 @@ import { listDocuments, requireDocument } from '../common/documents.js';
 import { listChangedFields } from '../common/listChangedFields.js';
 
 const assertUniqueName = async (testId, { facilityId, testKey }, firestore) => {
-  const namesakes = await listDocuments(
+  const sameNameTests = await listDocuments(
     firestore
       .collection('labTests')
       .where('facilityId', '==', facilityId)
       .where('testKey', '==', testKey)
   );
-  if (namesakes.some(({ id }) => id !== testId)) throw new DomainError('duplicate_test');
+  if (sameNameTests.some(({ id }) => id !== testId)) throw new DomainError('duplicate_test');
 };
 
 /** Creates or edits a lab's test, and updates the index of test names in the same commit. */

@@ -4,7 +4,7 @@ import { isRestrictedMedicine } from '@kushal/domain/prescriptions/prescribing.j
 
 import { listDocuments, requireDocument } from '../common/documents.js';
 
-const MAX_NAMESAKE_COUNT = 10;
+const MAX_SAME_NAME_COUNT = 10;
 
 const assertUnrestricted = medicine => {
   if (isRestrictedMedicine(medicine)) {
@@ -26,9 +26,9 @@ export const resolveItem = async (item, { firestore }) => {
     return { ...item, times, name: product.name, composition: product.composition || null };
   }
 
-  const namesakes = await listDocuments(
-    products.where('nameKey', '==', buildNameKey(item.name)).limit(MAX_NAMESAKE_COUNT)
+  const sameNameProducts = await listDocuments(
+    products.where('nameKey', '==', buildNameKey(item.name)).limit(MAX_SAME_NAME_COUNT)
   );
-  [item, ...namesakes].forEach(assertUnrestricted);
+  [item, ...sameNameProducts].forEach(assertUnrestricted);
   return { ...item, times, composition: null };
 };

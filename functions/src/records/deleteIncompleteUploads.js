@@ -11,7 +11,7 @@ const isListedInRecord = async (file, firestore) => {
   return record?.userId === file.userId && record.fileIds.includes(file.id);
 };
 
-const settleFile = async (file, services) => {
+const keepOrDeleteFile = async (file, services) => {
   const { firestore } = services;
   if (await isListedInRecord(file, firestore)) {
     await firestore.doc(`files/${file.id}`).update({ pendingSince: null });
@@ -33,6 +33,6 @@ export const deleteIncompleteUploads = async services => {
   let files;
   do {
     files = await listDocuments(query);
-    await Promise.all(files.map(file => settleFile(file, services)));
+    await Promise.all(files.map(file => keepOrDeleteFile(file, services)));
   } while (files.length === PAGE_SIZE);
 };

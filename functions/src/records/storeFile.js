@@ -1,4 +1,4 @@
-import { splitIntoChunks } from '@kushal/domain/records/files.js';
+import { splitFileIntoChunks } from '@kushal/domain/records/files.js';
 
 /**
  * Writes a file and its chunks. `kind` decides who reads it: upload and record follow the record
@@ -13,7 +13,7 @@ export const storeFile = async (
   await reference.create({ userId, recordId, kind, mime, byteCount: bytes.length, pendingSince });
   // A request holds at most 10 MiB, so the chunks cannot share a batch.
   await Promise.all(
-    splitIntoChunks(bytes).map((chunk, index) =>
+    splitFileIntoChunks(bytes).map((chunk, index) =>
       reference.collection('chunks').doc(String(index)).create({ bytes: chunk })
     )
   );

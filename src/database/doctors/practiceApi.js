@@ -7,7 +7,7 @@ import { defineLiveQuery } from '../defineLiveQuery.js';
 const LONG_CALL = { timeoutMs: 60000 };
 
 /** The endpoints with which a doctor applies and runs a practice. */
-export const practiceApi = api.injectEndpoints({
+const practiceApi = api.injectEndpoints({
   endpoints: builder => ({
     watchDoctorApplication: defineLiveQuery(builder, (doctorId, { firestore }) =>
       doc(firestore, 'doctorApplications', doctorId)

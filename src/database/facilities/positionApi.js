@@ -4,7 +4,7 @@ import { api } from '../api.js';
 const POSITION_LIFETIME_SECONDS = 300;
 
 /** The position lives in the query cache, so it is shared between pages and never persisted. */
-export const positionApi = api.injectEndpoints({
+const positionApi = api.injectEndpoints({
   endpoints: builder => ({
     getPosition: builder.query({
       queryFn: async (_, { extra: { location, crashReporter }, getState }) => {

@@ -9,17 +9,17 @@ import { Skeleton } from '../../widgets/Skeleton.js';
 export const ServiceAreaNotice = ({ pinCode }) => {
   const { t } = useTranslation('account');
   const { currentData: isServed, error } = useIsPinCodeServedQuery(pinCode);
-  const place = [findPinCodeArea(pinCode)?.locality, pinCode].filter(Boolean).join(' ');
+  const areaName = [findPinCodeArea(pinCode)?.locality, pinCode].filter(Boolean).join(' ');
 
-  if (isServed) return <Notice tone="success" title={place} message={t('area.served')} />;
+  if (isServed) return <Notice tone="success" title={areaName} message={t('area.served')} />;
   if (isServed === false)
     return (
       <Notice
         tone="warning"
         title={t('area.unservedTitle')}
-        message={t('area.unserved', { place })}
+        message={t('area.unserved', { areaName })}
       />
     );
-  if (error) return <Notice title={place} message={t('area.unchecked')} />;
+  if (error) return <Notice title={areaName} message={t('area.unchecked')} />;
   return <Skeleton count={1} leading="none" />;
 };

@@ -30,7 +30,8 @@ import { DoctorIdentity } from '../doctors/DoctorIdentity.js';
 import { joinDetails } from '../doctors/joinDetails.js';
 import { useLiveDoctor } from '../doctors/useLiveDoctor.js';
 import { FeeRow } from './FeeRow.js';
-import { SLOT_ERROR_REASONS, SlotPickerSheet, SlotTakenSheet } from './SlotSheets.js';
+import { SlotPickerSheet } from './SlotPickerSheet.js';
+import { SLOT_ERROR_REASONS, SlotTakenSheet } from './SlotTakenSheet.js';
 
 const STEP_NAMES = ['time', 'details', 'done'];
 

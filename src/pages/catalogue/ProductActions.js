@@ -10,7 +10,7 @@ import { AppText } from '../../widgets/AppText.js';
 import { Button } from '../../widgets/Button.js';
 import { CartQuantityControl } from '../../widgets/CartQuantityControl.js';
 import { Row } from '../../widgets/Row.js';
-import { getStockStatus, isAvailable } from './StockLabel.js';
+import { getStockStatus, isAvailable } from './stockStatus.js';
 
 /** The product page's footer: "Set reminder", and "Add to cart" or the quantity in the cart. */
 export const ProductActions = ({ product }) => {

@@ -41,7 +41,7 @@ const ProductCard = memo(({ product }) => {
                 {product.composition}
               </AppText>
             )}
-            <StockLabel product={product} prefix={product.packLabel} isQuiet />
+            <StockLabel product={product} prefix={product.packLabel} colorsOnlyShortage />
           </Column>
         </Row>
       </Touchable>

@@ -17,7 +17,8 @@ import { ProductPrice } from '../../widgets/ProductPrice.js';
 import { Row } from '../../widgets/Row.js';
 import { Tag } from '../../widgets/Tag.js';
 import { formatPricePerUnit } from './formatPricePerUnit.js';
-import { isAvailable, StockLabel } from './StockLabel.js';
+import { StockLabel } from './StockLabel.js';
+import { isAvailable } from './stockStatus.js';
 
 const DetailRow = ({ icon, label, value, color }) => (
   <Row gap="md">

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Profiler as MockProfiler } from 'react';
 
+import { pressControl } from '../../../tests/support/interactions.js';
 import { setUpClient } from '../../../tests/support/setUpClient.js';
 import { api } from '../../database/api.js';
 import { CATALOGUE_ROUTES } from '../../routes/catalogue.js';
@@ -39,7 +40,6 @@ const { renderApp } = setUpClient();
 const openSearch = params => renderApp({ route: { name: CATALOGUE_ROUTES.SEARCH, params } });
 const typeText = text =>
   fireEvent.changeText(screen.getByPlaceholderText('Search medicines'), text);
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
 
 afterEach(() => mockDelaysByKey.clear());
 
@@ -61,7 +61,7 @@ test("lists matching doctors in Home's search", async () => {
 test('applies every filter together', async () => {
   await openSearch({ query: 'sartanil' });
 
-  await pressButton('Filters');
+  await pressControl('Filters');
   for (const label of [
     'Medicine',
     'Under ₹100',
@@ -69,7 +69,7 @@ test('applies every filter together', async () => {
     'Prescription only',
     'Show results',
   ]) {
-    await pressButton(label);
+    await pressControl(label);
   }
 
   await waitFor(() => {
@@ -82,7 +82,7 @@ test('applies every filter together', async () => {
 test('offers to clear filters that leave no product', async () => {
   await openSearch({ query: 'telvora', category: 'cosmetic' });
 
-  await pressButton('Clear filters');
+  await pressControl('Clear filters');
 
   expect(await screen.findByText('Telvora 40 Tablet')).toBeOnTheScreen();
 });
@@ -160,7 +160,7 @@ describe('row renders', () => {
   test('a cart change renders only its row', async () => {
     await openResults('pyrenil');
 
-    await pressButton('Add Pyrenil 650 Tablet to cart');
+    await pressControl('Add Pyrenil 650 Tablet to cart');
     await screen.findByText('View cart');
 
     expect(new Set(mockRenderedIds)).toEqual(new Set(['sample-pyrenil-650']));

@@ -2,6 +2,7 @@ import { memo, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { useDoctorSearch } from '../../hooks/useDoctorSearch.js';
 import { useProductSearch } from '../../hooks/useProductSearch.js';
 import { COLORS } from '../../styles/tokens.js';
 import { AppText } from '../../widgets/AppText.js';
@@ -12,7 +13,6 @@ import { Row } from '../../widgets/Row.js';
 import { SectionHeader } from '../../widgets/SectionHeader.js';
 import { Skeleton } from '../../widgets/Skeleton.js';
 import { DoctorMatches } from '../doctors/DoctorMatches.js';
-import { useDoctorSearch } from '../doctors/useDoctorSearch.js';
 import { renderProductCard } from './ProductCard.js';
 import { useRecentSearchRecorder } from './useRecentSearchRecorder.js';
 

@@ -18,7 +18,7 @@ import { SectionHeader } from '../../widgets/SectionHeader.js';
 import { Skeleton } from '../../widgets/Skeleton.js';
 import { Tag } from '../../widgets/Tag.js';
 import { formatPricePerUnit } from './formatPricePerUnit.js';
-import { getStockStatus, isAvailable } from './StockLabel.js';
+import { getStockStatus, isAvailable } from './stockStatus.js';
 
 const SimilarProductRow = ({ product, alternative }) => {
   const { t } = useTranslation('catalogue');

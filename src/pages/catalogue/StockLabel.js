@@ -1,8 +1,7 @@
-import { isOrderable } from '@kushal/domain/catalogue/isOrderable.js';
-import { LOW_STOCK_THRESHOLD } from '@kushal/domain/catalogue/limits.js';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../widgets/AppText.js';
+import { getStockStatus } from './stockStatus.js';
 
 const COLORS_BY_STATUS = {
   notSold: 'error',
@@ -11,17 +10,8 @@ const COLORS_BY_STATUS = {
   inStock: 'success',
 };
 
-/** Returns notSold, outOfStock, lowStock or inStock. */
-export const getStockStatus = product => {
-  if (!isOrderable(product)) return 'notSold';
-  if (product.stock === 0) return 'outOfStock';
-  return product.stock <= LOW_STOCK_THRESHOLD ? 'lowStock' : 'inStock';
-};
-
-export const isAvailable = product => ['inStock', 'lowStock'].includes(getStockStatus(product));
-
-/** "`prefix` · In stock". With `isQuiet`, only a shortage is coloured. */
-export const StockLabel = ({ product, prefix, isQuiet }) => {
+/** "`prefix` · In stock". With `colorsOnlyShortage`, only a shortage is coloured. */
+export const StockLabel = ({ product, prefix, colorsOnlyShortage }) => {
   const { t } = useTranslation('catalogue');
   const status = getStockStatus(product);
   const label = t(`product.${status}`, { count: product.stock });
@@ -29,7 +19,7 @@ export const StockLabel = ({ product, prefix, isQuiet }) => {
   return (
     <AppText variant="caption" color="secondaryText">
       {prefix ? `${prefix} · ` : null}
-      {isQuiet && status === 'inStock' ? (
+      {colorsOnlyShortage && status === 'inStock' ? (
         label
       ) : (
         <AppText variant="captionStrong" color={COLORS_BY_STATUS[status]}>

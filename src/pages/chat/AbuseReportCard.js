@@ -11,7 +11,7 @@ import { Column } from '../../widgets/Column.js';
 import { Row } from '../../widgets/Row.js';
 import { Tag } from '../../widgets/Tag.js';
 
-const KIND_TAGS = {
+const TAG_PROPS_BY_KIND = {
   chat: { icon: 'chat-outline', tone: 'info' },
   review: { icon: 'star-outline', tone: 'warning' },
 };
@@ -26,7 +26,7 @@ export const AbuseReportCard = memo(({ report, onChoose }) => {
     <Card>
       <Column gap="sm">
         <Row justify="space-between" wrap>
-          <Tag label={t(`reports.kinds.${kind}`)} {...KIND_TAGS[kind]} />
+          <Tag label={t(`reports.kinds.${kind}`)} {...TAG_PROPS_BY_KIND[kind]} />
           <AppText variant="caption" color="secondaryText">
             {formatDateTime(report.createdAt)}
           </AppText>

@@ -11,8 +11,8 @@ import { AppText } from '../../widgets/AppText.js';
 import { IconButton } from '../../widgets/IconButton.js';
 import { InputBox } from '../../widgets/InputBox.js';
 import { ListRow } from '../../widgets/ListRow.js';
+import { RecordPickerSheet } from '../../widgets/records/RecordPickerSheet.js';
 import { Row } from '../../widgets/Row.js';
-import { RecordPickerSheet } from '../records/RecordPickerSheet.js';
 import { useDraft } from './useDraft.js';
 
 /** The message field. With `doctor` (`{ id, name }`), a patient can attach a record, which shares it. */

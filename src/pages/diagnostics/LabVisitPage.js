@@ -20,11 +20,11 @@ export const LabVisitPage = ({
   if (labTest) return <LabVisitForm labTest={labTest} lab={lab} />;
 
   // The rules deny a test that was switched off, which to a patient means that it is gone.
-  const isGone = testQuery.error?.reason === 'permission_denied';
+  const isTestInactive = testQuery.error?.reason === 'permission_denied';
   return (
     <Page title={t('visit.request')}>
       <QueryView
-        query={isGone ? { ...testQuery, error: { reason: 'test_unavailable' } } : testQuery}
+        query={isTestInactive ? { ...testQuery, error: { reason: 'test_unavailable' } } : testQuery}
       />
     </Page>
   );

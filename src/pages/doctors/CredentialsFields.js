@@ -1,29 +1,12 @@
-import { collapseWhitespace, normalizeDigits } from '@kushal/domain/common/normalize.js';
 import { credentialsFormSchema } from '@kushal/domain/doctors/schemas.js';
 import { SPECIALIZATIONS } from '@kushal/domain/doctors/specializations.js';
 import { useTranslation } from 'react-i18next';
 
-import { validateCredentialsForm } from '../../generated/doctorsValidators.js';
-import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { ChoiceField } from '../../widgets/form/ChoiceField.js';
 import { FormField } from '../../widgets/form/FormField.js';
 import { FormTextField } from '../../widgets/form/FormTextField.js';
 
 const { properties: FIELD_SCHEMAS } = credentialsFormSchema;
-
-const mapCredentials = getValue =>
-  Object.fromEntries(Object.keys(FIELD_SCHEMAS).map(name => [name, getValue(name)]));
-
-export const toCredentials = values =>
-  mapCredentials(name => collapseWhitespace(normalizeDigits(values[name])));
-
-/** The form for `CredentialsFields`, filled from any fields of `initialValues`. */
-export const useCredentialsForm = initialValues =>
-  useSchemaForm({
-    validate: validateCredentialsForm,
-    defaultValues: mapCredentials(name => initialValues[name] ?? ''),
-    toData: toCredentials,
-  });
 
 export const CredentialsFields = ({ form: { control } }) => {
   const { t } = useTranslation('doctors');

@@ -15,9 +15,10 @@ import { Page } from '../../widgets/Page.js';
 import { QueryView } from '../../widgets/QueryView.js';
 import { StepIndicator } from '../../widgets/StepIndicator.js';
 import { ClinicFields } from './ClinicFields.js';
-import { CredentialsFields, toCredentials, useCredentialsForm } from './CredentialsFields.js';
+import { CredentialsFields } from './CredentialsFields.js';
 import { useApplication } from './useApplication.js';
 import { toClinic, useClinicForm } from './useClinicForm.js';
+import { toCredentials, useCredentialsForm } from './useCredentialsForm.js';
 
 const STEP_NAMES = ['credentials', 'clinic', 'certificate'];
 

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDoctorSearch } from '../../hooks/useDoctorSearch.js';
 import { navigateToTab } from '../../routes/app.js';
 import { DOCTOR_ROUTES } from '../../routes/doctors.js';
 import { Column } from '../../widgets/Column.js';
 import { SectionHeader } from '../../widgets/SectionHeader.js';
 import { DoctorCard } from './DoctorCard.js';
-import { useDoctorSearch } from './useDoctorSearch.js';
 
 const MIN_QUERY_LENGTH = 3;
 const MATCH_LIMIT = 2;

@@ -6,6 +6,7 @@ import { useSelector } from 'react-redux';
 
 import { useDistanceText } from '../../hooks/useDistanceText.js';
 import { useQueryStatus } from '../../hooks/useQueryStatus.js';
+import { useSlotSelection } from '../../hooks/useSlotSelection.js';
 import { navigateToTab } from '../../routes/app.js';
 import { APPOINTMENT_ROUTES } from '../../routes/appointments.js';
 import { CHAT_ROUTES } from '../../routes/chat.js';
@@ -15,6 +16,7 @@ import { COLORS, SPACING } from '../../styles/tokens.js';
 import { Button } from '../../widgets/Button.js';
 import { Column } from '../../widgets/Column.js';
 import { ClinicCard } from '../../widgets/doctors/ClinicCard.js';
+import { SlotButton } from '../../widgets/doctors/SlotButton.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
 import { Page } from '../../widgets/Page.js';
 import { QueryView } from '../../widgets/QueryView.js';
@@ -26,10 +28,8 @@ import { DoctorIdentity } from './DoctorIdentity.js';
 import { FigureRow } from './FigureRow.js';
 import { joinDetails } from './joinDetails.js';
 import { ReviewList } from './ReviewList.js';
-import { SlotButton } from './SlotButton.js';
 import { SlotPicker } from './SlotPicker.js';
 import { useLiveDoctor } from './useLiveDoctor.js';
-import { useSlotSelection } from './useSlotSelection.js';
 
 const DoctorSummary = ({ doctor }) => {
   const { t } = useTranslation('doctors');

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { verificationApi } from '../../database/doctors/verificationApi.js';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue.js';
+import { useDoctorSearch } from '../../hooks/useDoctorSearch.js';
 import { usePagedLiveQuery } from '../../hooks/usePagedLiveQuery.js';
 import { DOCTOR_ROUTES } from '../../routes/doctors.js';
 import { Card } from '../../widgets/Card.js';
@@ -17,7 +18,6 @@ import { SearchField } from '../../widgets/SearchField.js';
 import { Skeleton } from '../../widgets/Skeleton.js';
 import { APPLICATION_STATUS_STYLES } from './applicationStatuses.js';
 import { DoctorIdentity } from './DoctorIdentity.js';
-import { useDoctorSearch } from './useDoctorSearch.js';
 
 const ApplicantCard = memo(({ doctorId, name, specialization, detail }) => {
   const navigation = useNavigation();

@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 
 import { DOCTOR_INDEX_MAX_AGE_SECONDS, doctorsApi } from '../../database/doctors/doctorsApi.js';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue.js';
+import { useDoctorSearch } from '../../hooks/useDoctorSearch.js';
 import { ACCOUNT_ROUTES } from '../../routes/account.js';
 import { APPOINTMENT_ROUTES } from '../../routes/appointments.js';
 import { FACILITY_ROUTES } from '../../routes/facilities.js';
@@ -23,7 +24,6 @@ import { Skeleton } from '../../widgets/Skeleton.js';
 import { DoctorCard } from './DoctorCard.js';
 import { DoctorFilterSheet } from './DoctorFilterSheet.js';
 import { FILTER_NAMES, formatFilterValue } from './filterOptions.js';
-import { useDoctorSearch } from './useDoctorSearch.js';
 
 const renderDoctor = ({ item }) => <DoctorCard entry={item} />;
 

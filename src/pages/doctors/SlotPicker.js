@@ -6,12 +6,12 @@ import { AppText } from '../../widgets/AppText.js';
 import { Button } from '../../widgets/Button.js';
 import { Column } from '../../widgets/Column.js';
 import { listModeOptions } from '../../widgets/doctors/modes.js';
+import { SlotGrid } from '../../widgets/doctors/SlotGrid.js';
 import { Icon } from '../../widgets/Icon.js';
 import { Notice } from '../../widgets/Notice.js';
 import { Row } from '../../widgets/Row.js';
 import { SegmentedControl } from '../../widgets/SegmentedControl.js';
 import { DayStrip } from './DayStrip.js';
-import { SlotGrid } from './SlotGrid.js';
 
 const DAY_PARTS = [
   { name: 'morning', icon: 'weather-sunset-up', startHour: 0, endHour: 12 },

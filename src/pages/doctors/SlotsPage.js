@@ -23,8 +23,9 @@ import { SectionHeader } from '../../widgets/SectionHeader.js';
 import { Skeleton } from '../../widgets/Skeleton.js';
 import { SwitchRow } from '../../widgets/SwitchRow.js';
 import { joinDetails } from './joinDetails.js';
+import { LeaveRow } from './LeaveRow.js';
 import { OnCallSwitch } from './OnCallSwitch.js';
-import { LeaveRow, SessionRow } from './ScheduleEntryRows.js';
+import { SessionRow } from './SessionRow.js';
 import { useLiveDoctor } from './useLiveDoctor.js';
 import { useScheduleEditor } from './useScheduleEditor.js';
 

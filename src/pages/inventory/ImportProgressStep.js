@@ -12,7 +12,7 @@ import { ProgressBar } from '../../widgets/ProgressBar.js';
 
 const PICTOGRAMS = { running: 'parcel', stopped: 'warning', complete: 'checklist' };
 
-const getStatus = ({ isComplete, error }) => {
+const getImportStatus = ({ isComplete, error }) => {
   if (isComplete) return 'complete';
   return error ? 'stopped' : 'running';
 };
@@ -22,7 +22,7 @@ export const ImportProgressStep = ({ preview, progress, onApply, onRestart, ...p
   const { t } = useTranslation('inventory');
   const navigation = useNavigation();
   const { appliedCount, error } = progress;
-  const status = getStatus(progress);
+  const status = getImportStatus(progress);
   const progressText = t('import.progress', { appliedCount, changeCount: preview.changeCount });
 
   const footers = {

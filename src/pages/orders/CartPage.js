@@ -75,8 +75,8 @@ const CartFooter = ({ refusalReason }) => {
   const [isCheckoutRequested, setIsCheckoutRequested] = useState(false);
 
   // A refusal about stock or a prescription is shown only until the patient has fixed it.
-  const standingRefusal = refusalReason === 'total_changed' || blocker ? refusalReason : null;
-  const reason = isCheckoutRequested && blocker ? blocker : standingRefusal;
+  const unresolvedRefusal = refusalReason === 'total_changed' || blocker ? refusalReason : null;
+  const reason = isCheckoutRequested && blocker ? blocker : unresolvedRefusal;
 
   const startCheckout = () => {
     setIsCheckoutRequested(true);

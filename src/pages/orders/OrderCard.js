@@ -29,7 +29,7 @@ export const OrderCard = memo(({ order }) => {
   const { t } = useTranslation('orders');
   const navigation = useNavigation();
   const { formatDay } = useFormatters();
-  const orderAgain = useRepeatOrder();
+  const repeatInCart = useRepeatOrder();
   const params = { orderId: order.id };
   const amount = formatPaise(order.totalPaise);
 
@@ -67,7 +67,7 @@ export const OrderCard = memo(({ order }) => {
             variant="outlined"
             icon="repeat"
             label={t('order.orderAgain')}
-            onPress={() => orderAgain(order)}
+            onPress={() => repeatInCart(order)}
           />
         )}
       </Row>

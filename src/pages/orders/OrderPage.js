@@ -30,7 +30,7 @@ const OrderFooter = ({ order }) => {
   const navigation = useNavigation();
   const { config } = useServices();
   const { dialNumber } = useLinks();
-  const orderAgain = useRepeatOrder();
+  const repeatInCart = useRepeatOrder();
 
   return (
     <Row gap="md" align="stretch">
@@ -49,7 +49,7 @@ const OrderFooter = ({ order }) => {
         />
       ) : (
         !canPatientCancel(order) && (
-          <Button fill label={t('order.orderAgain')} onPress={() => orderAgain(order)} />
+          <Button fill label={t('order.orderAgain')} onPress={() => repeatInCart(order)} />
         )
       )}
     </Row>

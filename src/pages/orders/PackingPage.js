@@ -1,5 +1,5 @@
 import { normalizeDigits } from '@kushal/domain/common/normalize.js';
-import { isBatchRequired, isExpired, parseExpiry } from '@kushal/domain/orders/batches.js';
+import { isBatchRequired, isBatchExpired, parseExpiry } from '@kushal/domain/orders/batches.js';
 import { MAX_BATCH_NUMBER_LENGTH } from '@kushal/domain/orders/limits.js';
 import { useTranslation } from 'react-i18next';
 
@@ -24,7 +24,7 @@ const checkExpiries = ({ batches }) =>
   Object.fromEntries(
     batches.map(({ expiry }, index) => [
       `batches.${index}.expiry`,
-      expiry && isExpired(expiry, Date.now()) && 'batch_expired',
+      expiry && isBatchExpired(expiry, Date.now()) && 'batch_expired',
     ])
   );
 

@@ -7,8 +7,8 @@ import { ACCOUNT_ROUTES } from '../../routes/account.js';
 import { RECORD_ROUTES } from '../../routes/records.js';
 import { selectUserId } from '../../selectors/session.js';
 import { Button } from '../../widgets/Button.js';
+import { RecordPickerSheet } from '../../widgets/records/RecordPickerSheet.js';
 import { Row } from '../../widgets/Row.js';
-import { RecordPickerSheet } from '../records/RecordPickerSheet.js';
 
 /**
  * "From records" and "Upload". Either ends in `onSelect(recordId)`; the record form returns its

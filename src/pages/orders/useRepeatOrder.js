@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 import { repeatOrder } from '../../actions/cart.js';
 import { ORDER_ROUTES } from '../../routes/orders.js';
 
-/** Returns `orderAgain(order)`, which fills the cart from `order` and opens it. */
+/** Returns `repeatInCart(order)`, which fills the cart from `order` and opens it. */
 export const useRepeatOrder = () => {
   const dispatch = useDispatch();
   const navigation = useNavigation();

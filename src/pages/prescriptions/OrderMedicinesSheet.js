@@ -25,14 +25,14 @@ export const OrderMedicinesSheet = ({ record, onClose }) => {
   const lines = query.currentData ? planOrder(items, query.currentData) : [];
   const orderableCount = lines.filter(line => line.quantity > 0).length;
 
-  const leaveTo = (routeName, params) => {
+  const closeAndNavigate = (routeName, params) => {
     onClose();
     navigation.navigate(routeName, params);
   };
 
   const fillCart = async () => {
     await dispatch(fillCartFromPrescription(record.id, lines));
-    leaveTo(ORDER_ROUTES.CART);
+    closeAndNavigate(ORDER_ROUTES.CART);
   };
 
   return (
@@ -61,7 +61,7 @@ export const OrderMedicinesSheet = ({ record, onClose }) => {
                 <OrderLine
                   key={line.key}
                   line={line}
-                  onSearch={name => leaveTo(CATALOGUE_ROUTES.SEARCH, { query: name })}
+                  onSearch={name => closeAndNavigate(CATALOGUE_ROUTES.SEARCH, { query: name })}
                 />
               ))}
             </Card>

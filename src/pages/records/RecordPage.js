@@ -37,7 +37,7 @@ export const RecordPage = ({ navigation, route }) => {
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const record = query.currentData;
 
-  const deleteAndLeave = async () => {
+  const deleteAndClose = async () => {
     await dispatch(deleteRecord(recordId));
     if (navigation.isFocused()) navigation.goBack();
   };
@@ -71,7 +71,7 @@ export const RecordPage = ({ navigation, route }) => {
         title={t('detail.deleteTitle')}
         message={t('detail.deleteMessage')}
         confirmLabel={t('actions.delete')}
-        onConfirm={deleteAndLeave}
+        onConfirm={deleteAndClose}
         onClose={() => setIsConfirmingDelete(false)}
       />
     </Page>

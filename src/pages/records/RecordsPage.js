@@ -4,19 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useDebouncedValue } from '../../hooks/useDebouncedValue.js';
+import { useRecordSearch } from '../../hooks/useRecordSearch.js';
 import { RECORD_ROUTES } from '../../routes/records.js';
 import { selectProfilesById } from '../../selectors/account.js';
 import { Button } from '../../widgets/Button.js';
-import { Chip } from '../../widgets/Chip.js';
-import { ChipRow } from '../../widgets/ChipRow.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
+import { FilterChips } from '../../widgets/FilterChips.js';
 import { HeaderLink } from '../../widgets/HeaderLink.js';
 import { Page } from '../../widgets/Page.js';
 import { PagedList } from '../../widgets/PagedList.js';
 import { ProfileChips } from '../../widgets/ProfileChips.js';
+import { RecordCard } from '../../widgets/records/RecordCard.js';
 import { SearchField } from '../../widgets/SearchField.js';
-import { RecordCard } from './RecordCard.js';
-import { useRecordSearch } from './useRecordSearch.js';
 
 export const RecordsPage = ({ navigation }) => {
   const { t } = useTranslation('records');
@@ -50,17 +49,12 @@ export const RecordsPage = ({ navigation }) => {
   const filters = (
     <>
       <SearchField value={typedText} onChangeText={setTypedText} placeholder={t('list.search')} />
-      <ChipRow>
-        <Chip label={t('all')} isSelected={!type} onPress={() => setType(null)} />
-        {RECORD_TYPES.map(option => (
-          <Chip
-            key={option}
-            label={t(`types.${option}`)}
-            isSelected={option === type}
-            onPress={() => setType(option)}
-          />
-        ))}
-      </ChipRow>
+      <FilterChips
+        values={[null, ...RECORD_TYPES]}
+        selectedValue={type}
+        getLabel={option => (option ? t(`types.${option}`) : t('all'))}
+        onSelect={setType}
+      />
     </>
   );
 

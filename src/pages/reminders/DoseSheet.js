@@ -27,7 +27,7 @@ export const DoseSheet = ({ dose, now, onClose }) => {
   const { reminder, status, log } = dose;
   const familyName = useFamilyName(reminder.profileId);
 
-  const closeAfter = action => () => {
+  const withSheetClosed = action => () => {
     onClose();
     return action();
   };
@@ -55,32 +55,32 @@ export const DoseSheet = ({ dose, now, onClose }) => {
           variant="outlined"
           icon="undo"
           label={t('actions.undo')}
-          onPress={closeAfter(() => dispatch(undoAnswer(dose)))}
+          onPress={withSheetClosed(() => dispatch(undoAnswer(dose)))}
         />
       ) : (
         <>
           <Button
             icon="check"
             label={t('markTaken')}
-            onPress={closeAfter(() => answerDose(dose, 'taken'))}
+            onPress={withSheetClosed(() => answerDose(dose, 'taken'))}
           />
           {status === 'due' && (
             <Button
               variant="outlined"
               icon="alarm-snooze"
               label={t('snooze', { minutes: SNOOZE_MINUTES })}
-              onPress={closeAfter(() => answerDose(dose, 'snoozed'))}
+              onPress={withSheetClosed(() => answerDose(dose, 'snoozed'))}
             />
           )}
           <Button
             variant="outlined"
             label={t('skip')}
-            onPress={closeAfter(() => answerDose(dose, 'skipped'))}
+            onPress={withSheetClosed(() => answerDose(dose, 'skipped'))}
           />
         </>
       )}
       {!isOnReminderPage && (
-        <Button variant="text" label={t('openReminder')} onPress={closeAfter(openReminder)} />
+        <Button variant="text" label={t('openReminder')} onPress={withSheetClosed(openReminder)} />
       )}
     </BottomSheet>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import {
-  liftRestriction,
+  resolveRestriction,
   requestNotificationPermission,
 } from '../../actions/notificationPermissions.js';
 import { permissionAsked } from '../../reducers/reminders.js';
@@ -33,7 +33,7 @@ export const PermissionSheet = () => {
   const askPermission = async () => {
     if (step === 'exactAlarms') {
       closeSheet();
-      await dispatch(liftRestriction(step));
+      await dispatch(resolveRestriction(step));
       return;
     }
     const [remainingRestriction] = await dispatch(requestNotificationPermission());

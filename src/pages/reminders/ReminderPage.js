@@ -28,7 +28,7 @@ export const ReminderPage = ({ navigation, route }) => {
   const [reminder] = matches;
   if (!reminder) return <MissingReminderPage />;
 
-  const deleteAndLeave = () => {
+  const deleteAndClose = () => {
     navigation.goBack();
     return dispatch(deleteReminder(reminderId));
   };
@@ -61,7 +61,7 @@ export const ReminderPage = ({ navigation, route }) => {
         title={t('delete.title', { label: reminder.label })}
         message={t('delete.message')}
         confirmLabel={t('actions.delete')}
-        onConfirm={deleteAndLeave}
+        onConfirm={deleteAndClose}
         onClose={() => setIsDeleting(false)}
       />
     </Page>

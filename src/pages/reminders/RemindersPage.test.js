@@ -7,6 +7,7 @@ import { createAppointment } from '../../../dev/seed/doctors/createAppointment.j
 import { createDoctor } from '../../../dev/seed/doctors/createDoctor.js';
 import { createFakeDeviceServices } from '../../../tests/support/createFakeDeviceServices.js';
 import { createTestRecord } from '../../../tests/support/createTestRecord.js';
+import { pressControl } from '../../../tests/support/interactions.js';
 import { getTimeFromNow, setUpReminders } from '../../../tests/support/setUpReminders.js';
 import { deleteProfile } from '../../actions/account.js';
 import { REMINDER_ROUTES } from '../../routes/reminders.js';
@@ -16,8 +17,6 @@ import { createAppStore } from '../../store.js';
 const { server, renderWithReminders } = setUpReminders();
 
 const route = { name: REMINDER_ROUTES.REMINDERS };
-
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
 
 const waitForDocuments = (collectionName, user, expectedDocuments) =>
   waitFor(async () => {
@@ -46,7 +45,7 @@ test('a dose marked offline reaches the server after reconnecting', async () => 
   const { user, setOnline } = await renderWithReminders({ route, reminders: [{ times: [time] }] });
   await setOnline(false);
 
-  await pressButton('Mark taken');
+  await pressControl('Mark taken');
   await screen.findByLabelText('Taken');
   await setOnline(true);
 
@@ -75,7 +74,7 @@ test('undo removes an answer', async () => {
     route,
     reminders: [{ times: [getTimeFromNow(-5)] }],
   });
-  await pressButton('Skip dose');
+  await pressControl('Skip dose');
   await waitForDocuments('doseLogs', user, [{ status: 'skipped' }]);
 
   fireEvent.press(screen.getByLabelText('Skipped'));
@@ -104,8 +103,8 @@ describe('no trigger remains after', () => {
     await waitForAlarms(1);
     await openRoute(REMINDER_ROUTES.REMINDER, { reminderId: reminderIds[0] });
 
-    await pressButton('Delete reminder');
-    await pressButton('Delete');
+    await pressControl('Delete reminder');
+    await pressControl('Delete');
 
     await waitForAlarms(0);
   });
@@ -144,7 +143,7 @@ test('explains the notification permission before the system asks for it', async
   await screen.findByText('Let Kushal remind you');
   expect(phone.notifee.requestPermission).not.toHaveBeenCalled();
 
-  await pressButton('Continue');
+  await pressControl('Continue');
 
   await waitFor(() => expect(screen.queryByText('Let Kushal remind you')).not.toBeOnTheScreen());
   expect(phone.notifee.requestPermission).toHaveBeenCalledTimes(1);
@@ -153,10 +152,10 @@ test('explains the notification permission before the system asks for it', async
 test('denied exact alarms stay visible, with a button to their settings', async () => {
   const device = createRestrictedDevice({ canUseExactAlarms: false });
   const { phone } = await renderWithReminders({ route, device, reminders: [{}] });
-  await pressButton('Not now');
+  await pressControl('Not now');
   expect(screen.getByText('Reminders may be late')).toBeOnTheScreen();
 
-  await pressButton('Open settings');
+  await pressControl('Open settings');
 
   await waitFor(() => expect(phone.notifee.openAlarmPermissionSettings).toHaveBeenCalledTimes(1));
 });
@@ -168,7 +167,7 @@ test('the refill notice fills the cart with a month of tablets in one tap', asyn
     reminders: [{ productId: 'sample-telvora-40', supply }],
   });
 
-  await pressButton('Order now');
+  await pressControl('Order now');
 
   await waitFor(() => expect(selectCartQuantity(store.getState(), 'sample-telvora-40')).toBe(3));
   expect(await screen.findByText('Bill')).toBeOnTheScreen();
@@ -208,7 +207,7 @@ test("one confirmation sets a prescription's medicines, except one that has a re
   const { openRoute } = await renderWithReminders({ user, reminders: [{ label: 'Existing' }] });
   await openRoute(REMINDER_ROUTES.PRESCRIPTION_REMINDERS, { recordId: record.id });
 
-  await pressButton('Set 2 reminders');
+  await pressControl('Set 2 reminders');
 
   await waitFor(async () => {
     const reminders = await server.listOwnDocuments('reminders', user.id);

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { liftRestriction } from '../../actions/notificationPermissions.js';
+import { resolveRestriction } from '../../actions/notificationPermissions.js';
 import { reconciliationRequested } from '../../reducers/reminders.js';
 import { selectHasSchedulingFailed, selectRestrictions } from '../../selectors/reminders.js';
 import { Button } from '../../widgets/Button.js';
@@ -49,7 +49,7 @@ export const RestrictionNotice = ({ restrictionTypes = Object.keys(STYLES) }) =>
         isCompact
         variant="outlined"
         label={t('actions.openSettings')}
-        onPress={() => dispatch(liftRestriction(restriction))}
+        onPress={() => dispatch(resolveRestriction(restriction))}
       />
     </Notice>
   );

@@ -7,7 +7,7 @@ import { selectUserId } from '../../selectors/session.js';
 import { BottomSheet } from '../../widgets/BottomSheet.js';
 import { Button } from '../../widgets/Button.js';
 import { Page } from '../../widgets/Page.js';
-import { SharedRecordsPanel } from '../records/SharedRecordsPanel.js';
+import { SharedRecordsPanel } from '../../widgets/records/SharedRecordsPanel.js';
 import { CallControls } from './CallControls.js';
 import { CallStage } from './CallStage.js';
 import { useCall } from './useCall.js';

@@ -23,7 +23,7 @@ const signIn = async identifier =>
 
 const getWrongCode = code => (code === '000000' ? '000001' : '000000');
 
-const guessWrongly = (code, guessCount) =>
+const submitWrongCodes = (code, guessCount) =>
   Promise.all(
     Array.from({ length: guessCount }, () =>
       verifyCode(getWrongCode(code)).catch(error => error.reason)
@@ -142,14 +142,14 @@ describe('a code', () => {
   });
 
   test('is checked against only 5 of 20 concurrent guesses', async () => {
-    const reasons = await guessWrongly(await requestCode(), 20);
+    const reasons = await submitWrongCodes(await requestCode(), 20);
 
     expect(reasons.filter(reason => reason === 'code_incorrect')).toHaveLength(5);
   });
 
   test('is refused after 5 wrong guesses', async () => {
     const code = await requestCode();
-    await guessWrongly(code, 5);
+    await submitWrongCodes(code, 5);
 
     await expect(verifyCode(code)).rejects.toMatchObject({ reason: 'code_attempts_exceeded' });
   });
@@ -165,7 +165,7 @@ describe('limits', () => {
   const failThreeCodes = async () => {
     for (const minute of [0, 1, 2]) {
       server.setTime(TEST_START_TIME + minute * MINUTE_MS);
-      await guessWrongly(await requestCode(), 5);
+      await submitWrongCodes(await requestCode(), 5);
     }
   };
 

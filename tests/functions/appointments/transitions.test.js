@@ -52,7 +52,7 @@ describe('cancelAppointment', () => {
 });
 
 describe('rescheduleAppointment', () => {
-  const moveTo = (time, user = patient) =>
+  const rescheduleTo = (time, user = patient) =>
     clinic.call(user, 'rescheduleAppointment', {
       appointmentId,
       start: getMondayTime(time),
@@ -60,7 +60,7 @@ describe('rescheduleAppointment', () => {
     });
 
   test('holds the new slot and releases the old one', async () => {
-    await moveTo('10:20');
+    await rescheduleTo('10:20');
 
     expect(await clinic.listFreeTimes(doctor)).toEqual(['10:00', '10:40']);
   });
@@ -68,7 +68,7 @@ describe('rescheduleAppointment', () => {
   test('asks the doctor to confirm again', async () => {
     await clinic.setStatus(doctor, appointmentId, 'confirmed');
 
-    await moveTo('10:20');
+    await rescheduleTo('10:20');
 
     expect(await getStatus()).toBe('requested');
   });
@@ -76,24 +76,24 @@ describe('rescheduleAppointment', () => {
   test('keeps the old slot when the new one is taken', async () => {
     await clinic.bookSlot(await clinic.createUser(), doctor, '10:20');
 
-    await expect(moveTo('10:20')).rejects.toMatchObject({ reason: 'slot_taken' });
+    await expect(rescheduleTo('10:20')).rejects.toMatchObject({ reason: 'slot_taken' });
     expect(await clinic.listFreeTimes(doctor)).toEqual(['10:00']);
   });
 
   test('succeeds when it is repeated', async () => {
-    await moveTo('10:20');
+    await rescheduleTo('10:20');
 
-    await expect(moveTo('10:20')).resolves.toEqual({ appointmentId });
+    await expect(rescheduleTo('10:20')).resolves.toEqual({ appointmentId });
   });
 
   test('is refused within two hours of the start', async () => {
     clinic.setTime(getMondayTime('08:41'));
 
-    await expect(moveTo('10:20')).rejects.toMatchObject({ reason: 'cancellation_too_late' });
+    await expect(rescheduleTo('10:20')).rejects.toMatchObject({ reason: 'cancellation_too_late' });
   });
 
   test('is refused to another patient', async () => {
-    await expect(moveTo('10:20', await clinic.createUser())).rejects.toMatchObject({
+    await expect(rescheduleTo('10:20', await clinic.createUser())).rejects.toMatchObject({
       reason: 'not_found',
     });
   });

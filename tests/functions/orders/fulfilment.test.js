@@ -81,7 +81,7 @@ describe('prescription review', () => {
     return order;
   };
 
-  const attachAnother = async order => {
+  const replacePrescription = async order => {
     const { id: recordId } = await server.createPrescription();
     return callAsPatient('replaceOrderPrescription', order, { recordId });
   };
@@ -109,7 +109,7 @@ describe('prescription review', () => {
 
   test('starts again with a replacement, and deletes the rejected copy', async () => {
     const order = await placeRejectedOrder();
-    await attachAnother(order);
+    await replacePrescription(order);
 
     const { prescription } = await getOrder(order);
     expect(prescription.status).toBe('pending');
@@ -118,7 +118,7 @@ describe('prescription review', () => {
 
   test('does not approve a replacement that the operator has not seen', async () => {
     const order = await placeRejectedOrder();
-    await attachAnother(order);
+    await replacePrescription(order);
 
     await expect(
       callAsOperator('approveOrderPrescription', order, { revision: order.revision })
@@ -129,7 +129,7 @@ describe('prescription review', () => {
     const order = await server.placePrescriptionOrder();
     await callAsOperator('approveOrderPrescription', order);
 
-    await expect(attachAnother(order)).rejects.toMatchObject({ reason: 'order_changed' });
+    await expect(replacePrescription(order)).rejects.toMatchObject({ reason: 'order_changed' });
   });
 });
 

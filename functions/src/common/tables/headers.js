@@ -27,7 +27,7 @@ const mapFields = (cells, headerNames) => {
  * Returns the row of `rows` that names the most fields, as `{ rowNumber, cells, fields,
  * fieldCount }`. `fieldCount` is 0 when no row names any.
  */
-export const findHeader = (rows, headerNames) =>
+const findHeader = (rows, headerNames) =>
   rows.slice(0, HEADER_SEARCH_ROW_COUNT).reduce(
     (bestHeader, row) => {
       const fields = mapFields(row.cells, headerNames);

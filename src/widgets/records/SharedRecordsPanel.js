@@ -1,22 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-
 import { shareRecord } from '../../actions/records.js';
 import { useGetDoctorQuery } from '../../database/doctors/doctorsApi.js';
 import { useErrorMessage } from '../../hooks/useErrorMessage.js';
 import { useShareGroups } from '../../hooks/useShareGroups.js';
 import { useToast } from '../../hooks/useToast.js';
 import { selectUserId } from '../../selectors/session.js';
-import { Button } from '../../widgets/Button.js';
-import { Column } from '../../widgets/Column.js';
-import { Notice } from '../../widgets/Notice.js';
-import { QueryView } from '../../widgets/QueryView.js';
-import { OnlineOnly } from '../../widgets/records/OnlineOnly.js';
-import { SharedRecord } from '../../widgets/records/SharedRecord.js';
-import { ShareGroupCard } from '../../widgets/records/ShareGroupCard.js';
-import { Row } from '../../widgets/Row.js';
+import { Button } from '../Button.js';
+import { Column } from '../Column.js';
+import { Notice } from '../Notice.js';
+import { QueryView } from '../QueryView.js';
+import { Row } from '../Row.js';
+import { OnlineOnly } from './OnlineOnly.js';
 import { RecordPickerSheet } from './RecordPickerSheet.js';
+import { SharedRecord } from './SharedRecord.js';
+import { ShareGroupCard } from './ShareGroupCard.js';
 
 const ShareButton = ({ doctorId }) => {
   const { t } = useTranslation('records');

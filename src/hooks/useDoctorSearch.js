@@ -4,13 +4,12 @@ import { SPECIALIZATIONS } from '@kushal/domain/doctors/specializations.js';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-
 import {
   DOCTOR_INDEX_MAX_AGE_SECONDS,
   useGetDoctorIndexQuery,
-} from '../../database/doctors/doctorsApi.js';
-import { useNow } from '../../hooks/useNow.js';
-import { selectPosition } from '../../selectors/facilities.js';
+} from '../database/doctors/doctorsApi.js';
+import { selectPosition } from '../selectors/facilities.js';
+import { useNow } from './useNow.js';
 
 const DOCTOR_PAGE_SIZE = 10;
 

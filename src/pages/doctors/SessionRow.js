@@ -1,13 +1,10 @@
 import { WEEKDAYS_FROM_MONDAY } from '@kushal/domain/common/time.js';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { DOCTOR_ROUTES } from '../../routes/doctors.js';
-import { ConfirmSheet } from '../../widgets/ConfirmSheet.js';
 import { MODE_ICONS } from '../../widgets/doctors/modes.js';
-import { IconButton } from '../../widgets/IconButton.js';
 import { ListRow } from '../../widgets/ListRow.js';
 import { joinDetails } from './joinDetails.js';
 
@@ -40,39 +37,5 @@ export const SessionRow = ({ session }) => {
         navigation.navigate(DOCTOR_ROUTES.SESSION_FORM, { session, isExtra: Boolean(date) })
       }
     />
-  );
-};
-
-export const LeaveRow = ({ leave, onRemove }) => {
-  const { t } = useTranslation('doctors');
-  const { formatClockTime, formatDay } = useFormatters();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { date, endDate, startTime, endTime } = leave;
-
-  return (
-    <>
-      <ListRow
-        icon="beach"
-        overline={t('slots.leave')}
-        title={date === endDate ? formatDay(date) : `${formatDay(date)} – ${formatDay(endDate)}`}
-        subtitle={startTime && `${formatClockTime(startTime)} – ${formatClockTime(endTime)}`}
-        trailing={
-          <IconButton
-            icon="trash-can-outline"
-            color="secondaryText"
-            label={t('actions.remove')}
-            onPress={() => setIsSheetOpen(true)}
-          />
-        }
-      />
-      <ConfirmSheet
-        isVisible={isSheetOpen}
-        title={t('slots.removeLeave')}
-        message={t('slots.removeLeaveMessage')}
-        confirmLabel={t('actions.remove')}
-        onConfirm={onRemove}
-        onClose={() => setIsSheetOpen(false)}
-      />
-    </>
   );
 };

@@ -1,8 +1,7 @@
 import { matchesSearchText, splitSearchWords } from '@kushal/domain/records/searchKeys.js';
 import { useEffect, useMemo } from 'react';
-
-import { recordsApi } from '../../database/records/recordsApi.js';
-import { usePagedLiveQuery } from '../../hooks/usePagedLiveQuery.js';
+import { recordsApi } from '../database/records/recordsApi.js';
+import { usePagedLiveQuery } from './usePagedLiveQuery.js';
 
 /**
  * Lists the user's records, newest first, for `PagedList`. Firestore matches one search key, so it

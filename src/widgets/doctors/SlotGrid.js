@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-
 import { COLORS, RADII, SPACING, TOUCH_TARGET } from '../../styles/tokens.js';
-import { AppText } from '../../widgets/AppText.js';
-import { Touchable } from '../../widgets/Touchable.js';
+import { AppText } from '../AppText.js';
+import { Touchable } from '../Touchable.js';
 
 /** Slots in three columns. `formatLabel(start)` gives each its text. */
 export const SlotGrid = ({ slots, selectedSlot, formatLabel, onSelect }) => (

@@ -11,33 +11,15 @@ import { AppText } from '../../widgets/AppText.js';
 import { BottomSheet } from '../../widgets/BottomSheet.js';
 import { Button } from '../../widgets/Button.js';
 import { Column } from '../../widgets/Column.js';
+import { SlotButton } from '../../widgets/doctors/SlotButton.js';
+import { SlotGrid } from '../../widgets/doctors/SlotGrid.js';
 import { Icon } from '../../widgets/Icon.js';
-import { SlotButton } from '../doctors/SlotButton.js';
-import { SlotGrid } from '../doctors/SlotGrid.js';
-import { SlotPicker } from '../doctors/SlotPicker.js';
-import { useSlotSelection } from '../doctors/useSlotSelection.js';
+import { usePickerSheetProps } from './usePickerSheetProps.js';
 
 const ALTERNATIVE_COUNT = 3;
 
 /** These refusals mean that the patient can book the same doctor at another time. */
 export const SLOT_ERROR_REASONS = ['slot_taken', 'slot_expired'];
-
-/** Returns the `BottomSheet` props that show a `SlotPicker`. */
-const usePickerSheetProps = ({ doctor, mode, labelKey, onSelect }) => {
-  const { t } = useTranslation('doctors');
-  const selection = useSlotSelection(doctor, mode);
-
-  return {
-    title: t('picker.choose'),
-    footer: <SlotButton slot={selection.selectedSlot} labelKey={labelKey} onPress={onSelect} />,
-    children: <SlotPicker selection={selection} />,
-  };
-};
-
-/** A `SlotPicker` in a sheet. Mount it only while it is open. */
-export const SlotPickerSheet = ({ onClose, ...pickerProps }) => (
-  <BottomSheet isVisible onClose={onClose} {...usePickerSheetProps(pickerProps)} />
-);
 
 /** Explains why `lostSlot` could not be booked, and offers the nearest free slots. */
 export const SlotTakenSheet = ({ doctor, lostSlot, reason, onSelect, onClose }) => {

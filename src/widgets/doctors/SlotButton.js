@@ -1,9 +1,8 @@
 import { getKolkataDate, getWeekday } from '@kushal/domain/common/time.js';
 import { useTranslation } from 'react-i18next';
-
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useNow } from '../../hooks/useNow.js';
-import { Button } from '../../widgets/Button.js';
+import { Button } from '../Button.js';
 
 /** The action on a picked `slot`. The string `labelKey` gets the slot's day and time as `time`. */
 export const SlotButton = ({ slot, labelKey = 'doctors:picker.book', onPress, ...props }) => {

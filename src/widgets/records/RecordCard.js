@@ -1,13 +1,12 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-
 import { useEditedRecord } from '../../hooks/useEditedRecord.js';
 import { selectProfilesById } from '../../selectors/account.js';
-import { AppText } from '../../widgets/AppText.js';
-import { Card } from '../../widgets/Card.js';
-import { Icon } from '../../widgets/Icon.js';
-import { RecordSummary } from '../../widgets/RecordSummary.js';
+import { AppText } from '../AppText.js';
+import { Card } from '../Card.js';
+import { Icon } from '../Icon.js';
+import { RecordSummary } from '../RecordSummary.js';
 
 /** A row of the owner's lists. It names the family member, unless the record is the user's own. */
 export const RecordCard = memo(({ record: storedRecord, onPress }) => {

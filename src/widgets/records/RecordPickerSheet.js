@@ -1,12 +1,11 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { BottomSheet } from '../../widgets/BottomSheet.js';
-import { Button } from '../../widgets/Button.js';
-import { EmptyState } from '../../widgets/EmptyState.js';
-import { PagedList } from '../../widgets/PagedList.js';
+import { useRecordSearch } from '../../hooks/useRecordSearch.js';
+import { BottomSheet } from '../BottomSheet.js';
+import { Button } from '../Button.js';
+import { EmptyState } from '../EmptyState.js';
+import { PagedList } from '../PagedList.js';
 import { RecordCard } from './RecordCard.js';
-import { useRecordSearch } from './useRecordSearch.js';
 
 const RecordChoices = ({ type, onSelect }) => {
   const { t } = useTranslation('records');

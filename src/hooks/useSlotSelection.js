@@ -1,8 +1,7 @@
 import { getKolkataDate } from '@kushal/domain/common/time.js';
 import { listBookableSlots } from '@kushal/domain/doctors/freeSlots.js';
 import { useMemo, useState } from 'react';
-
-import { useNow } from '../../hooks/useNow.js';
+import { useNow } from './useNow.js';
 
 /**
  * Holds the state of a `SlotPicker` for a live `doctor`, who may still be loading. It opens on the
