@@ -1,5 +1,6 @@
 import { calculateDistanceKm } from '@kushal/domain/common/distance.js';
 import { useSelector } from 'react-redux';
+
 import { selectPosition } from '../selectors/facilities.js';
 import { useFormatters } from './useFormatters.js';
 

@@ -4,6 +4,7 @@ import { SPECIALIZATIONS } from '@kushal/domain/doctors/specializations.js';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+
 import {
   DOCTOR_INDEX_MAX_AGE_SECONDS,
   useGetDoctorIndexQuery,

@@ -1,4 +1,5 @@
 import { useSelector } from 'react-redux';
+
 import { selectPendingRecordEdit } from '../selectors/records.js';
 
 /** Returns `record` with the edit that is still in the outbox, if there is one. */

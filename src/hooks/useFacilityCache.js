@@ -1,4 +1,5 @@
 import { useSelector } from 'react-redux';
+
 import { useRefreshFacilitiesQuery } from '../database/facilities/facilitiesApi.js';
 import { selectFacilities, selectFacilitiesUpdatedAt } from '../selectors/facilities.js';
 import { selectIsOnline } from '../selectors/runtime.js';

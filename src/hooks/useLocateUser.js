@@ -1,4 +1,5 @@
 import { useDispatch, useSelector } from 'react-redux';
+
 import { overridePosition, useGetPositionQuery } from '../database/facilities/positionApi.js';
 import { areaChanged } from '../reducers/settings.js';
 import { selectUserPosition } from '../selectors/settings.js';

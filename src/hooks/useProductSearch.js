@@ -1,5 +1,6 @@
 import { removeDuplicateProducts } from '@kushal/domain/search/createSearchEngine.js';
 import { useMemo } from 'react';
+
 import { productsApi } from '../database/catalogue/productsApi.js';
 
 /**

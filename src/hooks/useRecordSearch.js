@@ -1,5 +1,6 @@
 import { matchesSearchText, splitSearchWords } from '@kushal/domain/records/searchKeys.js';
 import { useEffect, useMemo } from 'react';
+
 import { recordsApi } from '../database/records/recordsApi.js';
 import { usePagedLiveQuery } from './usePagedLiveQuery.js';
 

@@ -1,5 +1,6 @@
 import { groupBy } from '@kushal/domain/common/groupBy.js';
 import { useMemo } from 'react';
+
 import { sharesApi } from '../database/records/sharesApi.js';
 import { usePagedLiveQuery } from './usePagedLiveQuery.js';
 

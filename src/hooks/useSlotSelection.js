@@ -1,6 +1,7 @@
 import { getKolkataDate } from '@kushal/domain/common/time.js';
 import { listBookableSlots } from '@kushal/domain/doctors/freeSlots.js';
 import { useMemo, useState } from 'react';
+
 import { useNow } from './useNow.js';
 
 /**

@@ -1,5 +1,6 @@
 import { buildNameKey } from '@kushal/domain/catalogue/nameKeys.js';
 import { memoize } from '@kushal/domain/common/memoize.js';
+
 import { hashToId } from '../common/hashToId.js';
 
 export const buildProductId = ({ itemCode, identityKey }) =>

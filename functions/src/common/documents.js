@@ -1,4 +1,5 @@
 import { DomainError } from '@kushal/domain/common/DomainError.js';
+
 import { splitIntoChunks } from './splitIntoChunks.js';
 
 const BATCH_SIZE = 200;

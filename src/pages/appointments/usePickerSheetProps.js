@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import { useSlotSelection } from '../../hooks/useSlotSelection.js';
 import { SlotButton } from '../../widgets/doctors/SlotButton.js';
 import { SlotPicker } from '../doctors/SlotPicker.js';

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Avatar } from '../../widgets/Avatar.js';

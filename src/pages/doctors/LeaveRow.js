@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { ConfirmSheet } from '../../widgets/ConfirmSheet.js';
 import { IconButton } from '../../widgets/IconButton.js';

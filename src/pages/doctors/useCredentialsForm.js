@@ -1,5 +1,6 @@
 import { collapseWhitespace, normalizeDigits } from '@kushal/domain/common/normalize.js';
 import { credentialsFormSchema } from '@kushal/domain/doctors/schemas.js';
+
 import { validateCredentialsForm } from '../../generated/doctorsValidators.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 

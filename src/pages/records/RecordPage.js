@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { deleteRecord } from '../../actions/records.js';
-
 import { useEditedRecord } from '../../hooks/useEditedRecord.js';
 import { RECORD_ROUTES } from '../../routes/records.js';
 import { selectProfilesById } from '../../selectors/account.js';

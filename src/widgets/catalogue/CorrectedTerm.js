@@ -1,4 +1,5 @@
 import { Trans, useTranslation } from 'react-i18next';
+
 import { AppText } from '../AppText.js';
 
 export const CorrectedTerm = ({ term }) => {

@@ -2,6 +2,7 @@ import { parseQuery } from '@kushal/domain/search/parseQuery.js';
 import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { useDebouncedValue } from '../../hooks/useDebouncedValue.js';
 import { useProductSearch } from '../../hooks/useProductSearch.js';
 import { SPACING } from '../../styles/tokens.js';

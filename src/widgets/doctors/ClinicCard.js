@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import { useLinks } from '../../hooks/useLinks.js';
 import { AppText } from '../AppText.js';
 import { Button } from '../Button.js';

@@ -1,5 +1,6 @@
 import { getKolkataDate, getWeekday } from '@kushal/domain/common/time.js';
 import { useTranslation } from 'react-i18next';
+
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useNow } from '../../hooks/useNow.js';
 import { Button } from '../Button.js';

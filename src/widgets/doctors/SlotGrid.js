@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+
 import { COLORS, RADII, SPACING, TOUCH_TARGET } from '../../styles/tokens.js';
 import { AppText } from '../AppText.js';
 import { Touchable } from '../Touchable.js';

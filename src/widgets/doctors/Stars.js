@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { Icon } from '../Icon.js';
 
 export const STAR_VALUES = [1, 2, 3, 4, 5];

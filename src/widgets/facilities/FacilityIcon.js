@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+
 import { COLORS, RADII } from '../../styles/tokens.js';
 import { Icon } from '../Icon.js';
 import { Pictogram } from '../Pictogram.js';

@@ -1,5 +1,6 @@
 import { getOpeningStatus } from '@kushal/domain/facilities/openingHours.js';
 import { useTranslation } from 'react-i18next';
+
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { Row } from '../Row.js';
 import { Tag } from '../Tag.js';

@@ -3,6 +3,7 @@ import { buildNameKey } from '@kushal/domain/facilities/buildNameKey.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
 import { SPACING } from '../../styles/tokens.js';
 import { AppText } from '../AppText.js';
 import { BottomSheet } from '../BottomSheet.js';

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+
 import { useErrorMessage } from '../../hooks/useErrorMessage.js';
 import { selectPosition } from '../../selectors/facilities.js';
 import { SPACING } from '../../styles/tokens.js';

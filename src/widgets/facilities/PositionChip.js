@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+
 import { selectPosition } from '../../selectors/facilities.js';
 import { Chip } from '../Chip.js';
 import { LocalitySheet } from './LocalitySheet.js';

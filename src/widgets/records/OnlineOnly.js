@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+
 import { selectIsOnline } from '../../selectors/runtime.js';
 import { EmptyState } from '../EmptyState.js';
 

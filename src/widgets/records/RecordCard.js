@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+
 import { useEditedRecord } from '../../hooks/useEditedRecord.js';
 import { selectProfilesById } from '../../selectors/account.js';
 import { AppText } from '../AppText.js';

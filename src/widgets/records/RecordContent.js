@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import { Card } from '../Card.js';
 import { FileViewer } from '../FileViewer.js';
 import { PrescriptionDocument } from '../PrescriptionDocument.js';

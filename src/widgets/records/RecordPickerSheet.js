@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useRecordSearch } from '../../hooks/useRecordSearch.js';
 import { BottomSheet } from '../BottomSheet.js';
 import { Button } from '../Button.js';

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import { useNow } from '../../hooks/useNow.js';
 import { formatAgeAndSex } from '../../utilities/formatAgeAndSex.js';
 import { Avatar } from '../Avatar.js';

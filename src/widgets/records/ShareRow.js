@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
+
 import { revokeShare } from '../../actions/records.js';
 import { useGetSharedRecordQuery } from '../../database/records/recordsApi.js';
 import { useErrorMessage } from '../../hooks/useErrorMessage.js';

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+
 import { useGetSharedRecordQuery } from '../../database/records/recordsApi.js';
 import { useWatchShareQuery } from '../../database/records/sharesApi.js';
 import { useNow } from '../../hooks/useNow.js';

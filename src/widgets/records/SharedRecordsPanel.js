@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+
 import { shareRecord } from '../../actions/records.js';
 import { useGetDoctorQuery } from '../../database/doctors/doctorsApi.js';
 import { useErrorMessage } from '../../hooks/useErrorMessage.js';
