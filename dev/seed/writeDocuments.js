@@ -1,13 +1,12 @@
+import { splitIntoChunks } from '../../functions/src/common/splitIntoChunks.js';
+
 const BATCH_SIZE = 400;
 
 /** Writes `documentsByPath`, an object from each document's path to its fields. */
 export const writeDocuments = async (firestore, documentsByPath) => {
-  const entries = Object.entries(documentsByPath);
-  for (let start = 0; start < entries.length; start += BATCH_SIZE) {
+  for (const entries of splitIntoChunks(Object.entries(documentsByPath), BATCH_SIZE)) {
     const batch = firestore.batch();
-    entries
-      .slice(start, start + BATCH_SIZE)
-      .forEach(([documentPath, fields]) => batch.set(firestore.doc(documentPath), fields));
+    entries.forEach(([documentPath, fields]) => batch.set(firestore.doc(documentPath), fields));
     await batch.commit();
   }
 };
