@@ -48,6 +48,8 @@ export const createFirestoreMediaStore = ({ firestore, auth, timeouts }) => {
   /** Stores a new file. `onProgress` gets the bytes sent so far, and `signal` cancels. */
   const put = async (key, bytes, mime, options = {}) => {
     assertStorable(bytes, mime);
+    // Just after a launch, `currentUser` is null until Authentication has restored the sign-in.
+    await withTimeout(auth.authStateReady(), timeouts.callMs);
     let isKeyClaimed = false;
     try {
       const fields = {

@@ -1,12 +1,15 @@
-import { addListener } from '@reduxjs/toolkit';
+import { addListener, isAnyOf } from '@reduxjs/toolkit';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 
 import { retryRequested } from '../reducers/outbox.js';
 import { connectionChanged, reconnectionRequested } from '../reducers/runtime.js';
+import { selectUserId } from '../selectors/session.js';
 
-const needsReset = action =>
-  reconnectionRequested.match(action) ||
-  retryRequested.match(action) ||
+const isRetry = isAnyOf(reconnectionRequested, retryRequested);
+
+/** A retry leaves a live connection alone, because a reset would restart a slow transfer. */
+const needsReset = (action, state) =>
+  (isRetry(action) && !(selectUserId(state) && state.runtime.isServerConnected)) ||
   (connectionChanged.match(action) && action.payload);
 
 /**

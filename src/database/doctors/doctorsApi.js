@@ -11,25 +11,29 @@ import { fetchDocuments, fetchRequiredDocument } from '../documents.js';
 const MAX_ON_CALL_DOCTORS = 50;
 const REVIEW_PAGE_SIZE = 5;
 
-/** On a weak signal, the index takes longer to download than any other read. */
-const INDEX_TIMEOUT_FACTOR = 5;
-
 /** The index is large, so it is fetched again only when it is this old. */
 export const DOCTOR_INDEX_MAX_AGE_SECONDS = 600;
+
+/** On a weak signal the download can outlast the timeout, and its result then replaces the error. */
+const fetchDoctorIndex = async (arg, { firestore, timeouts, dispatch }) => {
+  const shards = query(collection(firestore, 'doctorIndex'), limit(DOCTOR_INDEX_SHARD_COUNT));
+  const download = fetchDocuments(shards).then(unpackIndexShards);
+  const storeLateResult = value =>
+    dispatch(api.util.upsertQueryEntries([{ endpointName: 'getDoctorIndex', arg, value }]));
+  try {
+    return await withTimeout(download, timeouts.readMs);
+  } catch (error) {
+    download.then(storeLateResult, () => {});
+    throw error;
+  }
+};
 
 export const doctorsApi = api
   .enhanceEndpoints({ addTagTypes: ['Doctor', 'DoctorIndex'] })
   .injectEndpoints({
     endpoints: builder => ({
       getDoctorIndex: builder.query({
-        queryFn: createQueryFn(async (argument, { firestore, timeouts }) => {
-          const shards = query(
-            collection(firestore, 'doctorIndex'),
-            limit(DOCTOR_INDEX_SHARD_COUNT)
-          );
-          const timeoutMs = INDEX_TIMEOUT_FACTOR * timeouts.readMs;
-          return unpackIndexShards(await withTimeout(fetchDocuments(shards), timeoutMs));
-        }),
+        queryFn: createQueryFn(fetchDoctorIndex),
         providesTags: ['DoctorIndex'],
         // A refresh of the list also refreshes the next slot on its cards.
         onQueryStarted: (argument, { dispatch }) => {

@@ -1,15 +1,20 @@
 import { api } from '../api.js';
+import { callFunction } from '../callFunction.js';
+import { createReadFn } from '../createQueryFn.js';
 
-export const { useJoinVideoVisitQuery } = api.injectEndpoints({
+export const videoApi = api.injectEndpoints({
   endpoints: builder => ({
     /** Returns `{ iceServers, opensAt }`, with `opensAt` on the device's clock. */
     joinVideoVisit: builder.query({
-      query: appointmentId => ({ name: 'joinVideoVisit', data: { appointmentId } }),
-      transformResponse: ({ iceServers, opensInMs }) => ({
-        iceServers,
-        opensAt: Date.now() + opensInMs,
+      // The page waits for this, so it has the timeout of a read.
+      queryFn: createReadFn(async (appointmentId, context) => {
+        const request = { name: 'joinVideoVisit', data: { appointmentId } };
+        const { iceServers, opensInMs } = await callFunction(request, context);
+        return { iceServers, opensAt: Date.now() + opensInMs };
       }),
       keepUnusedDataFor: 0,
     }),
   }),
 });
+
+export const { useJoinVideoVisitQuery } = videoApi;

@@ -13,11 +13,16 @@ export const RemindersPlaceholder = ({ title, message, ...actionProps }) => {
   const { t } = useTranslation('reminders');
   const hasLoaded = useSelector(selectHasLoadedReminders);
   const isOnline = useSelector(selectIsOnline);
-  const { error, refetch } = useReplicaQuery('reminders', []);
+  const queries = [useReplicaQuery('profiles', []), useReplicaQuery('reminders', [])];
+  const failedQuery = queries.find(({ error }) => error);
 
   if (hasLoaded)
     return <EmptyState pictogram="alarm" title={title} message={message} {...actionProps} />;
-  if (isOnline) return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />;
+  if (!failedQuery) return <Skeleton />;
+  if (isOnline) {
+    const refetchAll = () => queries.forEach(({ refetch }) => refetch?.());
+    return <ErrorState error={failedQuery.error} onRetry={refetchAll} />;
+  }
   return (
     <EmptyState
       pictogram="offline"
