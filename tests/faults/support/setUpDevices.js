@@ -1,0 +1,143 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { findPinCodeArea } from '@kushal/domain/account/pinCodes.js';
+import { render } from '@testing-library/react-native';
+import { deleteApp } from 'firebase/app';
+import { signInWithCustomToken } from 'firebase/auth';
+
+import { createDevServerServices } from '../../../dev/createDevServerServices.js';
+import { DEV_APP_CONFIG, LOOPBACK_HOST } from '../../../dev/environment.js';
+import { runTasks } from '../../../src/actions/runTasks.js';
+import { App } from '../../../src/App.js';
+import { createAuthStorage } from '../../../src/authentication/createAuthStorage.js';
+import { watchSession } from '../../../src/authentication/watchSession.js';
+import { api } from '../../../src/database/api.js';
+import { areaChanged, onboardingCompleted } from '../../../src/reducers/settings.js';
+import { selectUserId } from '../../../src/selectors/session.js';
+import { createFirebaseServices } from '../../../src/services/createFirebaseServices.js';
+import { createFirestoreMediaStore } from '../../../src/services/createFirestoreMediaStore.js';
+import { createAppStore } from '../../../src/store.js';
+import { createFakeDeviceServices } from '../../support/createFakeDeviceServices.js';
+import { createServerDriver } from '../../support/createServerDriver.js';
+import { createAuthPersistence } from './createAuthPersistence.js';
+
+/** A busy test machine must not look like an unreachable server. */
+export const LONG_TIMEOUTS = { readMs: 60000, callMs: 60000 };
+
+const POLL_INTERVAL_MS = 25;
+const POLL_TIMEOUT_MS = 80000;
+
+/** Like Testing Library's `waitFor`, for a test that renders nothing. */
+export const waitForAssertion = async assert => {
+  const deadline = Date.now() + POLL_TIMEOUT_MS;
+  for (;;) {
+    try {
+      return await assert();
+    } catch (error) {
+      if (Date.now() > deadline) throw error;
+      await sleep(POLL_INTERVAL_MS);
+    }
+  }
+};
+
+/** Returns `storage` with writes that have no effect once `isKilled()` is true. */
+const guardStorage = (storage, isKilled) => ({
+  ...storage,
+  setItem: async (key, value) => isKilled() || storage.setItem(key, value),
+  removeItem: async key => isKilled() || storage.removeItem(key),
+});
+
+/**
+ * Like `setUpClient`, for tests in which the network fails or the process is killed. A device keeps
+ * its storage and its sign-in between launches.
+ */
+export const setUpDevices = () => {
+  const server = createServerDriver(createDevServerServices());
+  const killFunctions = new Set();
+
+  /**
+   * Starts the app on `device` behind `proxy`, and resolves to `{ services, store, persistor,
+   * renderScreens, kill }`. `kill` stops the proxy too, and the app then stores and reports nothing.
+   * `timeouts` can be changed while the app runs.
+   */
+  const launchApp = async ({ device, proxy, timeouts = LONG_TIMEOUTS, hasScreens = false }) => {
+    let isKilled = false;
+    const storage = guardStorage(device.storage, () => isKilled);
+    const firebaseServices = createFirebaseServices({
+      firebaseConfig: DEV_APP_CONFIG.firebase,
+      persistence: createAuthPersistence(createAuthStorage(storage)),
+      emulators: { host: LOOPBACK_HOST, ports: proxy.ports },
+      appName: randomUUID(),
+    });
+    const mediaStore = createFirestoreMediaStore({ ...firebaseServices, timeouts });
+    const services = {
+      ...firebaseServices,
+      ...device,
+      config: DEV_APP_CONFIG,
+      crashReporter: {
+        ...device.crashReporter,
+        reportError: error => isKilled || device.crashReporter.reportError(error),
+      },
+      mediaStore,
+      storage,
+      timeouts,
+    };
+    const { store, persistor, rehydration } = createAppStore(services);
+    await rehydration;
+
+    // App starts the same tasks itself.
+    let stopFunctions = hasScreens ? [] : [runTasks(), watchSession()].map(store.dispatch);
+    const renderScreens = () => {
+      stopFunctions.forEach(stop => stop());
+      const { unmount } = render(<App services={services} store={store} persistor={persistor} />);
+      stopFunctions = [unmount];
+    };
+    if (hasScreens) renderScreens();
+
+    const kill = async () => {
+      isKilled = true;
+      killFunctions.delete(kill);
+      proxy.stop();
+      stopFunctions.forEach(stop => stop());
+      store.dispatch(api.util.resetApiState());
+      await deleteApp(services.auth.app);
+    };
+    killFunctions.add(kill);
+    return { services, store, persistor, renderScreens, kill };
+  };
+
+  /** Like `launchApp` on a new device, where it completes onboarding and signs `user` in. */
+  const installApp = async ({ user, device = createFakeDeviceServices(), ...options }) => {
+    const app = await launchApp({ device, ...options });
+    app.store.dispatch(areaChanged(findPinCodeArea('700019')));
+    app.store.dispatch(onboardingCompleted());
+    if (user) {
+      const token = await server.services.auth.createCustomToken(user.id, { role: user.role });
+      await signInWithCustomToken(app.services.auth, token);
+      await waitForAssertion(() => expect(selectUserId(app.store.getState())).toBe(user.id));
+    }
+    await app.persistor.flush();
+    return { ...app, device };
+  };
+
+  // A killed app's timers would end with its process. Here they would outlive the test file.
+  const timers = new Set();
+  const setRealTimeout = global.setTimeout;
+  global.setTimeout = (...parameters) => {
+    const timer = setRealTimeout(...parameters);
+    timers.add(timer);
+    return timer;
+  };
+
+  afterEach(() => {
+    jest.useRealTimers();
+    return Promise.all([...killFunctions].map(kill => kill()));
+  });
+  afterAll(async () => {
+    await server.services.firestore.terminate();
+    timers.forEach(clearTimeout);
+  });
+
+  return { server, installApp, launchApp };
+};
