@@ -1,5 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { clearDatabase } from '../../dev/clearDatabase.js';
+import { PROJECT_ID } from '../../dev/environment.js';
 import { grantOperator } from '../../functions/src/account/grantOperator.js';
 import { saveAddress } from '../../src/actions/account.js';
 import { ACCOUNT_ROUTES } from '../../src/routes/account.js';
@@ -18,14 +20,6 @@ H102,Parasure 650 Tablet,Paracetamol 650 mg,15's,Hooghly Labs,33.60,20,1200,No
 `;
 
 const { server, renderApp, getOrder } = setUpShop();
-
-/** The emulator's own reset can fail while a closed browser's listeners are still registered. */
-const deleteEveryDocument = async () => {
-  const { firestore } = server.services;
-  for (const collection of await firestore.listCollections()) {
-    await firestore.recursiveDelete(collection);
-  }
-};
 
 const importPriceList = async operator => {
   const { importId } = await server.call(operator, 'previewPriceList', {
@@ -75,7 +69,7 @@ const placeUpiOrder = async (patient, { store, openRoute }) => {
 test(
   'an operator goes from an empty database to a delivered UPI order, which the patient follows live',
   async () => {
-    await deleteEveryDocument();
+    await clearDatabase(PROJECT_ID);
     const operator = await setUpPharmacy();
     const patient = await server.createUser();
     const app = await renderApp({ user: patient });
