@@ -3,12 +3,13 @@ import { renderHook } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 
 import { runtimeReducer } from '../reducers/runtime.js';
+import { sessionReducer } from '../reducers/session.js';
 import { useQueryStatus } from './useQueryStatus.js';
 
 const UNREACHABLE = { reason: 'unreachable' };
 
 const getQueryStatus = query => {
-  const store = configureStore({ reducer: { runtime: runtimeReducer } });
+  const store = configureStore({ reducer: { runtime: runtimeReducer, session: sessionReducer } });
   const wrapper = ({ children }) => <Provider store={store}>{children}</Provider>;
   return renderHook(() => useQueryStatus(query), { wrapper }).result.current;
 };
