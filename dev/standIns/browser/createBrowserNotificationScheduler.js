@@ -5,6 +5,9 @@ import { COLORS } from '../../../src/styles/tokens.js';
 const PERIODS_MS = { daily: DAY_MS, weekly: 7 * DAY_MS };
 const CATEGORY_ACTIONS = { dose: ['taken', 'snoozed', 'skipped'], doseGroup: ['snoozed'] };
 
+/** An inbox alert covers the back arrow, so it leaves as a phone's banner does. */
+const BANNER_DURATION_MS = 5 * SECOND_MS;
+
 const ALERT_STYLE = `position: fixed; top: 8px; left: 8px; right: 8px; z-index: 10000; padding: 12px;
   border-radius: 16px; background: ${COLORS.surface}; color: ${COLORS.text}; cursor: pointer;
   box-shadow: 0 4px 24px #0005; font: 15px HindSiliguri-Regular, sans-serif; white-space: pre-line`;
@@ -25,6 +28,7 @@ export const createBrowserNotificationScheduler = () => {
   const pending = new Map();
   const displayed = new Map();
   let labels;
+  let bannerTimer;
   let listener = () => {};
 
   const dismiss = id => {
@@ -94,7 +98,11 @@ export const createBrowserNotificationScheduler = () => {
     cancel: async ids => ids.forEach(id => pending.delete(id)),
     listDisplayed: async () => [...displayed].map(([id, { subject }]) => ({ id, subject })),
     dismiss: async ids => ids.forEach(dismiss),
-    displayNow: async content => display({ id: 'notice', ...content }),
+    displayNow: async content => {
+      display({ id: 'notice', ...content });
+      clearTimeout(bannerTimer);
+      bannerTimer = setTimeout(() => dismiss('notice'), BANNER_DURATION_MS);
+    },
     listRestrictions: async () =>
       (localStorage.getItem('notificationRestrictions') ?? '').split(',').filter(Boolean),
     requestPermission: async () => removeRestriction('notifications'),

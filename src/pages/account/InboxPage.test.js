@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { createMemoryPushGateway } from '../../../dev/standIns/createMemoryPushGateway.js';
 import { pressControl } from '../../../tests/support/interactions.js';
 import { setUpClient } from '../../../tests/support/setUpClient.js';
 import { ACCOUNT_ROUTES } from '../../routes/account.js';
@@ -44,4 +45,16 @@ test('an entry is in the language of the recipient', async () => {
   await renderWithNotification({ route: { name: ACCOUNT_ROUTES.INBOX }, language: 'bn' });
 
   expect(await screen.findByText(/K-1/)).toHaveTextContent(/অর্ডার/);
+});
+
+test("shows a system notification for the pharmacy's action and not for the user's own", async () => {
+  const user = await server.createUser();
+  const pushGateway = createMemoryPushGateway();
+  const { services } = await renderApp({ user, overrides: { pushGateway } });
+  const displayNow = jest.spyOn(services.notificationScheduler, 'displayNow');
+
+  await pushGateway.send(user.id, { ...notification, type: 'order_placed' });
+  await pushGateway.send(user.id, notification);
+
+  expect(displayNow.mock.calls).toMatchObject([[{ body: 'Order K-1 is packed.' }]]);
 });
