@@ -59,6 +59,7 @@ export const Button = ({
         variant={isCompact ? 'captionStrong' : 'strong'}
         color={colors.content}
         align="center"
+        maxFontSizeMultiplier={isCompact ? 1.5 : 2}
       >
         {label}
       </AppText>

@@ -62,7 +62,12 @@ export const SyncStatusBar = ({ offlineMessage }) => {
           style={styles.bar}
         >
           <Icon name={isOnline ? 'cloud-alert' : 'cloud-off-outline'} size={20} color="surface" />
-          <AppText variant="caption" color="surface" style={styles.message}>
+          <AppText
+            variant="caption"
+            color="surface"
+            maxFontSizeMultiplier={1.4}
+            style={styles.message}
+          >
             {message}
           </AppText>
           {delayedCount + refusedCount > 0 && <Icon name="chevron-right" color="surface" />}

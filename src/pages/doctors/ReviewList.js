@@ -24,9 +24,6 @@ import { Row } from '../../widgets/Row.js';
 import { SectionHeader } from '../../widgets/SectionHeader.js';
 import { Skeleton } from '../../widgets/Skeleton.js';
 
-/** A review is in its writer's language. The Bengali font also has Latin letters. */
-const getFontLanguage = text => (/[\u0904-\u0939]/.test(text) ? 'hi' : 'bn');
-
 const ReviewCard = memo(({ review, onReport }) => {
   const { t } = useTranslation('doctors');
   const { formatDay } = useFormatters();
@@ -48,9 +45,7 @@ const ReviewCard = memo(({ review, onReport }) => {
           />
         </Row>
       </Row>
-      {review.text !== '' && (
-        <AppText language={getFontLanguage(review.text)}>{review.text}</AppText>
-      )}
+      {review.text !== '' && <AppText>{review.text}</AppText>}
     </Card>
   );
 });
