@@ -1,12 +1,21 @@
 import { dispatchAction } from '../preview/openPreview.js';
 
+/** Stops the server's updates, without the status bar that a lost connection brings. */
+export const freezeReplica = async page => {
+  await page.evaluate(() => window.kushal.disableFirestore());
+  await page.waitForFunction(
+    () => window.kushal.store.getState().runtime.isServerConnected === false
+  );
+  await dispatchAction(page, 'runtime/serverConnectionChanged', true);
+};
+
 /** Returns a step that leaves the page like a new phone, which has not received `collectionName`. */
 const clearReplica = collectionName => async page => {
   await page.waitForFunction(
     name => window.kushal.store.getState().replica.receivedAt[name],
     collectionName
   );
-  await page.evaluate(() => window.kushal.disableFirestore());
+  await freezeReplica(page);
   await dispatchAction(page, 'replica/documentsReceived', {
     collectionName,
     documents: [],

@@ -1,5 +1,8 @@
 const BODY_FAMILIES = { en: 'HindSiliguri', bn: 'HindSiliguri', hi: 'Hind' };
 
+const MAX_FONT_SCALE = 2;
+const MAX_SCALED_FONT_SIZE = 34;
+
 const VARIANTS = {
   title: { fontSize: 24, isHeading: true },
   heading: { fontSize: 20, isHeading: true },
@@ -36,5 +39,9 @@ export const getTextStyle = (variant, language) => {
     lineHeight: Math.round(fontSize * (isLatin ? 1.4 : 1.55)),
   };
 };
+
+/** Body text doubles with the system's setting. Large text stops sooner, so that a word fits a line. */
+export const getMaxFontScale = variant =>
+  Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / VARIANTS[variant].fontSize);
 
 export const isHeadingVariant = variant => Boolean(VARIANTS[variant].isHeading);

@@ -2,7 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 
 import { COLORS } from '../styles/tokens.js';
-import { getFontLanguage, getTextStyle, isHeadingVariant } from '../styles/typography.js';
+import {
+  getFontLanguage,
+  getMaxFontScale,
+  getTextStyle,
+  isHeadingVariant,
+} from '../styles/typography.js';
 
 /**
  * All text in the app. `variant` names a style in typography.js and `color` a key of COLORS.
@@ -23,7 +28,7 @@ export const AppText = ({
   return (
     <Text
       role={isHeadingVariant(variant) ? 'heading' : undefined}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[textStyle, { color: COLORS[color], textAlign: align, flexShrink: 1 }, style]}
       {...props}
     >

@@ -1,7 +1,7 @@
 import { getKolkataDate, getKolkataInstant } from '@kushal/domain/common/time.js';
 
 import { dispatchAction } from '../../preview/openPreview.js';
-import { listReplicaScenarios } from '../replicaScenarios.js';
+import { freezeReplica, listReplicaScenarios } from '../replicaScenarios.js';
 import { pressFirstButtons } from '../scenarioSteps.js';
 
 const TELVORA_PARAMS = { reminderId: 'sample-reminder-telvora' };
@@ -21,7 +21,7 @@ const setReplica = (page, collectionName, documents) =>
 
 const disconnectReplica = async page => {
   await waitForReplica(page);
-  await page.evaluate(() => window.kushal.disableFirestore());
+  await freezeReplica(page);
 };
 
 /** Shows the same morning at any hour: 08:00 is taken and 09:30 is due. Nothing reaches the server. */

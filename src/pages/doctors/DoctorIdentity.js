@@ -16,7 +16,7 @@ export const DoctorIdentity = ({ name, specialization, detail, isLarge, children
     <Row gap="md">
       <Avatar name={name ?? t('formerDoctor')} size={isLarge ? 72 : 52} />
       <Column fill>
-        <AppText variant={isLarge ? 'heading' : 'subheading'}>
+        <AppText variant={isLarge ? 'heading' : 'subheading'} maxFontSizeMultiplier={1.5}>
           {name ? t('doctorName', { name }) : t('formerDoctor')}
         </AppText>
         <AppText variant="caption" color="secondaryText">

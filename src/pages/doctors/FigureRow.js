@@ -20,11 +20,11 @@ export const FigureRow = ({ figures, style }) => (
       >
         <Row gap="xs">
           {icon && <Icon name={icon} size={18} color="star" />}
-          <AppText variant="emphasis" color={color} align="center">
+          <AppText variant="emphasis" color={color} align="center" maxFontSizeMultiplier={1.4}>
             {value}
           </AppText>
         </Row>
-        <AppText variant="caption" color="secondaryText" align="center">
+        <AppText variant="caption" color="secondaryText" align="center" maxFontSizeMultiplier={1.2}>
           {label}
         </AppText>
       </Column>
