@@ -56,6 +56,7 @@ export const doctorsScenarios = [
   { ...application, state: 'pending', setUp: signInAs('sample-applicant-pending', 'patient') },
   { ...application, state: 'rejected', setUp: signInAsRejectedApplicant },
   { ...application, state: 'suspended', setUp: signInAs('sample-doctor-suspended', 'patient') },
+  ...listQueryScenarios({ ...applicationForm, login: 'doctor' }),
   { ...applicationForm, state: 'empty', login: 'newPatient' },
   { ...applicationForm, state: 'invalid', login: 'newPatient', prepare: pressButtons('Continue') },
   {
@@ -65,7 +66,7 @@ export const doctorsScenarios = [
     prepare: pressButtons('Continue'),
   },
   { ...applicationForm, state: 'certificate', login: 'doctor', prepare: pressButtons('Continue') },
-  { route: 'ClinicForm', state: 'filled', login: 'doctor' },
+  ...listQueryScenarios({ route: 'ClinicForm', login: 'doctor' }),
   { route: 'ClinicForm', state: 'map', login: 'doctor', prepare: scrollToEnd },
   ...listQueryScenarios({
     route: 'Slots',
@@ -74,8 +75,23 @@ export const doctorsScenarios = [
   }),
   { route: 'Slots', state: 'settings', setUp: signInAsPaediatrician, prepare: scrollToEnd },
   { route: 'SessionForm', state: 'empty', setUp: signInAsPaediatrician },
+  {
+    route: 'Slots',
+    page: 'SessionForm',
+    state: 'filled',
+    login: 'doctor',
+    prepare: pressButtons(/10:00 am/),
+  },
+  { route: 'SessionForm', state: 'offline', login: 'doctor' },
   { route: 'SessionForm', state: 'invalid', login: 'doctor', prepare: pressButtons('Mon', 'Save') },
   { route: 'LeaveForm', state: 'empty', login: 'doctor' },
+  { route: 'LeaveForm', state: 'offline', login: 'doctor' },
+  {
+    route: 'LeaveForm',
+    state: 'filled',
+    login: 'doctor',
+    prepare: page => page.getByRole('switch').click(),
+  },
   {
     route: 'LeaveForm',
     state: 'affected',

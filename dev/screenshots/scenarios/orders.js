@@ -125,5 +125,14 @@ export const ordersScenarios = [
   buildOperatorScenario('review', 'matching', pressButtons('Match payment')),
   buildOperatorScenario('dispatched', 'dispatched'),
   { ...packing, state: 'empty' },
+  { ...packing, state: 'offline' },
+  {
+    ...packing,
+    state: 'filled',
+    prepare: async page => {
+      await page.getByLabel('Batch number').first().fill('HL2291');
+      await page.getByLabel('Expiry (MMYY)').first().fill('1230');
+    },
+  },
   { ...packing, state: 'invalid', prepare: pressButtons('Mark packed') },
 ];

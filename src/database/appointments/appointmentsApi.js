@@ -19,7 +19,7 @@ const UPCOMING_LIMIT = 2 * MAX_UPCOMING_APPOINTMENTS;
 const DAY_LIMIT = 2 * MAX_SLOTS_PER_DAY;
 
 /** The earliest are listed first, so answering them brings up the rest. */
-const TASK_LIMIT = 20;
+export const TASK_LIMIT = 20;
 
 const queryDoctorAppointments = ({ firestore, userId }, ...constraints) =>
   query(collection(firestore, 'appointments'), where('doctorId', '==', userId), ...constraints);

@@ -1,5 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { abuseReportsApi } from '../../database/chat/abuseReportsApi.js';
+import { labRequestsApi } from '../../database/diagnostics/labRequestsApi.js';
+import { usePagedLiveQuery } from '../../hooks/usePagedLiveQuery.js';
 import { ACCOUNT_ROUTES } from '../../routes/account.js';
 import { CHAT_ROUTES } from '../../routes/chat.js';
 import { DIAGNOSTIC_ROUTES } from '../../routes/diagnostics.js';
@@ -13,11 +16,6 @@ import { LinkList } from './LinkList.js';
 import { RoleSwitchButton } from './RoleSwitchButton.js';
 import { SignOutButton } from './SignOutButton.js';
 
-const QUEUE_LINKS = [
-  { routeName: DIAGNOSTIC_ROUTES.LAB_REQUEST_QUEUE, icon: 'flask-outline' },
-  { routeName: CHAT_ROUTES.ABUSE_REPORTS, icon: 'flag-outline' },
-];
-
 const SETUP_LINKS = [
   { routeName: ACCOUNT_ROUTES.SERVICE_AREAS, icon: 'map-marker-radius-outline' },
   { routeName: INVENTORY_ROUTES.PRICE_LIST_IMPORT, icon: 'file-table-outline' },
@@ -29,13 +27,33 @@ const SETUP_LINKS = [
 
 const RECORD_LINKS = [{ routeName: ACCOUNT_ROUTES.AUDIT_EVENTS, icon: 'history' }];
 
+/** Each count comes from the first page of its queue, whose listener the queue's page shares. */
+const QueueLinks = () => {
+  const { currentData: labRequests } = usePagedLiveQuery(
+    labRequestsApi.endpoints.watchLabRequestQueue,
+    { status: 'requested' }
+  );
+  const { currentData: reports } = usePagedLiveQuery(
+    abuseReportsApi.endpoints.watchOpenAbuseReports
+  );
+  const links = [
+    {
+      routeName: DIAGNOSTIC_ROUTES.LAB_REQUEST_QUEUE,
+      icon: 'flask-outline',
+      count: labRequests?.length,
+    },
+    { routeName: CHAT_ROUTES.ABUSE_REPORTS, icon: 'flag-outline', count: reports?.length },
+  ];
+  return <LinkList links={links} />;
+};
+
 export const OperatorMorePage = () => {
   const { t } = useTranslation('account');
 
   return (
     <Page title={t('tabs.OperatorMore')}>
       <SectionHeader title={t('more.queues')} />
-      <LinkList links={QUEUE_LINKS} />
+      <QueueLinks />
       <SectionHeader title={t('more.setup')} />
       <LinkList links={SETUP_LINKS} />
       <LinkList links={RECORD_LINKS}>

@@ -5,6 +5,7 @@ import { canJoinVideoVisit } from '@kushal/domain/video/room.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useWatchAppointmentQuery } from '../../database/appointments/appointmentsApi.js';
 import { useLinks } from '../../hooks/useLinks.js';
@@ -12,10 +13,13 @@ import { useNow } from '../../hooks/useNow.js';
 import { CHAT_ROUTES } from '../../routes/chat.js';
 import { PRESCRIPTION_ROUTES } from '../../routes/prescriptions.js';
 import { RECORD_ROUTES } from '../../routes/records.js';
+import { SPACING } from '../../styles/tokens.js';
 import { formatPhoneNumber } from '../../utilities/formatPhoneNumber.js';
+import { AppText } from '../../widgets/AppText.js';
 import { Avatar } from '../../widgets/Avatar.js';
 import { Button } from '../../widgets/Button.js';
 import { Card } from '../../widgets/Card.js';
+import { Column } from '../../widgets/Column.js';
 import { ConfirmSheet } from '../../widgets/ConfirmSheet.js';
 import { ListRow } from '../../widgets/ListRow.js';
 import { Page } from '../../widgets/Page.js';
@@ -23,7 +27,7 @@ import { QueryView } from '../../widgets/QueryView.js';
 import { ReasonSheet } from '../../widgets/ReasonSheet.js';
 import { Row } from '../../widgets/Row.js';
 import { Skeleton } from '../../widgets/Skeleton.js';
-import { joinDetails } from '../doctors/joinDetails.js';
+import { Tag } from '../../widgets/Tag.js';
 import { formatPatient } from './formatPatient.js';
 import { JoinVideoButton } from './JoinVideoButton.js';
 import { RequestActions } from './RequestActions.js';
@@ -37,15 +41,17 @@ const PatientCard = ({ appointment }) => {
 
   return (
     <Card isList>
-      <ListRow
-        leading={<Avatar name={patient?.name ?? t('formerPatient')} size={52} />}
-        title={formatPatient(appointment, t)}
-        subtitle={joinDetails(
-          patient?.sex && t(`sexes.${patient.sex}`),
-          emergency && t('emergency.tag')
-        )}
-        trailing={<StatusTag status={status} />}
-      />
+      <Row gap="md" style={styles.identity}>
+        <Avatar name={patient?.name ?? t('formerPatient')} size={52} />
+        <Column fill gap="xs">
+          <AppText variant="subheading">{formatPatient(appointment, t)}</AppText>
+          <Row wrap>
+            <StatusTag status={status} />
+            {emergency && <Tag tone="error" label={t('emergency.tag')} />}
+            {patient?.sex && <Tag tone="neutral" label={t(`sexes.${patient.sex}`)} />}
+          </Row>
+        </Column>
+      </Row>
       <TimeRow appointment={appointment} />
       {reason !== '' && (
         <ListRow icon="text-box-outline" overline={t('booking.reason')} title={reason} />
@@ -66,6 +72,12 @@ const PatientActions = ({ appointment }) => {
   const navigation = useNavigation();
   const { dialNumber } = useLinks();
   const { id: appointmentId, doctorId, userId: patientUserId, patientPhone, status } = appointment;
+  const chatParams = {
+    doctorId,
+    patientUserId,
+    appointmentId,
+    patientName: appointment.patient.name,
+  };
   const isAccepted = ['confirmed', 'completed'].includes(status);
 
   return (
@@ -87,7 +99,7 @@ const PatientActions = ({ appointment }) => {
       <ListRow
         icon="chat-outline"
         title={t('chat')}
-        onPress={() => navigation.navigate(CHAT_ROUTES.CHAT, { doctorId, patientUserId })}
+        onPress={() => navigation.navigate(CHAT_ROUTES.CHAT, chatParams)}
       />
       {isAccepted && patientPhone && (
         <ListRow
@@ -170,10 +182,12 @@ export const DoctorAppointmentPage = ({ route }) => {
   const appointmentQuery = useWatchAppointmentQuery(route.params.appointmentId);
   const appointment = appointmentQuery.currentData;
   const transitions = appointment ? listDoctorTransitions(appointment, now) : [];
+  const canJoin = Boolean(appointment) && canJoinVideoVisit(appointment, now);
 
   const footer =
     (transitions.includes('declined') && <RequestActions appointment={appointment} now={now} />) ||
-    (transitions.includes('completed') && <VisitActions appointment={appointment} now={now} />);
+    (transitions.includes('completed') && <VisitActions appointment={appointment} now={now} />) ||
+    (canJoin && <JoinVideoButton appointment={appointment} now={now} />);
 
   return (
     <Page title={t('detail.title')} footer={footer}>
@@ -191,3 +205,7 @@ export const DoctorAppointmentPage = ({ route }) => {
     </Page>
   );
 };
+
+const styles = StyleSheet.create({
+  identity: { paddingVertical: SPACING.md },
+});

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import {
+  TASK_LIMIT,
   useWatchDoctorDayQuery,
   useWatchDoctorRequestsQuery,
   useWatchUnclosedAppointmentsQuery,
@@ -31,6 +32,9 @@ import { ScheduleRow } from './ScheduleRow.js';
 
 const SCHEDULED_STATUSES = ['confirmed', 'completed', 'no_show'];
 
+/** Further requests are collapsed, so that they do not push the schedule off the screen. */
+const COLLAPSED_REQUEST_COUNT = 2;
+
 const listScheduled = appointments =>
   appointments.filter(({ status }) => SCHEDULED_STATUSES.includes(status));
 
@@ -42,6 +46,46 @@ const ScheduleCard = ({ appointments, ...rowProps }) => (
   </Card>
 );
 
+/** Patients still to be seen come first, so that the next one is at the top all day. */
+const DaySchedule = ({ appointments, ...rowProps }) => {
+  const { t } = useTranslation('appointments');
+  const waitingAppointments = appointments.filter(({ status }) => status === 'confirmed');
+  const closedAppointments = appointments.filter(({ status }) => status !== 'confirmed');
+
+  return (
+    <>
+      {waitingAppointments.length > 0 && (
+        <ScheduleCard appointments={waitingAppointments} {...rowProps} />
+      )}
+      {closedAppointments.length > 0 && (
+        <>
+          <SectionHeader title={t('dashboard.closed')} />
+          <ScheduleCard appointments={closedAppointments} {...rowProps} />
+        </>
+      )}
+    </>
+  );
+};
+
+const RequestList = ({ requests, ...cardProps }) => {
+  const { t } = useTranslation('appointments');
+  const [isExpanded, setIsExpanded] = useState(false);
+  const shownRequests = isExpanded ? requests : requests.slice(0, COLLAPSED_REQUEST_COUNT);
+
+  return (
+    <>
+      <SectionHeader
+        title={t('dashboard.requests')}
+        actionLabel={t('actions.seeAll')}
+        onAction={shownRequests.length < requests.length ? () => setIsExpanded(true) : undefined}
+      />
+      {shownRequests.map(appointment => (
+        <RequestCard key={appointment.id} appointment={appointment} {...cardProps} />
+      ))}
+    </>
+  );
+};
+
 const DayFigures = ({ appointments, requestCount }) => {
   const { t } = useTranslation('appointments');
   const seenCount = appointments.filter(({ status }) => status === 'completed').length;
@@ -49,7 +93,7 @@ const DayFigures = ({ appointments, requestCount }) => {
     { value: listScheduled(appointments).length, label: t('dashboard.booked') },
     { value: seenCount, label: t('dashboard.seen') },
     {
-      value: requestCount,
+      value: requestCount < TASK_LIMIT ? requestCount : `${TASK_LIMIT}+`,
       label: t('dashboard.toConfirm'),
       color: requestCount ? 'primary' : 'text',
     },
@@ -79,7 +123,7 @@ export const DoctorDashboardPage = ({ navigation }) => {
 
   const renderSchedule = appointments =>
     listScheduled(appointments).length > 0 ? (
-      <ScheduleCard appointments={listScheduled(appointments)} {...rowProps} />
+      <DaySchedule appointments={listScheduled(appointments)} {...rowProps} />
     ) : (
       <EmptyState
         pictogram="calendar"
@@ -100,10 +144,7 @@ export const DoctorDashboardPage = ({ navigation }) => {
           <OnCallSwitch doctor={doctor} />
         </Card>
       )}
-      {requests.length > 0 && <SectionHeader title={t('dashboard.requests')} />}
-      {requests.map(appointment => (
-        <RequestCard key={appointment.id} appointment={appointment} {...rowProps} />
-      ))}
+      {requests.length > 0 && <RequestList requests={requests} {...rowProps} />}
       {!dayQuery.error && (
         <ErrorNotice error={requestsQuery.error}>
           <Button variant="outlined" label={t('actions.retry')} onPress={requestsQuery.refetch} />

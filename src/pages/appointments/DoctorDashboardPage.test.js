@@ -1,4 +1,4 @@
-import { DAY_MS } from '@kushal/domain/common/time.js';
+import { DAY_MS, MINUTE_MS } from '@kushal/domain/common/time.js';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createClinicFixtures } from '../../../tests/support/createClinicFixtures.js';
@@ -39,6 +39,29 @@ test('completes a visit that was left open on an earlier day', async () => {
   await pressControl('Complete');
 
   await waitForAppointment(appointment, { status: 'completed' });
+});
+
+test('shows two requests until the doctor asks for all', async () => {
+  for (const time of ['10:00', '10:20', '10:40']) {
+    const start = clinic.getSlotStart(time);
+    await clinic.createAppointment(patient, doctor, { status: 'requested', start });
+  }
+  await renderApp({ user: doctor });
+  expect(await screen.findAllByRole('button', { name: 'Confirm' })).toHaveLength(2);
+
+  await pressControl('See all');
+
+  expect(screen.getAllByRole('button', { name: 'Confirm' })).toHaveLength(3);
+});
+
+test('offers the video room before the visit starts', async () => {
+  const start = Date.now() + 10 * MINUTE_MS;
+  const { id } = await clinic.createAppointment(patient, doctor, { mode: 'video', start });
+  const { openRoute } = await renderApp({ user: doctor });
+
+  await openRoute(APPOINTMENT_ROUTES.DOCTOR_APPOINTMENT, { appointmentId: id });
+
+  expect(await screen.findByRole('button', { name: 'Join video' })).toBeOnTheScreen();
 });
 
 test('cancels a confirmed appointment only with a reason', async () => {

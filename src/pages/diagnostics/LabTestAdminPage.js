@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DIAGNOSTIC_ROUTES } from '../../routes/diagnostics.js';
+import { FACILITY_ROUTES } from '../../routes/facilities.js';
 import { Page } from '../../widgets/Page.js';
 import { SearchField } from '../../widgets/SearchField.js';
 import { OperatorFacilityList } from '../facilities/OperatorFacilityList.js';
 
-export const LabTestAdminPage = () => {
+export const LabTestAdminPage = ({ navigation }) => {
   const { t } = useTranslation('diagnostics');
   const [searchText, setSearchText] = useState('');
 
@@ -26,6 +27,7 @@ export const LabTestAdminPage = () => {
         type="lab"
         searchText={searchText}
         routeName={DIAGNOSTIC_ROUTES.LAB_PRICE_LIST}
+        onAdd={() => navigation.navigate(FACILITY_ROUTES.FACILITY_FORM, { type: 'lab' })}
       />
     </Page>
   );

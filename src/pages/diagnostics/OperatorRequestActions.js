@@ -42,7 +42,7 @@ export const OperatorRequestActions = ({ request }) => {
       {canComplete && (
         <Button icon="check" label={t('queue.complete')} onPress={() => setOpenSheet('complete')} />
       )}
-      <Row align="stretch">
+      <Row wrap align="stretch">
         <Button
           fill
           variant="outlined"

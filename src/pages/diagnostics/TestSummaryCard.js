@@ -23,7 +23,7 @@ export const TestSummaryCard = ({ name, labName, pricePaise }) => {
         </Column>
       </Row>
       <Divider />
-      <Row justify="space-between">
+      <Row wrap justify="space-between">
         <AppText color="secondaryText">{t('payAtLab')}</AppText>
         <AppText variant="emphasis">{formatPaise(pricePaise)}</AppText>
       </Row>

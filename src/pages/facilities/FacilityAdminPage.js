@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FACILITY_ROUTES } from '../../routes/facilities.js';
+import { Button } from '../../widgets/Button.js';
 import { FilterChips } from '../../widgets/FilterChips.js';
 import { IconButton } from '../../widgets/IconButton.js';
 import { Page } from '../../widgets/Page.js';
@@ -19,19 +20,18 @@ export const FacilityAdminPage = ({ navigation }) => {
       title={t('admin.title')}
       isScrollable={false}
       actions={
-        <>
-          <IconButton
-            icon="file-upload-outline"
-            label={t('import.title')}
-            onPress={() => navigation.navigate(FACILITY_ROUTES.FACILITY_IMPORT)}
-          />
-          <IconButton
-            icon="plus"
-            color="primary"
-            label={t('admin.add')}
-            onPress={() => navigation.navigate(FACILITY_ROUTES.FACILITY_FORM, { type })}
-          />
-        </>
+        <IconButton
+          icon="file-upload-outline"
+          label={t('import.title')}
+          onPress={() => navigation.navigate(FACILITY_ROUTES.FACILITY_IMPORT)}
+        />
+      }
+      footer={
+        <Button
+          icon="plus"
+          label={t('admin.add')}
+          onPress={() => navigation.navigate(FACILITY_ROUTES.FACILITY_FORM, { type })}
+        />
       }
       toolbar={
         <>

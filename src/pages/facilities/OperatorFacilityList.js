@@ -1,20 +1,20 @@
 import { buildNameKey } from '@kushal/domain/facilities/buildNameKey.js';
-import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { facilitiesApi } from '../../database/facilities/facilitiesApi.js';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue.js';
 import { usePagedLiveQuery } from '../../hooks/usePagedLiveQuery.js';
-import { FACILITY_ROUTES } from '../../routes/facilities.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
 import { PagedList } from '../../widgets/PagedList.js';
 import { OperatorFacilityRow } from './OperatorFacilityRow.js';
 
-/** Facilities of `type` (null for all) whose name starts with `searchText`, in name order. */
-export const OperatorFacilityList = ({ type, searchText, routeName }) => {
+/**
+ * Facilities of `type` (null for all) whose name starts with `searchText`, in name order. The empty
+ * state offers `onAdd`, when given.
+ */
+export const OperatorFacilityList = ({ type, searchText, routeName, onAdd }) => {
   const { t } = useTranslation('facilities');
-  const navigation = useNavigation();
   const namePrefix = useDebouncedValue(buildNameKey(searchText));
   const facilitiesQuery = usePagedLiveQuery(facilitiesApi.endpoints.watchFacilities, {
     type,
@@ -36,7 +36,7 @@ export const OperatorFacilityList = ({ type, searchText, routeName }) => {
           message={t(namePrefix ? 'admin.searchHint' : 'admin.emptyMessage')}
           actionLabel={t('admin.add')}
           actionIcon="plus"
-          onAction={() => navigation.navigate(FACILITY_ROUTES.FACILITY_FORM, { type })}
+          onAction={onAdd}
         />
       }
     />

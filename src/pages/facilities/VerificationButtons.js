@@ -20,7 +20,7 @@ export const VerificationButtons = ({ facility: { id, name, verification }, isCo
     }).unwrap();
 
   return (
-    <Row align="stretch">
+    <Row wrap align="stretch">
       {verification !== 'rejected' && (
         <Button
           fill

@@ -24,7 +24,7 @@ export const ConfirmationFooter = ({ products, selectedIds, onSelect }) => {
   };
 
   return (
-    <Row align="stretch">
+    <Row wrap align="stretch">
       <Button
         fill
         variant="outlined"

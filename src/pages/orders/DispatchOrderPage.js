@@ -1,4 +1,9 @@
-import { getAdvanceBlocker, getNextStatus, isOpen } from '@kushal/domain/orders/orderState.js';
+import {
+  canReviewPrescription,
+  getAdvanceBlocker,
+  getNextStatus,
+  isOpen,
+} from '@kushal/domain/orders/orderState.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,11 +20,12 @@ import { formatOrderTitle } from './describeOrder.js';
 import { CustomerCard } from './dispatch/CustomerCard.js';
 import { OrderActionSheet } from './dispatch/OrderActionSheet.js';
 import { PaymentSection } from './dispatch/PaymentSection.js';
+import { PrescriptionDecision } from './dispatch/PrescriptionDecision.js';
 import { PrescriptionSection } from './dispatch/PrescriptionSection.js';
 import { OrderItemsCard } from './OrderItemsCard.js';
 import { OrderTimeline } from './OrderTimeline.js';
 
-/** The step to the next status, or the reason why it is not yet due. */
+/** The prescription's review, then the step to the next status or the reason that blocks it. */
 const AdvanceFooter = ({ order, onAsk }) => {
   const { t } = useTranslation('orders');
   const navigation = useNavigation();
@@ -33,6 +39,7 @@ const AdvanceFooter = ({ order, onAsk }) => {
     return actOnOrder({ name: 'advanceOrder', order, values: { batches: [] } }).unwrap();
   };
 
+  if (canReviewPrescription(order)) return <PrescriptionDecision order={order} onAsk={onAsk} />;
   if (blocker)
     return (
       <AppText variant="caption" color="secondaryText" align="center">
@@ -68,7 +75,7 @@ export const DispatchOrderPage = ({
             <CustomerCard order={order} />
             <SectionHeader title={t('dispatch.pickList')} />
             <OrderItemsCard items={order.items} />
-            {order.prescription && <PrescriptionSection order={order} onAsk={askAction} />}
+            {order.prescription && <PrescriptionSection order={order} />}
             <PaymentSection order={order} onAsk={askAction} />
             <OrderTimeline order={order} />
             {order.status === 'out_for_delivery' && (

@@ -4,10 +4,12 @@ import { calculateLineTotal } from '@kushal/domain/orders/pricing.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { SPACING } from '../../styles/tokens.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Card } from '../../widgets/Card.js';
-import { ListRow } from '../../widgets/ListRow.js';
+import { Column } from '../../widgets/Column.js';
 import { ProductPictogram } from '../../widgets/ProductPictogram.js';
+import { Row } from '../../widgets/Row.js';
 
 const OrderItemRow = ({ item }) => {
   const { t } = useTranslation('orders');
@@ -18,16 +20,20 @@ const OrderItemRow = ({ item }) => {
   ];
 
   return (
-    <ListRow
-      leading={<ProductPictogram product={item} size={44} />}
-      title={t('order.itemTitle', { name, qty })}
-      subtitle={details.filter(Boolean).join('\n')}
-      trailing={
-        <AppText variant="strong" style={styles.amount}>
-          {formatPaise(calculateLineTotal(item))}
-        </AppText>
-      }
-    />
+    <Row gap="md" style={styles.row}>
+      <ProductPictogram product={item} size={44} />
+      <Column fill>
+        <Row wrap justify="space-between" style={styles.heading}>
+          <AppText variant="strong">{t('order.itemTitle', { name, qty })}</AppText>
+          <AppText variant="strong">{formatPaise(calculateLineTotal(item))}</AppText>
+        </Row>
+        {details.filter(Boolean).map(detail => (
+          <AppText key={detail} variant="caption" color="secondaryText">
+            {detail}
+          </AppText>
+        ))}
+      </Column>
+    </Row>
   );
 };
 
@@ -39,4 +45,7 @@ export const OrderItemsCard = ({ items }) => (
   </Card>
 );
 
-const styles = StyleSheet.create({ amount: { flexShrink: 0 } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACING.md },
+  heading: { rowGap: 0 },
+});

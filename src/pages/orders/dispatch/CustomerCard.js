@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useLinks } from '../../../hooks/useLinks.js';
+import { formatPhoneNumber } from '../../../utilities/formatPhoneNumber.js';
 import { AppText } from '../../../widgets/AppText.js';
 import { Button } from '../../../widgets/Button.js';
 import { Card } from '../../../widgets/Card.js';
@@ -26,7 +27,7 @@ export const CustomerCard = ({ order }) => {
         isCompact
         variant="outlined"
         icon="phone"
-        label={t('dispatch.call', { phone: address.phone })}
+        label={t('dispatch.call', { phone: formatPhoneNumber(address.phone) })}
         onPress={() => dialNumber(address.phone)}
       />
     </Card>

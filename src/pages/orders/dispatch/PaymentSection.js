@@ -20,7 +20,7 @@ export const PaymentSection = ({ order, onAsk }) => {
         <PaymentRow order={order} />
       </Card>
       {paymentStatus === 'submitted' && (
-        <Row align="stretch">
+        <Row wrap align="stretch">
           <Button
             fill
             variant="outlined"
