@@ -55,6 +55,24 @@ const NATIVE_LIBRARIES = [
   'react-native-webrtc',
 ];
 
+const RESTRICTED_STATEMENTS = ['ForInStatement', 'LabeledStatement', 'WithStatement'];
+
+const TEXT_PROP = '/^(subtitle|overline|note|hint)$|(label|title|message|placeholder)$/i';
+
+/** Selects each string with a letter in it that a user would read. */
+const LITERAL_TEXT_SELECTOR = [
+  `JSXAttribute[name.name=${TEXT_PROP}]`,
+  `JSXAttribute[name.name=${TEXT_PROP}] > JSXExpressionContainer`,
+  `Property[key.name=${TEXT_PROP}]`,
+  'JSXElement > JSXExpressionContainer',
+]
+  .flatMap(parent => [parent, `${parent} > :matches(ConditionalExpression, LogicalExpression)`])
+  .flatMap(parent => [
+    `${parent} > Literal[value=type(string)][value=/[a-z]/i]`,
+    `${parent} > TemplateLiteral > TemplateElement[value.cooked=/[a-z]/i]`,
+  ])
+  .join();
+
 const TEST_FILES = ['**/*.test.js', 'tests/**'];
 
 export default [
@@ -77,7 +95,7 @@ export default [
     rules: {
       // Writes, retries and imports run in sequence on purpose, and Hermes supports for...of.
       'no-await-in-loop': 'off',
-      'no-restricted-syntax': ['error', 'ForInStatement', 'LabeledStatement', 'WithStatement'],
+      'no-restricted-syntax': ['error', ...RESTRICTED_STATEMENTS],
       // Redux Toolkit reducers assign to an Immer draft.
       'no-param-reassign': [
         'error',
@@ -126,7 +144,14 @@ export default [
   {
     files: ['src/pages/**', 'src/widgets/**'],
     ignores: TEST_FILES,
-    rules: { 'react/jsx-no-literals': 'error' },
+    rules: {
+      'react/jsx-no-literals': 'error',
+      'no-restricted-syntax': [
+        'error',
+        ...RESTRICTED_STATEMENTS,
+        { selector: LITERAL_TEXT_SELECTOR, message: 'Get user-visible text from t().' },
+      ],
+    },
   },
   {
     files: ['dev/**', 'scripts/**', 'benchmarks/**', '*.config.{js,cjs}', ...TEST_FILES],

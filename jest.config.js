@@ -62,6 +62,12 @@ export default {
         '<rootDir>/tests/{acceptance,contracts,faults}/**/*.test.js',
       ],
     },
+    ...['android', 'ios'].map(platform => ({
+      ...app,
+      displayName: platform,
+      haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+      testMatch: ['<rootDir>/tests/screens/**/*.test.js'],
+    })),
     { ...server, displayName: 'browser', testMatch: ['<rootDir>/tests/browser/**/*.test.js'] },
     { ...app, displayName: 'system', testMatch: ['<rootDir>/tests/system/**/*.test.js'] },
     { ...app, displayName: 'soak', testMatch: ['<rootDir>/tests/faults/*.soak.js'] },
