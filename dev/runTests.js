@@ -40,6 +40,8 @@ await runWithBackend({ ports }, async ({ services, addCleanup }) => {
   if (jestArguments.length > 0) return runJest(jestArguments, addCleanup);
 
   const exitCodes = [await runJest(['--selectProjects', 'server', 'app'], addCleanup)];
+  // Screen tests sign in as the sample users and change their cart and unread counts.
+  exitCodes.push(await runJest(['--selectProjects', 'android', 'ios'], addCleanup));
   // System tests replace the shared database, so they run alone.
   exitCodes.push(await runJest(['--selectProjects', 'system', '--runInBand'], addCleanup));
   await clearDatabase(PROJECT_ID, ports);
