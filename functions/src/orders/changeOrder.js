@@ -22,14 +22,17 @@ const movePaymentReference = async (batch, { before, after }, firestore) => {
 
 /**
  * Applies `getChanges(order, now)` to an order, atomically with its effects on stock and payment
- * references and with the writes of `addWrites(batch, { before, after })`. Returns the new order.
+ * references and with the writes of `addWrites(batch, { before, after })`. Returns the new order,
+ * or null when `getChanges` returns null.
  */
 export const changeOrder = ({ orderId, getChanges, addWrites }, { firestore, clock }) =>
   commitWithRetry(firestore, async batch => {
     const snapshot = await requireSnapshot(firestore.doc(`orders/${orderId}`));
     const now = clock.now();
     const before = readSnapshot(snapshot);
-    const after = applyOrderChanges(before, getChanges(before, now), now);
+    const changes = getChanges(before, now);
+    if (!changes) return null;
+    const after = applyOrderChanges(before, changes, now);
 
     const { id, ...fields } = after;
     updateIfUnchanged(batch, snapshot, fields);

@@ -6,33 +6,39 @@ import { buildPatientActionSchema, utrFormSchema } from '@kushal/domain/orders/s
 import { changeOrder } from './changeOrder.js';
 import { notifyOrderChange } from './notifyOrderChange.js';
 
-/** Builds the callable that applies `transition` to one of the caller's orders. */
-const buildPatientAction = ({ transition, formSchema, notificationType }) => ({
+/**
+ * Builds the callable that applies `transition` to one of the caller's orders. It succeeds with no
+ * change when `isApplied(order, values)`, so that a retry after a lost response is not refused.
+ */
+const buildPatientAction = ({ transition, isApplied, formSchema, notificationType }) => ({
   access: 'account',
   schema: buildPatientActionSchema(formSchema?.properties),
   handle: async ({ caller, data: { orderId, ...values } }, services) => {
     const getChanges = (order, now) => {
       if (order.userId !== caller.id) throw new DomainError('not_found');
-      return transition(order, { ...values, now });
+      return isApplied(order, values) ? null : transition(order, { ...values, now });
     };
     const order = await changeOrder({ orderId, getChanges }, services);
-    await notifyOrderChange(order, notificationType, services);
-    return { revision: order.revision };
+    if (order) await notifyOrderChange(order, notificationType, services);
+    return {};
   },
 });
 
 export const patientActions = {
   cancelOrder: buildPatientAction({
     transition: cancelAsPatient,
+    isApplied: order => order.cancellation?.cause === 'patient',
     notificationType: 'order_cancelled_by_patient',
   }),
   submitOrderUtr: buildPatientAction({
     transition: submitUtr,
+    isApplied: (order, { utr }) => order.paymentRef === utr,
     formSchema: utrFormSchema,
     notificationType: 'order_utr_submitted',
   }),
   switchOrderToCash: buildPatientAction({
     transition: switchToCash,
+    isApplied: order => order.payMethod === 'cod',
     notificationType: 'order_switched_to_cash',
   }),
 };
