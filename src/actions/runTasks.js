@@ -6,7 +6,6 @@ import { selectIsOnline } from '../selectors/runtime.js';
 import { selectAuthenticatedUserId } from '../selectors/session.js';
 import { resetConnectionOnDemand } from '../sync/resetConnectionOnDemand.js';
 import { accountTasks } from './tasks/account.js';
-import { appointmentsTasks } from './tasks/appointments.js';
 import { facilitiesTasks } from './tasks/facilities.js';
 import { ordersTasks } from './tasks/orders.js';
 import { remindersTasks } from './tasks/reminders.js';
@@ -15,7 +14,7 @@ import { remindersTasks } from './tasks/reminders.js';
  * A task is a thunk creator whose thunk starts background work and returns a function that stops
  * it. `app` tasks run while the app is open, and `account` tasks while a user is authenticated.
  */
-const AREA_TASKS = [accountTasks, ordersTasks, appointmentsTasks, remindersTasks, facilitiesTasks];
+const AREA_TASKS = [accountTasks, ordersTasks, remindersTasks, facilitiesTasks];
 
 const startAll = tasks => dispatch => {
   const stopFunctions = tasks.map(task => dispatch(task()));

@@ -1,13 +1,11 @@
 import { WEEKDAYS } from '@kushal/domain/reminders/limits.js';
 
+import { joinDetails } from '../utilities/joinDetails.js';
 import { createFormatters } from './createFormatters.js';
-
-/** Joins the non-empty `parts` of one line of secondary text. */
-export const joinDetails = parts => parts.filter(Boolean).join(' · ');
 
 /** Returns "1 tablet · After food". */
 export const describeDose = ({ dose, foodTiming }, t) =>
-  joinDetails([dose, foodTiming !== 'any' && t(`reminders:foodTimings.${foodTiming}`)]);
+  joinDetails(dose, foodTiming !== 'any' && t(`reminders:foodTimings.${foodTiming}`));
 
 /** Returns "8:00 am, 8:00 pm". */
 export const describeTimes = ({ times }, t) =>

@@ -1,16 +1,17 @@
 import { REFILL_NOTICE_DAY_COUNT, SNOOZE_MINUTES } from '@kushal/domain/reminders/limits.js';
 
 import { createFormatters } from '../localization/createFormatters.js';
-import { describeDose, joinDetails } from '../localization/describeReminder.js';
+import { describeDose } from '../localization/describeReminder.js';
 import { getTranslator } from '../localization/i18n.js';
 import { APPOINTMENT_ROUTES } from '../routes/appointments.js';
 import { REMINDER_ROUTES } from '../routes/reminders.js';
+import { joinDetails } from '../utilities/joinDetails.js';
 
 const describeDoses = ({ profileId, time, reminderIds }, sources, t) => {
   const { name, relation } = sources.profilesById[profileId];
   const reminders = sources.reminders.filter(({ id }) => reminderIds.includes(id));
   const describeReminder = reminder =>
-    joinDetails([!sources.hidesMedicineNames && reminder.label, describeDose(reminder, t)]);
+    joinDetails(!sources.hidesMedicineNames && reminder.label, describeDose(reminder, t));
   // Several doses without their names cannot be told apart, so the body points to the list.
   const lines =
     sources.hidesMedicineNames && reminders.length > 1 ? [] : reminders.map(describeReminder);

@@ -1,14 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
 import { useErrorMessage } from '../hooks/useErrorMessage.js';
+import { Button } from './Button.js';
 import { Notice } from './Notice.js';
 
-/** The translated message of `error`, or nothing when there is no error. */
-export const ErrorNotice = ({ error, children }) => {
+/** The translated message of `error`, with a button for `onRetry`. Without an error it is empty. */
+export const ErrorNotice = ({ error, onRetry }) => {
+  const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   if (!error) return null;
 
   return (
     <Notice tone="error" message={getErrorMessage(error)}>
-      {children}
+      {onRetry && (
+        <Button variant="outlined" isCompact label={t('actions.retry')} onPress={onRetry} />
+      )}
     </Notice>
   );
 };

@@ -7,7 +7,6 @@ import { useGetFileUrlQuery } from '../database/records/recordsApi.js';
 import { COLORS, RADII, SPACING } from '../styles/tokens.js';
 import { getDataUriMime } from '../utilities/dataUri.js';
 import { AppText } from './AppText.js';
-import { Button } from './Button.js';
 import { Card } from './Card.js';
 import { Column } from './Column.js';
 import { ErrorNotice } from './ErrorNotice.js';
@@ -29,11 +28,7 @@ const FilePreview = ({ fileId, label, fileName }) => {
   const [isOpen, setIsOpen] = useState(false);
 
   if (error && !isFetching) {
-    return (
-      <ErrorNotice error={error}>
-        <Button variant="outlined" isCompact label={t('actions.retry')} onPress={refetch} />
-      </ErrorNotice>
-    );
+    return <ErrorNotice error={error} onRetry={refetch} />;
   }
   if (!uri) {
     return (

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useFormatters } from '../hooks/useFormatters.js';
 import { SPACING } from '../styles/tokens.js';
 import { formatDose } from '../utilities/formatDose.js';
+import { joinDetails } from '../utilities/joinDetails.js';
 import { AppText } from './AppText.js';
 import { Column } from './Column.js';
 import { Row } from './Row.js';
@@ -27,7 +28,7 @@ export const PrescriptionItem = ({ item }) => {
           {item.composition}
         </AppText>
       )}
-      <AppText>{directions.filter(Boolean).join(' · ')}</AppText>
+      <AppText>{joinDetails(...directions)}</AppText>
       <Row wrap gap="xs" style={styles.times}>
         {item.times.map(time => (
           <Tag key={time} icon="clock-outline" label={formatClockTime(time)} />

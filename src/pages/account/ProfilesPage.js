@@ -6,6 +6,7 @@ import { useNow } from '../../hooks/useNow.js';
 import { useReplicaQuery } from '../../hooks/useReplicaQuery.js';
 import { ACCOUNT_ROUTES } from '../../routes/account.js';
 import { selectProfiles } from '../../selectors/account.js';
+import { joinDetails } from '../../utilities/joinDetails.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Avatar } from '../../widgets/Avatar.js';
 import { Button } from '../../widgets/Button.js';
@@ -21,9 +22,10 @@ export const ProfilesPage = ({ navigation }) => {
   const openForm = profileId => navigation.navigate(ACCOUNT_ROUTES.PROFILE_FORM, { profileId });
 
   const describeProfile = ({ relation, dob }) =>
-    [t(`relations.${relation}`), dob && t('profile.age', { count: calculateAge(dob, now) })]
-      .filter(Boolean)
-      .join(' · ');
+    joinDetails(
+      t(`relations.${relation}`),
+      dob && t('profile.age', { count: calculateAge(dob, now) })
+    );
 
   return (
     <Page

@@ -9,13 +9,13 @@ import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { APPOINTMENT_ROUTES } from '../../routes/appointments.js';
 import { COLORS, RADII, SPACING } from '../../styles/tokens.js';
+import { joinDetails } from '../../utilities/joinDetails.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Card } from '../../widgets/Card.js';
 import { Column } from '../../widgets/Column.js';
 import { Icon } from '../../widgets/Icon.js';
 import { Row } from '../../widgets/Row.js';
 import { Tag } from '../../widgets/Tag.js';
-import { joinDetails } from '../doctors/joinDetails.js';
 import { StatusTag } from './StatusTag.js';
 
 const DateTile = ({ start }) => {

@@ -10,12 +10,15 @@ import {
   useWatchDoctorRequestsQuery,
   useWatchUnclosedAppointmentsQuery,
 } from '../../database/appointments/appointmentsApi.js';
+import { useLiveDoctor } from '../../hooks/useLiveDoctor.js';
 import { useNow } from '../../hooks/useNow.js';
 import { APPOINTMENT_ROUTES } from '../../routes/appointments.js';
 import { DOCTOR_ROUTES } from '../../routes/doctors.js';
 import { selectUserId } from '../../selectors/session.js';
-import { Button } from '../../widgets/Button.js';
 import { Card } from '../../widgets/Card.js';
+import { DayStrip } from '../../widgets/doctors/DayStrip.js';
+import { FigureRow } from '../../widgets/doctors/FigureRow.js';
+import { OnCallSwitch } from '../../widgets/doctors/OnCallSwitch.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
 import { ErrorNotice } from '../../widgets/ErrorNotice.js';
 import { InboxButton } from '../../widgets/InboxButton.js';
@@ -23,10 +26,6 @@ import { Page } from '../../widgets/Page.js';
 import { QueryView } from '../../widgets/QueryView.js';
 import { SectionHeader } from '../../widgets/SectionHeader.js';
 import { Skeleton } from '../../widgets/Skeleton.js';
-import { DayStrip } from '../doctors/DayStrip.js';
-import { FigureRow } from '../doctors/FigureRow.js';
-import { OnCallSwitch } from '../doctors/OnCallSwitch.js';
-import { useLiveDoctor } from '../doctors/useLiveDoctor.js';
 import { RequestCard } from './RequestCard.js';
 import { ScheduleRow } from './ScheduleRow.js';
 
@@ -146,9 +145,7 @@ export const DoctorDashboardPage = ({ navigation }) => {
       )}
       {requests.length > 0 && <RequestList requests={requests} {...rowProps} />}
       {!dayQuery.error && (
-        <ErrorNotice error={requestsQuery.error}>
-          <Button variant="outlined" label={t('actions.retry')} onPress={requestsQuery.refetch} />
-        </ErrorNotice>
+        <ErrorNotice error={requestsQuery.error} onRetry={requestsQuery.refetch} />
       )}
       <SectionHeader title={t('dashboard.schedule')} />
       <DayStrip today={today} selectedDate={date} onSelect={setChosenDate} />

@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { useDistanceText } from '../../hooks/useDistanceText.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useLinks } from '../../hooks/useLinks.js';
+import { joinDetails } from '../../utilities/joinDetails.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Button } from '../../widgets/Button.js';
 import { Card } from '../../widgets/Card.js';
 import { Column } from '../../widgets/Column.js';
+import { DoctorIdentity } from '../../widgets/doctors/DoctorIdentity.js';
 import { MODE_ICONS } from '../../widgets/doctors/modes.js';
 import { Row } from '../../widgets/Row.js';
 import { Tag } from '../../widgets/Tag.js';
-import { DoctorIdentity } from '../doctors/DoctorIdentity.js';
-import { joinDetails } from '../doctors/joinDetails.js';
 
 /** An on-call paediatrician with their first emergency `slot`. */
 export const OnCallDoctorCard = ({ doctor, slot, onBook }) => {

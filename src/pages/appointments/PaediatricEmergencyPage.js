@@ -16,7 +16,6 @@ import { APPOINTMENT_ROUTES } from '../../routes/appointments.js';
 import { selectProfiles } from '../../selectors/account.js';
 import { selectPosition } from '../../selectors/facilities.js';
 import { selectUserId } from '../../selectors/session.js';
-import { Button } from '../../widgets/Button.js';
 import { Chip } from '../../widgets/Chip.js';
 import { ChipRow } from '../../widgets/ChipRow.js';
 import { ErrorNotice } from '../../widgets/ErrorNotice.js';
@@ -106,9 +105,7 @@ export const PaediatricEmergencyPage = ({ navigation }) => {
       )}
       {status === 'loading' && <Skeleton count={1} leading="circle" hasFooter />}
       {/* A full-page error would push the hospitals off the screen. */}
-      <ErrorNotice error={error}>
-        <Button variant="outlined" label={t('actions.retry')} onPress={doctorsQuery.refetch} />
-      </ErrorNotice>
+      <ErrorNotice error={error} onRetry={doctorsQuery.refetch} />
       {status === 'ready' && offers.length === 0 && (
         <Notice
           tone="warning"

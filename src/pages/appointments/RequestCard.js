@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { SPACING } from '../../styles/tokens.js';
+import { joinDetails } from '../../utilities/joinDetails.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Avatar } from '../../widgets/Avatar.js';
 import { Card } from '../../widgets/Card.js';
 import { Column } from '../../widgets/Column.js';
 import { ListRow } from '../../widgets/ListRow.js';
-import { joinDetails } from '../doctors/joinDetails.js';
 import { formatPatient } from './formatPatient.js';
 import { RequestActions } from './RequestActions.js';
 

@@ -4,14 +4,14 @@ import {
   useRescheduleAppointmentMutation,
   useWatchAppointmentQuery,
 } from '../../database/appointments/appointmentsApi.js';
+import { useLiveDoctor } from '../../hooks/useLiveDoctor.js';
 import { useSlotSelection } from '../../hooks/useSlotSelection.js';
 import { Card } from '../../widgets/Card.js';
 import { SlotButton } from '../../widgets/doctors/SlotButton.js';
+import { SlotPicker } from '../../widgets/doctors/SlotPicker.js';
 import { Notice } from '../../widgets/Notice.js';
 import { Page } from '../../widgets/Page.js';
 import { QueryView } from '../../widgets/QueryView.js';
-import { SlotPicker } from '../doctors/SlotPicker.js';
-import { useLiveDoctor } from '../doctors/useLiveDoctor.js';
 import { TimeRow } from './TimeRow.js';
 
 /** Params: appointmentId. */

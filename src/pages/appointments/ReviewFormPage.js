@@ -13,6 +13,7 @@ import { useToast } from '../../hooks/useToast.js';
 import { SPACING, TOUCH_TARGET } from '../../styles/tokens.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Card } from '../../widgets/Card.js';
+import { DoctorIdentity } from '../../widgets/doctors/DoctorIdentity.js';
 import { STAR_VALUES } from '../../widgets/doctors/Stars.js';
 import { Field } from '../../widgets/form/Field.js';
 import { FormField } from '../../widgets/form/FormField.js';
@@ -21,7 +22,6 @@ import { FormTextField } from '../../widgets/form/FormTextField.js';
 import { Icon } from '../../widgets/Icon.js';
 import { Row } from '../../widgets/Row.js';
 import { Touchable } from '../../widgets/Touchable.js';
-import { DoctorIdentity } from '../doctors/DoctorIdentity.js';
 
 const StarsField = ({ value, onChange, ...fieldProps }) => {
   const { t } = useTranslation('appointments');

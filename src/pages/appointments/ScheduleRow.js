@@ -8,12 +8,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { SPACING } from '../../styles/tokens.js';
+import { joinDetails } from '../../utilities/joinDetails.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Button } from '../../widgets/Button.js';
 import { Column } from '../../widgets/Column.js';
 import { Row } from '../../widgets/Row.js';
 import { Touchable } from '../../widgets/Touchable.js';
-import { joinDetails } from '../doctors/joinDetails.js';
 import { formatPatient } from './formatPatient.js';
 import { JoinVideoButton } from './JoinVideoButton.js';
 import { StatusTag } from './StatusTag.js';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters.js';
+import { joinDetails } from '../../utilities/joinDetails.js';
 import { MODE_ICONS } from '../../widgets/doctors/modes.js';
 import { ListRow } from '../../widgets/ListRow.js';
-import { joinDetails } from '../doctors/joinDetails.js';
 
 export const TimeRow = ({ appointment: { start, mode, durationMin }, ...props }) => {
   const { t } = useTranslation('doctors');

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSlotSelection } from '../../hooks/useSlotSelection.js';
 import { SlotButton } from '../../widgets/doctors/SlotButton.js';
-import { SlotPicker } from '../doctors/SlotPicker.js';
+import { SlotPicker } from '../../widgets/doctors/SlotPicker.js';
 
 /** Returns the `BottomSheet` props that show a `SlotPicker`. */
 export const usePickerSheetProps = ({ doctor, mode, labelKey, onSelect }) => {

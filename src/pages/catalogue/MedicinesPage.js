@@ -5,7 +5,6 @@ import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { CATALOGUE_ROUTES } from '../../routes/catalogue.js';
 import { ORDER_ROUTES } from '../../routes/orders.js';
 import { AppText } from '../../widgets/AppText.js';
-import { Button } from '../../widgets/Button.js';
 import { Card } from '../../widgets/Card.js';
 import { CartButton } from '../../widgets/CartButton.js';
 import { ErrorNotice } from '../../widgets/ErrorNotice.js';
@@ -64,11 +63,7 @@ export const MedicinesPage = ({ navigation }) => {
           </>
         }
         skeleton={<Skeleton count={2} hasFooter />}
-        errorState={
-          <ErrorNotice error={offers.error}>
-            <Button variant="outlined" label={t('actions.retry')} onPress={offers.refetch} />
-          </ErrorNotice>
-        }
+        errorState={<ErrorNotice error={offers.error} onRetry={offers.refetch} />}
         emptyState={<Notice icon="tag-outline" message={t('medicines.noOffers')} />}
       />
     </Page>

@@ -7,6 +7,7 @@ import { useIsPinCodeServedQuery } from '../../database/account/serviceAreasApi.
 import { useGetProductSupplierQuery } from '../../database/catalogue/productsApi.js';
 import { selectArea } from '../../selectors/settings.js';
 import { SPACING } from '../../styles/tokens.js';
+import { joinDetails } from '../../utilities/joinDetails.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Card } from '../../widgets/Card.js';
 import { Column } from '../../widgets/Column.js';
@@ -59,7 +60,7 @@ export const ProductSummary = ({ product }) => {
   const { t } = useTranslation('catalogue');
   const { currentData: supplier } = useGetProductSupplierQuery(product.supplierId ?? skipToken);
   const isTextLarge = useWindowDimensions().fontScale > 1.3;
-  const origin = [product.manufacturer, product.packLabel].filter(Boolean).join(' · ');
+  const origin = joinDetails(product.manufacturer, product.packLabel);
 
   return (
     <Card style={styles.card}>

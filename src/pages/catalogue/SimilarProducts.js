@@ -70,9 +70,7 @@ const SimilarProductList = ({ product }) => {
       {query.hasNextPage && (
         <Button variant="text" label={t('similar.more')} onPress={() => query.fetchNextPage()} />
       )}
-      <ErrorNotice error={query.error}>
-        <Button isCompact variant="outlined" label={t('actions.retry')} onPress={query.refetch} />
-      </ErrorNotice>
+      <ErrorNotice error={query.error} onRetry={query.refetch} />
     </>
   );
 };

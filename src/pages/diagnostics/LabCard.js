@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
 import { useFormatters } from '../../hooks/useFormatters.js';
+import { joinDetails } from '../../utilities/joinDetails.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Card } from '../../widgets/Card.js';
 import { Column } from '../../widgets/Column.js';
@@ -27,7 +28,7 @@ export const LabCard = memo(({ facility, distanceKm, weekTime, routeName }) => {
             {facility.name}
           </AppText>
           <AppText variant="caption" color="secondaryText">
-            {summary.filter(Boolean).join(' · ')}
+            {joinDetails(...summary)}
           </AppText>
         </Column>
         <Icon name="chevron-right" color="secondaryText" />

@@ -8,6 +8,7 @@ import { useFacilityCache } from '../../hooks/useFacilityCache.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { selectFacilitiesById, selectPosition } from '../../selectors/facilities.js';
+import { joinDetails } from '../../utilities/joinDetails.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Chip } from '../../widgets/Chip.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
@@ -43,7 +44,7 @@ export const TestPricesPage = ({
       <TestOfferCard
         labTest={item}
         title={lab.name}
-        subtitle={summary.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(...summary)}
         isCheapest={offers.length > 1 && item.pricePaise === offers[0].pricePaise}
       />
     );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useUpdateClinicMutation } from '../../database/doctors/practiceApi.js';
+import { useLiveDoctor } from '../../hooks/useLiveDoctor.js';
 import { selectUserId } from '../../selectors/session.js';
 import { FormPage } from '../../widgets/form/FormPage.js';
 import { Notice } from '../../widgets/Notice.js';
@@ -10,7 +11,6 @@ import { Page } from '../../widgets/Page.js';
 import { QueryView } from '../../widgets/QueryView.js';
 import { ClinicFields } from './ClinicFields.js';
 import { useClinicForm } from './useClinicForm.js';
-import { useLiveDoctor } from './useLiveDoctor.js';
 
 const ClinicForm = ({ doctor }) => {
   const { t } = useTranslation('doctors');

@@ -9,15 +9,15 @@ import { useDistanceText } from '../../hooks/useDistanceText.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useNow } from '../../hooks/useNow.js';
 import { DOCTOR_ROUTES } from '../../routes/doctors.js';
+import { joinDetails } from '../../utilities/joinDetails.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Card } from '../../widgets/Card.js';
 import { Column } from '../../widgets/Column.js';
 import { Divider } from '../../widgets/Divider.js';
+import { DoctorIdentity } from '../../widgets/doctors/DoctorIdentity.js';
 import { Icon } from '../../widgets/Icon.js';
 import { Row } from '../../widgets/Row.js';
 import { Tag } from '../../widgets/Tag.js';
-import { DoctorIdentity } from './DoctorIdentity.js';
-import { joinDetails } from './joinDetails.js';
 
 const NextSlot = ({ doctor }) => {
   const { t } = useTranslation('doctors');

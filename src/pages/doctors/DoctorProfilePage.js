@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useDistanceText } from '../../hooks/useDistanceText.js';
+import { useLiveDoctor } from '../../hooks/useLiveDoctor.js';
 import { useQueryStatus } from '../../hooks/useQueryStatus.js';
 import { useSlotSelection } from '../../hooks/useSlotSelection.js';
 import { navigateToTab } from '../../routes/app.js';
@@ -13,10 +14,14 @@ import { CHAT_ROUTES } from '../../routes/chat.js';
 import { DOCTOR_ROUTES } from '../../routes/doctors.js';
 import { selectUserId } from '../../selectors/session.js';
 import { COLORS, SPACING } from '../../styles/tokens.js';
+import { joinDetails } from '../../utilities/joinDetails.js';
 import { Button } from '../../widgets/Button.js';
 import { Column } from '../../widgets/Column.js';
 import { ClinicCard } from '../../widgets/doctors/ClinicCard.js';
+import { DoctorIdentity } from '../../widgets/doctors/DoctorIdentity.js';
+import { FigureRow } from '../../widgets/doctors/FigureRow.js';
 import { SlotButton } from '../../widgets/doctors/SlotButton.js';
+import { SlotPicker } from '../../widgets/doctors/SlotPicker.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
 import { Page } from '../../widgets/Page.js';
 import { QueryView } from '../../widgets/QueryView.js';
@@ -24,12 +29,7 @@ import { Row } from '../../widgets/Row.js';
 import { SectionHeader } from '../../widgets/SectionHeader.js';
 import { Skeleton } from '../../widgets/Skeleton.js';
 import { Tag } from '../../widgets/Tag.js';
-import { DoctorIdentity } from './DoctorIdentity.js';
-import { FigureRow } from './FigureRow.js';
-import { joinDetails } from './joinDetails.js';
 import { ReviewList } from './ReviewList.js';
-import { SlotPicker } from './SlotPicker.js';
-import { useLiveDoctor } from './useLiveDoctor.js';
 
 const DoctorSummary = ({ doctor }) => {
   const { t } = useTranslation('doctors');

@@ -9,6 +9,7 @@ import { usePagedLiveQuery } from '../../hooks/usePagedLiveQuery.js';
 import { DOCTOR_ROUTES } from '../../routes/doctors.js';
 import { Card } from '../../widgets/Card.js';
 import { Column } from '../../widgets/Column.js';
+import { DoctorIdentity } from '../../widgets/doctors/DoctorIdentity.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
 import { FilterChips } from '../../widgets/FilterChips.js';
 import { Icon } from '../../widgets/Icon.js';
@@ -17,7 +18,6 @@ import { Row } from '../../widgets/Row.js';
 import { SearchField } from '../../widgets/SearchField.js';
 import { Skeleton } from '../../widgets/Skeleton.js';
 import { APPLICATION_STATUS_STYLES } from './applicationStatuses.js';
-import { DoctorIdentity } from './DoctorIdentity.js';
 
 const ApplicantCard = memo(({ doctorId, name, specialization, detail }) => {
   const navigation = useNavigation();

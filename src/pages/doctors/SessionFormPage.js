@@ -8,6 +8,7 @@ import { useSelector } from 'react-redux';
 
 import { validateSessionForm } from '../../generated/doctorsValidators.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
+import { useLiveDoctor } from '../../hooks/useLiveDoctor.js';
 import { useNow } from '../../hooks/useNow.js';
 import { usePrompt } from '../../hooks/usePrompt.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
@@ -22,7 +23,6 @@ import { FormField } from '../../widgets/form/FormField.js';
 import { FormPage } from '../../widgets/form/FormPage.js';
 import { Row } from '../../widgets/Row.js';
 import { SwitchRow } from '../../widgets/SwitchRow.js';
-import { useLiveDoctor } from './useLiveDoctor.js';
 import { useScheduleEditor } from './useScheduleEditor.js';
 
 const DEFAULT_SESSION = {

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { DOCTOR_ROUTES } from '../../routes/doctors.js';
+import { joinDetails } from '../../utilities/joinDetails.js';
 import { MODE_ICONS } from '../../widgets/doctors/modes.js';
 import { ListRow } from '../../widgets/ListRow.js';
-import { joinDetails } from './joinDetails.js';
 
 /** A weekly group of sessions, or an extra session on one date. It opens the session's form. */
 export const SessionRow = ({ session }) => {

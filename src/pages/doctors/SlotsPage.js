@@ -11,10 +11,13 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useUpdateDoctorSettingsMutation } from '../../database/doctors/practiceApi.js';
+import { useLiveDoctor } from '../../hooks/useLiveDoctor.js';
 import { useNow } from '../../hooks/useNow.js';
 import { DOCTOR_ROUTES } from '../../routes/doctors.js';
 import { selectUserId } from '../../selectors/session.js';
+import { joinDetails } from '../../utilities/joinDetails.js';
 import { Card } from '../../widgets/Card.js';
+import { OnCallSwitch } from '../../widgets/doctors/OnCallSwitch.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
 import { ListRow } from '../../widgets/ListRow.js';
 import { Page } from '../../widgets/Page.js';
@@ -22,11 +25,8 @@ import { QueryView } from '../../widgets/QueryView.js';
 import { SectionHeader } from '../../widgets/SectionHeader.js';
 import { Skeleton } from '../../widgets/Skeleton.js';
 import { SwitchRow } from '../../widgets/SwitchRow.js';
-import { joinDetails } from './joinDetails.js';
 import { LeaveRow } from './LeaveRow.js';
-import { OnCallSwitch } from './OnCallSwitch.js';
 import { SessionRow } from './SessionRow.js';
-import { useLiveDoctor } from './useLiveDoctor.js';
 import { useScheduleEditor } from './useScheduleEditor.js';
 
 const PracticeCard = ({ doctor }) => {

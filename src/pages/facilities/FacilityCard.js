@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { FACILITY_ROUTES } from '../../routes/facilities.js';
 import { COLORS, SPACING } from '../../styles/tokens.js';
+import { joinDetails } from '../../utilities/joinDetails.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Card } from '../../widgets/Card.js';
 import { Column } from '../../widgets/Column.js';
@@ -54,7 +55,7 @@ export const FacilityCard = memo(
                 {facility.name}
               </AppText>
               <AppText variant="caption" color="secondaryText">
-                {summary.filter(Boolean).join(' · ')}
+                {joinDetails(...summary)}
               </AppText>
             </Column>
             <Icon name="chevron-right" color="secondaryText" />

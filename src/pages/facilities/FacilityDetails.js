@@ -8,6 +8,7 @@ import { useLinks } from '../../hooks/useLinks.js';
 import { useWeekTime } from '../../hooks/useWeekTime.js';
 import { selectPosition } from '../../selectors/facilities.js';
 import { formatPhoneNumber } from '../../utilities/formatPhoneNumber.js';
+import { joinDetails } from '../../utilities/joinDetails.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Card } from '../../widgets/Card.js';
 import { Column } from '../../widgets/Column.js';
@@ -64,7 +65,7 @@ export const FacilityDetails = ({ facility, children }) => {
           <FacilityIcon type={facility.type} size={64} />
           <Column fill>
             <AppText variant="heading">{facility.name}</AppText>
-            <AppText color="secondaryText">{summary.filter(Boolean).join(' · ')}</AppText>
+            <AppText color="secondaryText">{joinDetails(...summary)}</AppText>
           </Column>
         </Row>
         <FacilityTags facility={facility} weekTime={weekTime}>

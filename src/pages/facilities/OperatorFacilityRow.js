@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '../../utilities/joinDetails.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Card } from '../../widgets/Card.js';
 import { Column } from '../../widgets/Column.js';
@@ -25,7 +26,7 @@ export const OperatorFacilityRow = memo(({ facility, routeName, hasDecisionButto
           <Column fill gap="xs">
             <AppText variant="strong">{facility.name}</AppText>
             <AppText variant="caption" color="secondaryText">
-              {[t(`types.${facility.type}`), facility.address || facility.phone].join(' · ')}
+              {joinDetails(t(`types.${facility.type}`), facility.address || facility.phone)}
             </AppText>
             {!hasDecisionButtons && (
               <Row>

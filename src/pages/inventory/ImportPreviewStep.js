@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '../../utilities/joinDetails.js';
 import { ColumnMappingSheet } from './ColumnMappingSheet.js';
 import { describePreviewRow } from './describePreviewRow.js';
 import { ImportCounts } from './ImportCounts.js';
@@ -39,7 +40,7 @@ export const ImportPreviewStep = ({ preview, onApply, onRestart, ...pageProps })
   const header = (
     <>
       <Card>
-        <AppText variant="strong">{[fileName, sheetName].filter(Boolean).join(' · ')}</AppText>
+        <AppText variant="strong">{joinDetails(fileName, sheetName)}</AppText>
         <ImportCounts counts={counts} />
       </Card>
       {appliedCount > 0 && (

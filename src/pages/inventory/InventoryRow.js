@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '../../utilities/joinDetails.js';
 import { StockTag } from './StockTag.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Button } from '../../widgets/Button.js';
@@ -26,7 +27,7 @@ export const InventoryRow = memo(({ product, onEdit, onAdjustStock }) => {
           <Column fill>
             <AppText variant="strong">{name}</AppText>
             <AppText variant="caption" color="secondaryText" numberOfLines={1}>
-              {[packLabel, manufacturer].filter(Boolean).join(' · ')}
+              {joinDetails(packLabel, manufacturer)}
             </AppText>
             <ProductPrice product={product} />
           </Column>

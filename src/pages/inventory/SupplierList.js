@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { inventoryApi } from '../../database/inventory/inventoryApi.js';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
+import { joinDetails } from '../../utilities/joinDetails.js';
 import { Avatar } from '../../widgets/Avatar.js';
 import { Card } from '../../widgets/Card.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
@@ -23,7 +24,7 @@ const SupplierRow = memo(({ supplier, onSelect }) => {
       <ListRow
         leading={<Avatar name={supplier.name} />}
         title={supplier.name}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(...details)}
         onPress={() => onSelect(supplier)}
       />
     </Card>

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { ORDER_ROUTES } from '../../routes/orders.js';
+import { joinDetails } from '../../utilities/joinDetails.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Button } from '../../widgets/Button.js';
 import { Card } from '../../widgets/Card.js';
@@ -43,7 +44,7 @@ export const OrderCard = memo(({ order }) => {
               {formatItemNames(order.items)}
             </AppText>
             <AppText variant="caption" color="secondaryText">
-              {[formatDay(getKolkataDate(order.placedAt)), amount, order.number].join(' · ')}
+              {joinDetails(formatDay(getKolkataDate(order.placedAt)), amount, order.number)}
             </AppText>
           </Column>
           <Icon name="chevron-right" color="secondaryText" />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../styles/tokens.js';
+import { joinDetails } from '../../utilities/joinDetails.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Card } from '../../widgets/Card.js';
 import { Column } from '../../widgets/Column.js';
@@ -15,7 +16,7 @@ const OrderItemRow = ({ item }) => {
   const { t } = useTranslation('orders');
   const { name, qty, packLabel, manufacturer, batch } = item;
   const details = [
-    [packLabel, manufacturer].filter(Boolean).join(' · '),
+    joinDetails(packLabel, manufacturer),
     batch && t('order.batch', { number: batch.number, expiry: formatExpiry(batch.expiry) }),
   ];
 

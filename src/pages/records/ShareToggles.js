@@ -94,11 +94,7 @@ export const ShareToggles = ({ record }) => {
           )
         }
       </QueryView>
-      {!recentDoctors && !sharesQuery.error && (
-        <ErrorNotice error={error}>
-          <Button variant="outlined" isCompact label={t('actions.retry')} onPress={refetch} />
-        </ErrorNotice>
-      )}
+      {!recentDoctors && !sharesQuery.error && <ErrorNotice error={error} onRetry={refetch} />}
     </>
   );
 };

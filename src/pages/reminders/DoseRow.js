@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters.js';
-import { describeDose, joinDetails } from '../../localization/describeReminder.js';
+import { describeDose } from '../../localization/describeReminder.js';
 import { SPACING } from '../../styles/tokens.js';
+import { joinDetails } from '../../utilities/joinDetails.js';
 import { Button } from '../../widgets/Button.js';
 import { Column } from '../../widgets/Column.js';
 import { ListRow } from '../../widgets/ListRow.js';
@@ -38,7 +39,7 @@ export const DoseRow = ({ dose, onSelect }) => {
         leading={<MedicinePictogram form={reminder.form} />}
         overline={statusTexts[status]}
         title={reminder.label}
-        subtitle={joinDetails([describeDose(reminder, t), familyName])}
+        subtitle={joinDetails(describeDose(reminder, t), familyName)}
         trailing={<DoseStatusIcon status={status} />}
         onPress={() => onSelect(dose.id)}
       />

@@ -6,8 +6,9 @@ import { useDispatch } from 'react-redux';
 
 import { undoAnswer } from '../../actions/reminders.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
-import { describeDose, joinDetails } from '../../localization/describeReminder.js';
+import { describeDose } from '../../localization/describeReminder.js';
 import { REMINDER_ROUTES } from '../../routes/reminders.js';
+import { joinDetails } from '../../utilities/joinDetails.js';
 import { BottomSheet } from '../../widgets/BottomSheet.js';
 import { Button } from '../../widgets/Button.js';
 import { ListRow } from '../../widgets/ListRow.js';
@@ -41,7 +42,7 @@ export const DoseSheet = ({ dose, now, onClose }) => {
       <ListRow
         leading={<DoseStatusIcon status={status} />}
         overline={formatLocal(dose.date, dose.time)}
-        title={joinDetails([describeDose(reminder, t), familyName])}
+        title={joinDetails(describeDose(reminder, t), familyName)}
         subtitle={
           isDoseAnswered(dose)
             ? t(`answeredAt.${status}`, {

@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters.js';
-import { describeDose, joinDetails } from '../../localization/describeReminder.js';
+import { describeDose } from '../../localization/describeReminder.js';
 import { SPACING } from '../../styles/tokens.js';
+import { joinDetails } from '../../utilities/joinDetails.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Button } from '../../widgets/Button.js';
 import { Column } from '../../widgets/Column.js';
@@ -34,7 +35,7 @@ export const DueTodayRow = ({ dose, isToday, onSelect }) => {
           }
           overline={!isToday && t('calendar.yesterday')}
           title={dose.reminder.label}
-          subtitle={joinDetails([describeDose(dose.reminder, t), familyName])}
+          subtitle={joinDetails(describeDose(dose.reminder, t), familyName)}
           trailing={!isDoseOpen(dose) && <DoseStatusIcon status={dose.status} />}
           onPress={() => onSelect(dose.id)}
         />

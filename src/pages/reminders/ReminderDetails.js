@@ -4,12 +4,8 @@ import { useDispatch } from 'react-redux';
 
 import { changeReminderActive } from '../../actions/reminders.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
-import {
-  describeDays,
-  describeDose,
-  describeTimes,
-  joinDetails,
-} from '../../localization/describeReminder.js';
+import { describeDays, describeDose, describeTimes } from '../../localization/describeReminder.js';
+import { joinDetails } from '../../utilities/joinDetails.js';
 import { Card } from '../../widgets/Card.js';
 import { ListRow } from '../../widgets/ListRow.js';
 import { SwitchRow } from '../../widgets/SwitchRow.js';
@@ -34,7 +30,7 @@ export const ReminderDetails = ({ reminder, doseLogs, now }) => {
         <ListRow
           leading={<MedicinePictogram form={form} size={64} />}
           title={label}
-          subtitle={joinDetails([describeDose(reminder, t), familyName])}
+          subtitle={joinDetails(describeDose(reminder, t), familyName)}
         />
         <ListRow
           icon="clock-outline"

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeDays, describeTimes, joinDetails } from '../../localization/describeReminder.js';
+import { describeDays, describeTimes } from '../../localization/describeReminder.js';
 import { REMINDER_ROUTES } from '../../routes/reminders.js';
+import { joinDetails } from '../../utilities/joinDetails.js';
 import { ListRow } from '../../widgets/ListRow.js';
 import { Tag } from '../../widgets/Tag.js';
 import { MedicinePictogram } from './MedicinePictogram.js';
@@ -19,7 +20,7 @@ export const ReminderRow = memo(({ reminder, today }) => {
     <ListRow
       leading={<MedicinePictogram form={reminder.form} />}
       title={reminder.label}
-      subtitle={joinDetails([describeTimes(reminder, t), describeDays(reminder, t), familyName])}
+      subtitle={joinDetails(describeTimes(reminder, t), describeDays(reminder, t), familyName)}
       trailing={
         hasEnded || !reminder.active ? (
           <Tag tone="neutral" label={t(hasEnded ? 'ended' : 'paused')} />

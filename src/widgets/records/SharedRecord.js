@@ -4,6 +4,7 @@ import { useGetSharedRecordQuery } from '../../database/records/recordsApi.js';
 import { useWatchShareQuery } from '../../database/records/sharesApi.js';
 import { useNow } from '../../hooks/useNow.js';
 import { formatAgeAndSex } from '../../utilities/formatAgeAndSex.js';
+import { joinDetails } from '../../utilities/joinDetails.js';
 import { EmptyState } from '../EmptyState.js';
 import { QueryView } from '../QueryView.js';
 import { RecordContent } from './RecordContent.js';
@@ -11,9 +12,7 @@ import { RecordContent } from './RecordContent.js';
 const GrantedRecord = ({ share: { recordId, patient } }) => {
   const { t } = useTranslation('records');
   const query = useGetSharedRecordQuery(recordId);
-  const patientName = [patient.name, formatAgeAndSex(patient, useNow(), t)]
-    .filter(Boolean)
-    .join(' · ');
+  const patientName = joinDetails(patient.name, formatAgeAndSex(patient, useNow(), t));
 
   return (
     <QueryView query={query}>

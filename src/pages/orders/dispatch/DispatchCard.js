@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../hooks/useFormatters.js';
 import { ORDER_ROUTES } from '../../../routes/orders.js';
+import { joinDetails } from '../../../utilities/joinDetails.js';
 import { AppText } from '../../../widgets/AppText.js';
 import { Card } from '../../../widgets/Card.js';
 import { Column } from '../../../widgets/Column.js';
@@ -30,9 +31,7 @@ export const DispatchCard = memo(({ order }) => {
             </AppText>
           </Row>
           <AppText>
-            {[order.customerName, findPinCodeArea(pinCode)?.locality ?? pinCode]
-              .filter(Boolean)
-              .join(' · ')}
+            {joinDetails(order.customerName, findPinCodeArea(pinCode)?.locality ?? pinCode)}
           </AppText>
           <AppText variant="caption" color="secondaryText">
             {formatItemsAndTotal(order, t)}

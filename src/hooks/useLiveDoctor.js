@@ -1,4 +1,4 @@
-import { doctorsApi, useWatchDoctorQuery } from '../../database/doctors/doctorsApi.js';
+import { doctorsApi, useWatchDoctorQuery } from '../database/doctors/doctorsApi.js';
 
 /** Follows a doctor. Until the listener answers, it gives the copy that a list has fetched. */
 export const useLiveDoctor = doctorId => {

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
 import { COLORS, SPACING } from '../../styles/tokens.js';
-import { AppText } from '../../widgets/AppText.js';
-import { Card } from '../../widgets/Card.js';
-import { Column } from '../../widgets/Column.js';
-import { Icon } from '../../widgets/Icon.js';
-import { Row } from '../../widgets/Row.js';
+import { AppText } from '../AppText.js';
+import { Card } from '../Card.js';
+import { Column } from '../Column.js';
+import { Icon } from '../Icon.js';
+import { Row } from '../Row.js';
 
 /** Figures side by side. Each is `{ value, label, icon?, color? }`. */
 export const FigureRow = ({ figures, style }) => (

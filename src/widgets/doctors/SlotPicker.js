@@ -2,16 +2,16 @@ import { toKolkataMoment } from '@kushal/domain/common/time.js';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters.js';
-import { AppText } from '../../widgets/AppText.js';
-import { Button } from '../../widgets/Button.js';
-import { Column } from '../../widgets/Column.js';
-import { listModeOptions } from '../../widgets/doctors/modes.js';
-import { SlotGrid } from '../../widgets/doctors/SlotGrid.js';
-import { Icon } from '../../widgets/Icon.js';
-import { Notice } from '../../widgets/Notice.js';
-import { Row } from '../../widgets/Row.js';
-import { SegmentedControl } from '../../widgets/SegmentedControl.js';
+import { AppText } from '../AppText.js';
+import { Button } from '../Button.js';
+import { Column } from '../Column.js';
+import { Icon } from '../Icon.js';
+import { Notice } from '../Notice.js';
+import { Row } from '../Row.js';
+import { SegmentedControl } from '../SegmentedControl.js';
 import { DayStrip } from './DayStrip.js';
+import { listModeOptions } from './modes.js';
+import { SlotGrid } from './SlotGrid.js';
 
 const DAY_PARTS = [
   { name: 'morning', icon: 'weather-sunset-up', startHour: 0, endHour: 12 },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useUpdateDoctorSettingsMutation } from '../../database/doctors/practiceApi.js';
 import { useNow } from '../../hooks/useNow.js';
-import { SwitchRow } from '../../widgets/SwitchRow.js';
+import { SwitchRow } from '../SwitchRow.js';
 
 /** A paediatrician's "On call" switch. It says when being on call offers parents no slot. */
 export const OnCallSwitch = ({ doctor }) => {

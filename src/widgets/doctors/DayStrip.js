@@ -6,10 +6,10 @@ import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { COLORS, RADII, SPACING } from '../../styles/tokens.js';
-import { AppText } from '../../widgets/AppText.js';
-import { ChipRow } from '../../widgets/ChipRow.js';
-import { Touchable } from '../../widgets/Touchable.js';
-import { joinDetails } from './joinDetails.js';
+import { joinDetails } from '../../utilities/joinDetails.js';
+import { AppText } from '../AppText.js';
+import { ChipRow } from '../ChipRow.js';
+import { Touchable } from '../Touchable.js';
 
 /** The seven days from `today`. `getSlotCount(date)`, when given, adds the count of free slots. */
 export const DayStrip = ({ today, selectedDate, getSlotCount, onSelect }) => {

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../styles/tokens.js';
-import { AppText } from '../../widgets/AppText.js';
-import { Avatar } from '../../widgets/Avatar.js';
-import { Column } from '../../widgets/Column.js';
-import { Row } from '../../widgets/Row.js';
-import { joinDetails } from './joinDetails.js';
+import { joinDetails } from '../../utilities/joinDetails.js';
+import { AppText } from '../AppText.js';
+import { Avatar } from '../Avatar.js';
+import { Column } from '../Column.js';
+import { Row } from '../Row.js';
 
 /** A doctor's avatar, name and specialization. `detail` follows it, and children go below. */
 export const DoctorIdentity = ({ name, specialization, detail, isLarge, children }) => {
