@@ -8,6 +8,7 @@ import { useReplicaQuery } from '../../hooks/useReplicaQuery.js';
 import { ACCOUNT_ROUTES } from '../../routes/account.js';
 import { ORDER_ROUTES } from '../../routes/orders.js';
 import { selectAddresses } from '../../selectors/account.js';
+import { formatPhoneNumber } from '../../utilities/formatPhoneNumber.js';
 import { Button } from '../../widgets/Button.js';
 import { Card } from '../../widgets/Card.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
@@ -106,7 +107,7 @@ export const CheckoutAddressPage = ({ navigation }) => {
             key={option.id}
             icon="map-marker-outline"
             title={option.label}
-            subtitle={`${formatAddress(option)}\n${option.phone}`}
+            subtitle={`${formatAddress(option)}\n${formatPhoneNumber(option.phone)}`}
             isSelected={option.id === address.id}
             onPress={() => selectAddress(option.id)}
           />
