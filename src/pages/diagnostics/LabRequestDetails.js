@@ -61,7 +61,7 @@ export const LabRequestDetails = ({ request, message, children }) => {
     <>
       <StageCard request={request} message={cancellationReason ?? message} />
       {isOpenRequest(request) && preparation !== '' && (
-        <Notice tone="primary" title={t('preparation')} message={preparation} />
+        <Notice title={t('preparation')} message={preparation} />
       )}
       <TestSummaryCard name={request.test} labName={lab.name} pricePaise={request.pricePaise} />
       <Card isList>

@@ -1,9 +1,12 @@
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { APPOINTMENT_ROUTES } from '../../routes/appointments.js';
+import { SPACING } from '../../styles/tokens.js';
 import { HeaderLink } from '../../widgets/HeaderLink.js';
 import { Page } from '../../widgets/Page.js';
+import { Skeleton } from '../../widgets/Skeleton.js';
 import { EmergencyCallButtons } from './EmergencyCallButtons.js';
 import { FacilityFinder } from './FacilityFinder.js';
 
@@ -26,7 +29,17 @@ export const EmergencyPage = ({ navigation }) => {
       }
       toolbar={<EmergencyCallButtons />}
     >
-      {hasPainted && <FacilityFinder />}
+      {hasPainted ? (
+        <FacilityFinder />
+      ) : (
+        <View style={styles.placeholder}>
+          <Skeleton count={3} leading="none" hasFooter />
+        </View>
+      )}
     </Page>
   );
 };
+
+const styles = StyleSheet.create({
+  placeholder: { padding: SPACING.lg },
+});
