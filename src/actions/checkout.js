@@ -23,7 +23,7 @@ export const refreshCartProducts = () => async (dispatch, getState) => {
   return error;
 };
 
-/** Takes the items of a placed `order` out of the cart, then gives up its idempotency key. */
+/** Takes the items of a placed `order` out of the cart, then clears its idempotency key. */
 export const completeCheckout = order => async dispatch => {
   await Promise.all(order.items.map(({ productId }) => dispatch(removeCartLine(productId))));
   dispatch(checkoutCompleted());

@@ -13,6 +13,6 @@ test('keeps a bounded number of searches', () => {
   expect(getRecentSearches(actions)).toHaveLength(MAX_RECENT_SEARCH_COUNT);
 });
 
-test('forgets the searches at sign-out', () => {
+test('clears the searches at sign-out', () => {
   expect(getRecentSearches([searchUsed('dolo'), sessionEnded()])).toEqual([]);
 });

@@ -3,7 +3,7 @@ export const DOCTOR_ROUTES = {
   DOCTORS: 'Doctors',
   /** Params: doctorId. */
   DOCTOR_PROFILE: 'DoctorProfile',
-  /** The state of the user's application, with the way to its form. */
+  /** The state of the user's application, with a link to its form. */
   DOCTOR_APPLICATION: 'DoctorApplication',
   DOCTOR_APPLICATION_FORM: 'DoctorApplicationForm',
   CLINIC_FORM: 'ClinicForm',

@@ -14,7 +14,7 @@ test('routes audio for a video call once the devices are open', async () => {
   expect(InCallManager.start).toHaveBeenCalledWith({ media: 'video' });
 });
 
-test('leaves the audio route alone when the devices cannot be opened', async () => {
+test('does not change the audio route when the devices cannot be opened', async () => {
   mediaDevices.getUserMedia.mockRejectedValue(new Error('Permission denied'));
 
   await expect(getUserMedia({ audio: true })).rejects.toThrow('Permission denied');

@@ -166,7 +166,7 @@ describe('without the exact-alarm permission', () => {
     expect(simulation.device.listAlarmTimes()).toEqual([dueAt]);
   });
 
-  test('reconciling does not cancel an alarm that is running late', async () => {
+  test('reconciling does not cancel an alarm whose delivery is delayed', async () => {
     const course = { times: ['10:30'], endDate: '2027-01-11' };
     const simulation = await startSimulation('android', [course], settings);
     await simulation.device.advanceTo(dueAt + MINUTE_MS);
@@ -176,7 +176,7 @@ describe('without the exact-alarm permission', () => {
     expect(await listDeliveryTimes(simulation, '2027-01-11 12:00')).toHaveLength(1);
   });
 
-  test('deleting a reminder cancels its alarm that is running late', async () => {
+  test('deleting a reminder cancels its alarm whose delivery is delayed', async () => {
     const simulation = await startSimulation('android', [{ times: ['10:30'] }], settings);
     await simulation.device.advanceTo(dueAt + MINUTE_MS);
 

@@ -7,7 +7,7 @@ import { selectUserId } from '../selectors/session.js';
 
 const isRetry = isAnyOf(reconnectionRequested, retryRequested);
 
-/** A retry leaves a live connection alone, because a reset would restart a slow transfer. */
+/** A retry does not reset a live connection, because a reset would restart a slow transfer. */
 const needsReset = (action, state) =>
   (isRetry(action) && !(selectUserId(state) && state.runtime.isServerConnected)) ||
   (connectionChanged.match(action) && action.payload);

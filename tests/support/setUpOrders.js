@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { buildTestAddress } from './buildTestAddress.js';
 import { buildTestProduct } from './buildTestProduct.js';
 import { createTestRecord } from './createTestRecord.js';
 import { setUpServer } from './setUpServer.js';
@@ -20,15 +21,7 @@ export const setUpOrders = () => {
   const operator = { id: 'operator', role: 'operator' };
 
   const createPatient = async id => {
-    const address = {
-      userId: id,
-      label: 'Home',
-      line: '14 Dover Lane',
-      pinCode: '700019',
-      phone: '+919830000000',
-      lat: null,
-      lng: null,
-    };
+    const address = buildTestAddress({ userId: id });
     await server.writeDocuments({ [`addresses/${id}-address`]: address });
     return server.createUser({ id });
   };

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { waitFor } from '@testing-library/react-native';
 
+import { buildTestAddress } from './buildTestAddress.js';
 import { buildTestProduct } from './buildTestProduct.js';
 import { createTestRecord } from './createTestRecord.js';
 import { pressControl } from './interactions.js';
@@ -32,15 +33,7 @@ export const setUpShop = () => {
     const phone = `+919${String(Math.random()).slice(2, 11).padEnd(9, '0')}`;
     await server.writeDocuments({
       [`products/${productId}`]: productDocument,
-      [`addresses/${userId}`]: {
-        userId,
-        label: 'Home',
-        line: '14 Dover Lane',
-        pinCode,
-        phone,
-        lat: null,
-        lng: null,
-      },
+      [`addresses/${userId}`]: buildTestAddress({ userId, pinCode, phone }),
       ...(qty > 0 && { [`cartItems/${userId}_${productId}`]: { userId, productId, qty } }),
     });
     return { user, product: { ...productDocument, id: productId } };

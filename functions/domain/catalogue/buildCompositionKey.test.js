@@ -24,7 +24,7 @@ test.each([
   ['oral and inhaled capsules', 'Budesonide 400 mcg', 'Bud Capsule', 'Bud Rotacap Capsule'],
   ['a cream and an ointment', 'Mupirocin 2%', 'Mup Cream', 'Mup Ointment'],
   ["an insulin's vial and pen", 'Insulin Glargine 100 IU/ml', 'Gla Injection Vial', 'Gla Pen'],
-])('tells apart %s', (description, composition, firstName, secondName) => {
+])('distinguishes %s', (description, composition, firstName, secondName) => {
   const keys = [buildKey(firstName, composition), buildKey(secondName, composition)];
 
   expect(keys).not.toContain(null);
@@ -35,7 +35,7 @@ test('reads the release type from the pack label', () => {
   expect(buildKey('Met Tablet', 'Metformin (500mg)', 'strip of 10 tablet sr')).toMatch(/\|sr$/);
 });
 
-test('tells apart metoprolol succinate and tartrate', () => {
+test('distinguishes metoprolol succinate and tartrate', () => {
   expect(buildTabletKey('Metoprolol Succinate 50 mg')).not.toBe(
     buildTabletKey('Metoprolol Tartrate 50 mg')
   );
@@ -83,7 +83,7 @@ test.each([
   expect(buildKey(name, composition, packLabel)).toBeNull();
 });
 
-test('has no key when the composition may be cut short', () => {
+test('has no key when the composition may be truncated', () => {
   const product = { name: 'Brand Tablet', composition: 'Paracetamol 500 mg', packLabel: '1*10' };
 
   expect(buildCompositionKey({ ...product, isCompositionComplete: false })).toBeNull();

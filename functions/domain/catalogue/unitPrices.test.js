@@ -14,7 +14,7 @@ test('rounds a saving down', () => {
   expect(getSavingPercent(product, { ...product, pricePaise: 3400 })).toBe(57);
 });
 
-test('finds a saving in a dearer but larger pack', () => {
+test('finds a saving in a larger, more expensive pack', () => {
   expect(getSavingPercent(product, { ...product, pricePaise: 12000, packSize: 30 })).toBe(50);
 });
 
@@ -22,6 +22,6 @@ test.each([
   ['a cheaper pack that costs more a tablet', { pricePaise: 5000, packSize: 5 }],
   ['another unit', { pricePaise: 100, packUnit: 'ml' }],
   ['an unknown pack size', { pricePaise: 100, packSize: null }],
-])('claims no saving for %s', (description, fields) => {
+])('returns no saving for %s', (description, fields) => {
   expect(getSavingPercent(product, { ...product, ...fields })).toBeNull();
 });

@@ -59,7 +59,7 @@ test.each([
   expect(listNames(filterFacilities(entries, filters, MONDAY_NOON))).toEqual(['1 km']);
 });
 
-test('passes over a closed and a costly hospital for the nearest low-cost one', () => {
+test('skips a closed and a high-priced hospital for the nearest low-cost one', () => {
   const entries = sortByDistance(
     [
       buildFacilityAt(1, { open24h: false }),

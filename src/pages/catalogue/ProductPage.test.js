@@ -74,7 +74,7 @@ test('loads more similar products on request', async () => {
   expect(await screen.findByText('₹64')).toBeOnTheScreen();
 });
 
-test('promises no delivery outside the service area', async () => {
+test('shows no delivery offer outside the service area', async () => {
   await openProduct('sample-parasure-650', { pinCode: '743502' });
 
   expect(await screen.findByText('No delivery to 743502 yet')).toBeOnTheScreen();

@@ -23,7 +23,7 @@ const PAGE_SIZE = 30;
 
 const getRowKey = row => row.id;
 
-/** Stands above the oldest row while earlier messages load or cannot be loaded. */
+/** Rendered above the oldest row while earlier messages load or cannot be loaded. */
 const HistoryStatus = ({ query }) => {
   const { t } = useTranslation('chat');
   const { status } = useQueryStatus(query);

@@ -13,7 +13,7 @@ test('shows a message that is in flight once, as queued', () => {
   expect(rows).toMatchObject([{ id: 'a', deliveryState: 'queued' }]);
 });
 
-test('tells refused, sent and read messages apart', () => {
+test('distinguishes refused, sent and read messages', () => {
   const rows = buildMessageRows(
     [buildTestMessage('a', { entryId: 'entry', refusalReason: 'permission_denied' })],
     [buildTestMessage('b'), buildTestMessage('c', { readAt: 1 })]

@@ -8,7 +8,7 @@ import { RadioRow } from '../../widgets/RadioRow.js';
 import { SearchField } from '../../widgets/SearchField.js';
 import { formatFilterValue, listFilterValues } from './filterOptions.js';
 
-/** A longer list is cut short, and gets a search field. */
+/** A longer list is truncated, and gets a search field. */
 const MAX_SHORT_LIST_LENGTH = 20;
 
 /** The options of one filter, or of the sort order. Mount it only while it is open. */

@@ -3,13 +3,13 @@ import { useCallback, useMemo, useRef, useState } from 'react';
 import { SPACING } from '../../styles/tokens.js';
 import { toMarker } from '../../widgets/facilities/facilityLabels.js';
 
-/** A cheap phone draws this many native markers smoothly. */
+/** A low-end phone draws this many native markers smoothly. */
 const MAX_MARKER_COUNT = 30;
 
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 60 };
 
 /**
- * Keeps a map and a list of `entries` in step: pressing a marker scrolls to its card, and dragging
+ * Synchronises a map and a list of `entries`: pressing a marker scrolls to its card, and dragging
  * the list selects the top card's marker. Returns the props for both.
  */
 export const useMapSelection = (entries, position) => {

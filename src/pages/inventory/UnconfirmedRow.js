@@ -8,7 +8,7 @@ import { IconButton } from '../../widgets/IconButton.js';
 import { ListRow } from '../../widgets/ListRow.js';
 import { Row } from '../../widgets/Row.js';
 
-/** A product whose composition may be cut short. Both callbacks get the product's id. */
+/** A product whose composition may be truncated. Both callbacks get the product's id. */
 export const UnconfirmedRow = memo(({ product, isSelected, onToggle, onEdit }) => {
   const { t } = useTranslation('inventory');
   const { id, name, composition } = product;

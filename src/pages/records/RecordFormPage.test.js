@@ -82,7 +82,7 @@ test('offers the settings when the camera permission is blocked', async () => {
   expect(services.permissions.openSettings).toHaveBeenCalled();
 });
 
-test('hands a new prescription back to the cart', async () => {
+test('returns a new prescription to the cart', async () => {
   const user = await server.createUser();
   const product = await server.getDocument('products/sample-telvora-40');
   const { store } = await renderApp({ user, route: { name: ORDER_ROUTES.CART } });

@@ -19,8 +19,8 @@ import { Skeleton } from '../../widgets/Skeleton.js';
 import { MissingReminderPage } from './MissingReminderPage.js';
 
 /**
- * Puts a month of a reminder's product in the cart and gives way to the cart, or to the search for
- * a medicine typed as free text. It stays only when the product cannot be loaded or ordered.
+ * Puts a month of a reminder's product in the cart and opens the cart, or opens the search for a
+ * medicine typed as free text. It stays only when the product cannot be loaded or ordered.
  */
 export const RefillPage = ({ navigation, route }) => {
   const { t } = useTranslation('reminders');

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '../../hooks/useServices.js';
 
-/** A small picture at a low frame rate suits a weak signal and a cheap phone. */
+/** A small picture at a low frame rate suits a weak signal and a low-end phone. */
 const MEDIA_CONSTRAINTS = {
   audio: true,
   video: { facingMode: 'user', width: 640, height: 480, frameRate: 15 },

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { addDays, getKolkataDate, getKolkataInstant } from '@kushal/domain/common/time.js';
 
 import { buildSessions } from '../../../dev/seed/doctors/sampleDoctors.js';
+import { buildTestAddress } from '../../support/buildTestAddress.js';
 import { buildTestProduct } from '../../support/buildTestProduct.js';
 import { createClinicFixtures } from '../../support/createClinicFixtures.js';
 
@@ -24,15 +25,7 @@ export const createPatientFixture = async server => {
   const addressId = randomUUID();
   await server.writeDocuments({
     ...Object.fromEntries(products.map(({ id, ...fields }) => [`products/${id}`, fields])),
-    [`addresses/${addressId}`]: {
-      userId: user.id,
-      label: 'Home',
-      line: '14 Dover Lane',
-      pinCode: '700019',
-      phone: '+919830000000',
-      lat: null,
-      lng: null,
-    },
+    [`addresses/${addressId}`]: buildTestAddress({ userId: user.id }),
   });
   const slotStarts = [2, 3, 4, 5].map(dayCount =>
     getKolkataInstant(addDays(getKolkataDate(Date.now()), dayCount), '10:00')

@@ -106,7 +106,7 @@ test('refuses a second row that matches the same stored product', async () => {
   expect(rows.refused).toEqual([{ rowNumber: 3, reason: 'duplicate_row', firstRowNumber: 2 }]);
 });
 
-test('keeps a confirmed composition that the file cuts short', async () => {
+test('keeps a confirmed composition that the file truncates', async () => {
   await storeProduct({ composition: 'Paracetamol 325 mg + Caffeine 30 mg' });
 
   const { counts } = await previewCsv('Code,Salt 1\nH1,Paracetamol (325mg)');

@@ -80,7 +80,7 @@ describe('with numbered salt columns', () => {
   const listCompleteness = ({ entries }) =>
     entries.map(entry => entry.fields.isCompositionComplete);
 
-  test('a row that fills them all may be cut short', async () => {
+  test('a row that fills them all may be truncated', async () => {
     expect(listCompleteness(await readRows(rows))).toEqual([true, false]);
   });
 

@@ -84,7 +84,7 @@ describe('a request that is done', () => {
     await callAsOperator('completeLabRequest');
   });
 
-  test("hands its report to the patient's records", async () => {
+  test("adds its report to the patient's records", async () => {
     await attachReport();
 
     const { reportRecordId } = await getRequest();

@@ -14,7 +14,7 @@ export const getRowSupplier = ({ supplierName, manufacturer }, isNewProduct) => 
   return isNewProduct && manufacturer ? { name: manufacturer, kind: 'manufacturer' } : null;
 };
 
-/** A list that may be cut short does not replace the confirmed composition that it begins. */
+/** A list that may be truncated does not replace the confirmed composition that it begins. */
 const keepsConfirmedComposition = (storedProduct, fields) =>
   fields.isCompositionComplete === false &&
   storedProduct.isCompositionComplete &&
