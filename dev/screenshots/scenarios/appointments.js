@@ -111,4 +111,5 @@ export const appointmentsScenarios = [
   { ...dashboard, state: 'decline', prepare: pressButtons(/^Decline$/) },
   ...listQueryScenarios(buildDoctorScenario('today-1')),
   buildDoctorScenario('requested', 'requested'),
+  buildDoctorScenario('video', 'cancel', pressButtons(/Cancel appointment/)),
 ];

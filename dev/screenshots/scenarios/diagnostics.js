@@ -1,4 +1,6 @@
+import { chooseFile } from '../../preview/chooseFile.js';
 import { dispatchAction } from '../../preview/openPreview.js';
+import { SAMPLE_PAGE_PATHS } from '../../seed/records/samplePages.js';
 import { emptyPagedQuery } from '../emptyPagedQuery.js';
 import { listQueryScenarios } from '../listQueryScenarios.js';
 import { pressButtons } from '../scenarioSteps.js';
@@ -32,6 +34,14 @@ const buildPatientScenario = state => buildRequestScenario('LabRequest', 'patien
 const buildOperatorScenario = state =>
   buildRequestScenario('OperatorLabRequest', 'operator', state);
 const visitForm = { route: 'LabVisit', login: 'patient', params: LAB_TEST };
+
+const openReportForm = pressButtons('Attach report');
+
+const attachReport = async page => {
+  await openReportForm(page);
+  await chooseFile(page, SAMPLE_PAGE_PATHS.report);
+  await page.getByRole('button', { name: 'Page 1', exact: true }).waitFor();
+};
 
 export const diagnosticsScenarios = [
   { route: 'Diagnostics', state: 'filled' },
@@ -76,12 +86,9 @@ export const diagnosticsScenarios = [
     state: 'declining',
     prepare: pressButtons('Cancel request'),
   },
-  {
-    ...buildOperatorScenario('done'),
-    page: 'LabReport',
-    state: 'empty',
-    prepare: pressButtons('Attach report'),
-  },
+  ...Object.entries({ empty: openReportForm, offline: openReportForm, filled: attachReport }).map(
+    ([state, prepare]) => ({ ...buildOperatorScenario('done'), page: 'LabReport', state, prepare })
+  ),
   ...listQueryScenarios({
     route: 'LabTestAdmin',
     login: 'operator',

@@ -77,12 +77,20 @@ export const inventoryScenarios = [
   }),
   ...listStates(
     { route: 'SupplierEditor', login },
-    { empty: undefined, invalid: pressFirstButtons('Save') }
+    { empty: undefined, offline: undefined, invalid: pressFirstButtons('Save') }
   ),
+  {
+    route: 'Suppliers',
+    page: 'SupplierEditor',
+    login,
+    state: 'filled',
+    prepare: pressFirstButtons(/Hooghly Labs/),
+  },
 
   ...listStates(
     { route: 'PriceListImport', login },
     {
+      offline: undefined,
       empty: undefined,
       refusedFile: async page => {
         await choosePriceList(page, 'Dear customer');

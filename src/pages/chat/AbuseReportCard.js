@@ -38,7 +38,7 @@ export const AbuseReportCard = memo(({ report, onChoose }) => {
           </AppText>
           <AppText selectable>{report.excerpt || t('reports.noText')}</AppText>
         </Column>
-        <Row>
+        <Row wrap align="stretch">
           <Button
             fill
             isCompact
