@@ -3,6 +3,7 @@ import { addListener } from '@reduxjs/toolkit';
 
 import { reconciliationFinished, reconciliationRequested } from '../reducers/reminders.js';
 import { routeRequested } from '../reducers/runtime.js';
+import { sessionEnded } from '../reducers/session.js';
 import { selectNotificationSources } from '../selectors/reminders.js';
 import { selectAuthenticatedUserId, selectUserId } from '../selectors/session.js';
 import { buildNotificationLabels, describeSubject } from '../sync/describeNotifications.js';
@@ -33,6 +34,17 @@ const reconcileNotifications =
       if (hasFailed) crashReporter.reportError(error);
     }
     dispatch(reconciliationFinished({ restrictions, hasFailed }));
+  };
+
+/** An inbox alert has no subject, so reconciliation would leave it for the phone's next user. */
+const dismissAllNotifications =
+  () =>
+  async (dispatch, getState, { notificationScheduler: scheduler, crashReporter }) => {
+    try {
+      await scheduler.dismiss((await scheduler.listDisplayed()).map(({ id }) => id));
+    } catch (error) {
+      crashReporter.reportError(error);
+    }
   };
 
 const applyNotificationEvent =
@@ -87,6 +99,13 @@ export const startNotifications =
       selectNotificationSources(previousState) !== selectNotificationSources(state);
     rehydration.then(() =>
       dispatch(addListener({ predicate: needsReconciliation, effect: queueReconciliation }))
+    );
+
+    dispatch(
+      addListener({
+        actionCreator: sessionEnded,
+        effect: () => dispatch(dismissAllNotifications()),
+      })
     );
 
     // The system may end the process once this resolves, so it awaits storage and the triggers.

@@ -4,6 +4,7 @@ import { buildTestReminder, parseLocalTime } from '../../tests/support/buildTest
 import { createFakeDeviceServices } from '../../tests/support/createFakeDeviceServices.js';
 import { namePrivacyChanged } from '../reducers/reminders.js';
 import { documentsReceived } from '../reducers/replica.js';
+import { sessionEnded } from '../reducers/session.js';
 import { languageChanged } from '../reducers/settings.js';
 import { selectNotificationSources } from '../selectors/reminders.js';
 import { createAppStore } from '../store.js';
@@ -155,4 +156,15 @@ test('a trigger that the system refuses is recorded for the pages to show', asyn
   const store = await startStore([{}]);
 
   expect(store.getState().reminders.hasSchedulingFailed).toBe(true);
+});
+
+test('sign-out dismisses a displayed inbox alert', async () => {
+  const store = await startStore([]);
+  await services.notificationScheduler.displayNow({ title: 'Kushal', body: 'Dr Sen wrote to you' });
+  expect(phone.listDisplayed()).toHaveLength(1);
+
+  store.dispatch(sessionEnded());
+  await waitForReconciliation();
+
+  expect(phone.listDisplayed()).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import { Event as BugsnagEvent } from '@bugsnag/core';
 import Bugsnag from '@bugsnag/react-native';
 
 import { DomainError } from '@kushal/domain/common/DomainError.js';
@@ -9,10 +10,8 @@ jest.mock('@bugsnag/react-native', () => ({ start: jest.fn(), leaveBreadcrumb: j
 const crashReporter = startCrashReporter();
 const { onError, onBreadcrumb } = Bugsnag.start.mock.calls[0][0];
 
-const buildEvent = error => ({
-  originalError: error,
-  errors: [{ errorClass: error.name, errorMessage: error.message }],
-});
+const buildEvent = (error, source = 'notify()') =>
+  BugsnagEvent.create(error, true, undefined, source);
 
 const buildCodedError = (code, message = '') => Object.assign(new Error(message), { code });
 
@@ -35,6 +34,24 @@ test.each([
 
   expect(onError(event)).toBe(true);
   expect(event.errors[0].errorMessage).toBe(expectedMessage);
+});
+
+describe('a thrown value that is not an Error', () => {
+  const refusal = { reason: 'restricted_medicine', details: { name: 'Morphine' } };
+
+  test.each([
+    ['notify()', refusal],
+    ['promise rejection tracking', refusal],
+    ['ErrorUtils globalHandler', refusal],
+    ['notify()', new Error('Failed', { cause: refusal })],
+  ])('leaves no details in report %# from %s', (source, thrownValue) => {
+    const event = buildEvent(thrownValue, source);
+    expect(JSON.stringify(event)).toContain('Morphine');
+
+    onError(event);
+
+    expect(JSON.stringify(event)).not.toContain('Morphine');
+  });
 });
 
 test.each(['log', 'request', 'error', 'user'])('drops breadcrumbs of type %s', type => {
