@@ -1,6 +1,7 @@
 const { existsSync, statSync } = require('node:fs');
 const path = require('node:path');
 
+const { version: babelRuntimeVersion } = require('@babel/runtime/package.json');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
 const defaultConfig = getDefaultConfig(__dirname);
@@ -13,6 +14,14 @@ const buildDirectoryPattern = name =>
 
 const envPath = path.join(__dirname, '.env');
 
+/** RTK Query's import of Redux Toolkit would otherwise add the CommonJS build as a second copy. */
+const resolveRequest = (context, moduleName, platform) =>
+  context.resolveRequest(
+    moduleName === '@reduxjs/toolkit' ? { ...context, isESMImport: true } : context,
+    moduleName,
+    platform
+  );
+
 module.exports = mergeConfig(defaultConfig, {
   // Babel inlines .env, which Metro does not track, so a change to it must invalidate the cache.
   cacheVersion: existsSync(envPath) ? String(statSync(envPath).mtimeMs) : 'no-env',
@@ -21,5 +30,8 @@ module.exports = mergeConfig(defaultConfig, {
       defaultConfig.resolver.blockList,
       OUTPUT_DIRECTORIES.map(buildDirectoryPattern),
     ].flat(),
+    resolveRequest,
   },
+  // Without the version, Babel copies its newer helpers into each module that uses one.
+  transformer: { enableBabelRuntime: babelRuntimeVersion },
 });

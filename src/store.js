@@ -18,6 +18,7 @@ import { sessionReducer } from './reducers/session.js';
 import { settingsReducer } from './reducers/settings.js';
 import { selectOutboxEntries } from './selectors/outbox.js';
 import { selectLanguage } from './selectors/settings.js';
+import { mergeServices } from './utilities/mergeServices.js';
 
 /** Each slice has its own storage key, so a corrupt or large one does not affect the others. */
 const PERSISTED_REDUCERS = {
@@ -78,7 +79,7 @@ export const createAppStore = services => {
     return [key, persistReducer(config, reducer)];
   };
 
-  const extraArgument = { ...services, flushStorage: () => persistor.flush() };
+  const extraArgument = mergeServices(services, { flushStorage: () => persistor.flush() });
 
   const store = configureStore({
     reducer: {

@@ -1,7 +1,9 @@
 import { groupBy } from '@kushal/domain/common/groupBy.js';
 import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
 
 import { sharesApi } from '../database/records/sharesApi.js';
+import { selectUserId } from '../selectors/session.js';
 import { usePagedLiveQuery } from './usePagedLiveQuery.js';
 
 const groupShares = (shares, groupField) =>
@@ -12,7 +14,9 @@ const groupShares = (shares, groupField) =>
 
 /** Pages through shares, newest first, as `{ id, shares }` for each value of `groupField`. */
 export const useShareGroups = (filters, groupField) => {
-  const query = usePagedLiveQuery(sharesApi.endpoints.watchShares, filters);
+  const isOwner = useSelector(selectUserId) === filters.patientUserId;
+  const { watchOwnShares, watchReceivedShares } = sharesApi.endpoints;
+  const query = usePagedLiveQuery(isOwner ? watchOwnShares : watchReceivedShares, filters);
   const shares = query.currentData;
   const groups = useMemo(() => shares && groupShares(shares, groupField), [shares, groupField]);
   return { ...query, currentData: groups };

@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
+import { useFirstPaintReport } from '../hooks/useFirstPaintReport.js';
 import { useReducedMotion } from '../hooks/useReducedMotion.js';
 import { TABS_ROUTE } from '../routes/app.js';
 import { selectRole } from '../selectors/session.js';
@@ -34,6 +35,7 @@ export const RootNavigator = () => {
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   const animation = useReducedMotion() ? 'none' : 'default';
+  useFirstPaintReport(isReady);
   useRequestedRoute(navigationRef, isReady);
   useResetAfterSignOut(navigationRef);
 

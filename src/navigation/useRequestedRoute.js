@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { routeOpened } from '../reducers/runtime.js';
 import { activeRoleChanged } from '../reducers/session.js';
 import { navigateToTab } from '../routes/app.js';
-import { selectRequestedRoute } from '../selectors/runtime.js';
+import { selectHasPainted, selectRequestedRoute } from '../selectors/runtime.js';
 import { selectActiveRole, selectRole } from '../selectors/session.js';
 import { listTabRoles } from './tabTable.js';
 
@@ -12,11 +12,13 @@ import { listTabRoles } from './tabTable.js';
 export const useRequestedRoute = (navigationRef, isReady) => {
   const dispatch = useDispatch();
   const route = useSelector(selectRequestedRoute);
+  // The background tasks, which a page needs, start at the first paint.
+  const canOpen = useSelector(selectHasPainted) && isReady;
   const role = useSelector(selectRole);
   const activeRole = useSelector(selectActiveRole);
 
   useEffect(() => {
-    if (!route || !isReady) return;
+    if (!route || !canOpen) return;
     const tabRoles = listTabRoles(route.name);
     const targetRole = [activeRole, role, 'patient'].find(candidate =>
       tabRoles.includes(candidate)
@@ -28,5 +30,5 @@ export const useRequestedRoute = (navigationRef, isReady) => {
     dispatch(routeOpened());
     if (targetRole) navigateToTab(navigationRef, route.name, route.params);
     else navigationRef.navigate(route.name, route.params);
-  }, [dispatch, navigationRef, isReady, route, role, activeRole]);
+  }, [dispatch, navigationRef, canOpen, route, role, activeRole]);
 };

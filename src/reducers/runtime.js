@@ -7,6 +7,7 @@ import { createSlice } from '@reduxjs/toolkit';
 const initialState = {
   isOnline: true,
   isServerConnected: null,
+  hasPainted: false,
   hasStorageFailed: false,
   authenticatedUserId: null,
   requestedRoute: null,
@@ -24,6 +25,9 @@ const slice = createSlice({
     },
     /** Asks for a new connection to Firestore, before a retry. */
     reconnectionRequested: () => {},
+    firstScreenPainted: state => {
+      state.hasPainted = true;
+    },
     storageWriteFailed: state => {
       state.hasStorageFailed = true;
     },
@@ -46,6 +50,7 @@ const slice = createSlice({
 export const {
   authenticationChanged,
   connectionChanged,
+  firstScreenPainted,
   reconnectionRequested,
   routeOpened,
   routeRequested,

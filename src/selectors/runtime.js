@@ -4,6 +4,9 @@ export const selectIsOnline = state => state.runtime.isOnline;
 export const selectIsDisconnected = ({ runtime, session }) =>
   !runtime.isOnline || (session.user !== null && runtime.isServerConnected === false);
 
+/** Until the first screen has painted, nothing may use Firestore, whose code is slow to evaluate. */
+export const selectHasPainted = state => state.runtime.hasPainted;
+
 export const selectHasStorageFailed = state => state.runtime.hasStorageFailed;
 
 export const selectRequestedRoute = state => state.runtime.requestedRoute;

@@ -7,6 +7,7 @@ import { createLazyView } from './createLazyView.js';
 import { createLocation } from './createLocation.js';
 import { createNetworkMonitor } from './createNetworkMonitor.js';
 import { createNotifeeScheduler } from './createNotifeeScheduler.js';
+import { createPartitionedStorage } from './createPartitionedStorage.js';
 import { documentPicker } from './documentPicker.js';
 import { fileExporter } from './fileExporter.js';
 import { linking } from './linking.js';
@@ -29,7 +30,7 @@ export const createPhoneServices = ({ crashReporter }) => {
 
   return {
     crashReporter,
-    storage: createAsyncStorage('kushal'),
+    storage: createPartitionedStorage(createAsyncStorage('kushal')),
     networkMonitor: createNetworkMonitor(),
     notificationScheduler: createNotifeeScheduler(),
     permissions,

@@ -3,6 +3,7 @@ import { AppRegistry } from 'react-native';
 
 import { App } from '../App.js';
 import { createAppStore } from '../store.js';
+import { mergeServices } from '../utilities/mergeServices.js';
 import { createFirebaseServices } from './createFirebaseServices.js';
 import { createPhoneServices } from './createPhoneServices.js';
 
@@ -12,15 +13,15 @@ import { createPhoneServices } from './createPhoneServices.js';
  */
 export const registerPhoneApp = ({ config, crashReporter, emulators }) => {
   const phoneServices = createPhoneServices({ crashReporter });
-  const services = {
-    config,
-    ...phoneServices,
-    ...createFirebaseServices({
+  const services = mergeServices(
+    { config },
+    phoneServices,
+    createFirebaseServices({
       firebaseConfig: config.firebase,
       persistence: getReactNativePersistence(phoneServices.storage),
       emulators,
-    }),
-  };
+    })
+  );
   const { store, persistor } = createAppStore(services);
 
   const PhoneApp = () => <App services={services} store={store} persistor={persistor} />;

@@ -1,12 +1,13 @@
-import { DefaultTheme } from '@react-navigation/native';
-import { MD3LightTheme } from 'react-native-paper';
+import { DefaultTheme as navigationTheme } from '@react-navigation/native';
+// Paper's Babel plugin does not map MD3LightTheme, the same theme, and would bundle all of Paper.
+import { DefaultTheme as paperTheme } from 'react-native-paper';
 
 import { COLORS } from './tokens.js';
 
 export const PAPER_THEME = {
-  ...MD3LightTheme,
+  ...paperTheme,
   colors: {
-    ...MD3LightTheme.colors,
+    ...paperTheme.colors,
     primary: COLORS.primary,
     primaryContainer: COLORS.primaryTint,
     background: COLORS.background,
@@ -23,6 +24,6 @@ export const PAPER_THEME = {
 };
 
 export const NAVIGATION_THEME = {
-  ...DefaultTheme,
-  colors: { ...DefaultTheme.colors, primary: COLORS.primary, background: COLORS.background },
+  ...navigationTheme,
+  colors: { ...navigationTheme.colors, primary: COLORS.primary, background: COLORS.background },
 };

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { useWatchUnreadNotificationsQuery } from '../database/account/notificationsApi.js';
 import { ACCOUNT_ROUTES } from '../routes/account.js';
+import { selectHasPainted } from '../selectors/runtime.js';
 import { selectUserId } from '../selectors/session.js';
 import { IconButton } from './IconButton.js';
 
@@ -12,8 +13,9 @@ export const InboxButton = ({ color }) => {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
   const userId = useSelector(selectUserId);
-  const unreadCount = useWatchUnreadNotificationsQuery(undefined, { skip: !userId }).currentData
-    ?.length;
+  const hasPainted = useSelector(selectHasPainted);
+  const skip = !userId || !hasPainted;
+  const unreadCount = useWatchUnreadNotificationsQuery(undefined, { skip }).currentData?.length;
   const label = unreadCount ? t('inbox.unreadLabel', { count: unreadCount }) : t('inbox.title');
 
   return (

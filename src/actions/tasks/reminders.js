@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@kushal/domain/common/time.js';
+import { getLogSyncDate } from '@kushal/domain/reminders/getLogSyncDate.js';
 import { HISTORY_DAY_COUNT } from '@kushal/domain/reminders/limits.js';
 import { getLocalDate } from '@kushal/domain/reminders/localTime.js';
 import { addListener } from '@reduxjs/toolkit';
@@ -12,7 +13,9 @@ import {
   confirmedAppointmentsReceived,
   reconciliationRequested,
 } from '../../reducers/reminders.js';
+import { documentsReceived } from '../../reducers/replica.js';
 import { routeRequested } from '../../reducers/runtime.js';
+import { selectReplicaTime } from '../../selectors/replica.js';
 import { selectUserId } from '../../selectors/session.js';
 import { watchReplica } from '../../sync/watchReplica.js';
 import { deleteProfileReminders } from '../reminders.js';
@@ -48,8 +51,28 @@ const openInitialRoute =
     return () => {};
   };
 
-const watchDoseLogs = () =>
-  watchReplica('doseLogs', where('date', '>=', getLocalDate(Date.now(), -HISTORY_DAY_COUNT)));
+/** Listens to the recent logs only, and keeps the rest of the history from the replica. */
+const watchDoseLogs =
+  () =>
+  (dispatch, getState, { firestore }) => {
+    const collectionName = 'doseLogs';
+    const historyDate = getLocalDate(Date.now(), -HISTORY_DAY_COUNT);
+    const syncDate = getLogSyncDate(selectReplicaTime(getState(), collectionName), Date.now());
+    const logsQuery = queryOwnDocuments(
+      { firestore, userId: selectUserId(getState()) },
+      collectionName,
+      where('date', '>=', syncDate)
+    );
+    return listenWithBackoff(logsQuery, {
+      onData: recentLogs => {
+        const olderLogs = Object.values(getState().replica.documents.doseLogs).filter(
+          ({ date }) => date >= historyDate && date < syncDate
+        );
+        const documents = [...olderLogs, ...recentLogs];
+        dispatch(documentsReceived({ collectionName, documents, receivedAt: Date.now() }));
+      },
+    });
+  };
 
 const watchConfirmedAppointments =
   () =>

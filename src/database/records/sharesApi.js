@@ -56,7 +56,8 @@ const fetchRecentDoctors = async (argument, context) => {
 export const sharesApi = api.injectEndpoints({
   endpoints: builder => ({
     watchShare: defineLiveQuery(builder, getShareReference, UNCACHED),
-    watchShares: defineLiveQuery(builder, queryShares, UNCACHED),
+    watchOwnShares: defineLiveQuery(builder, queryShares),
+    watchReceivedShares: defineLiveQuery(builder, queryShares, UNCACHED),
     watchRecordShares: defineLiveQuery(builder, queryRecordShares),
     getRecentDoctors: builder.query({ queryFn: createReadFn(fetchRecentDoctors) }),
     revokeShare: defineCallable(builder, 'revokeShare'),

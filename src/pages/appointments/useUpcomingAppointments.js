@@ -6,6 +6,7 @@ import { useWatchUpcomingAppointmentsQuery } from '../../database/appointments/a
 import { useNow } from '../../hooks/useNow.js';
 import { upcomingAppointmentsReceived } from '../../reducers/appointments.js';
 import { selectStoredUpcoming } from '../../selectors/appointments.js';
+import { selectHasPainted } from '../../selectors/runtime.js';
 import { selectUserId } from '../../selectors/session.js';
 
 /**
@@ -15,9 +16,10 @@ import { selectUserId } from '../../selectors/session.js';
 export const useUpcomingAppointments = () => {
   const dispatch = useDispatch();
   const userId = useSelector(selectUserId);
+  const hasPainted = useSelector(selectHasPainted);
   const stored = useSelector(selectStoredUpcoming);
   const now = useNow();
-  const result = useWatchUpcomingAppointmentsQuery(undefined, { skip: !userId });
+  const result = useWatchUpcomingAppointmentsQuery(undefined, { skip: !userId || !hasPainted });
   const { currentData: liveAppointments, fulfilledTimeStamp: receivedAt } = result;
 
   useEffect(() => {
