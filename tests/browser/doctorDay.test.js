@@ -88,7 +88,7 @@ test(
     await clickButtons(page, '8:00 am', 'Done', 'Send to patient');
     await page.getByText('Saved in the records of Rina Das.').waitFor();
     await clickButtons(page, 'Back', 'Complete');
-    await page.getByText('Seen', { exact: true }).last().waitFor();
+    await page.getByText('Completed', { exact: true }).last().waitFor();
 
     const patientPage = await openApp(patient);
     await openRoute(patientPage, { name: RECORD_ROUTES.RECORDS });

@@ -3,6 +3,7 @@ import { SAMPLE_PRODUCTS } from '../../seed/catalogue.js';
 import { LOGINS, SAMPLE_IDS } from '../../logins.js';
 import { getDocument } from '../../../functions/src/common/documents.js';
 import { listQueryScenarios } from '../listQueryScenarios.js';
+import { listReplicaScenarios } from '../replicaScenarios.js';
 import { pressButtons, scrollToEnd } from '../scenarioSteps.js';
 
 /** Fills the cart on the device only, so that the seeded account's cart stays empty. */
@@ -74,6 +75,7 @@ export const ordersScenarios = [
   { route: 'Cart', state: 'filled', setUp: fillCart() },
   { route: 'Cart', state: 'offline', setUp: fillCart() },
   { route: 'Cart', state: 'empty' },
+  ...listReplicaScenarios('Cart', 'cartItems'),
   { route: 'Cart', state: 'attached', ...checkout },
   {
     route: 'Cart',
@@ -82,6 +84,8 @@ export const ordersScenarios = [
     prepare: pressButtons('Checkout'),
   },
   { route: 'CheckoutAddress', state: 'filled', ...checkout },
+  { route: 'CheckoutAddress', state: 'offline', ...checkout },
+  ...listReplicaScenarios('CheckoutAddress', 'addresses'),
   { route: 'CheckoutAddress', state: 'empty', login: 'newPatient' },
   {
     route: 'CheckoutAddress',
@@ -90,6 +94,7 @@ export const ordersScenarios = [
     setUp: fillCartWithUnservedAddress,
   },
   { ...payment, state: 'filled' },
+  { ...payment, state: 'offline' },
   { ...payment, state: 'error', prepare: pressButtons('Place order') },
   {
     page: 'OrderConfirmation',

@@ -34,7 +34,7 @@ export const OpeningHoursCard = ({ facility: { open24h, hours }, today }) => {
         const variant = weekday === today ? 'strong' : 'body';
         const periodsText = listPeriods(hours, weekday).map(formatPeriod).join('\n');
         return (
-          <Row key={weekday} accessible align="flex-start" justify="space-between">
+          <Row wrap key={weekday} accessible align="flex-start" justify="space-between">
             <AppText variant={variant}>{formatWeekday(weekday)}</AppText>
             <AppText variant={variant} align="right" color={periodsText ? 'text' : 'secondaryText'}>
               {periodsText || t('hours.closed')}

@@ -67,5 +67,5 @@ test('names what is out of stock, typed or over the quantity limit', async () =>
 
   expect(await screen.findByText('Not added: out of stock.')).toBeOnTheScreen();
   expect(screen.getByText(/You need 18 packs. An order allows 10/)).toBeOnTheScreen();
-  expect(screen.getByText('Not added: your doctor typed this name.')).toBeOnTheScreen();
+  expect(screen.getByText('Not added: please search for it by name.')).toBeOnTheScreen();
 });
