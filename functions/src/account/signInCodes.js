@@ -9,7 +9,11 @@ import { normalizeIdentifier } from '@kushal/domain/account/normalizeIdentifier.
 import { DomainError } from '@kushal/domain/common/DomainError.js';
 import { DAY_MS } from '@kushal/domain/common/time.js';
 
-import { commitWithRetry, updateIfUnchanged } from '../common/commitWithRetry.js';
+import {
+  commitWithRetry,
+  updateIfUnchanged,
+  upsertIfUnchanged,
+} from '../common/commitWithRetry.js';
 import { computeKeyedHash } from '../common/computeKeyedHash.js';
 
 const MAX_ATTEMPTS_PER_CODE = 5;
@@ -53,8 +57,7 @@ export const issueCode = (identifier, services) =>
       failureTimes,
       expireAt: new Date(now + 2 * DAY_MS),
     };
-    if (snapshot.exists) updateIfUnchanged(batch, snapshot, fields);
-    else batch.create(snapshot.ref, fields);
+    upsertIfUnchanged(batch, snapshot, fields);
     return code;
   });
 

@@ -1,3 +1,4 @@
+import { buildSelfProfileId } from '@kushal/domain/account/profiles.js';
 import { IDENTIFIER_SCHEMA, SIGN_IN_CODE_SCHEMA } from '@kushal/domain/account/schemas.js';
 import { buildObjectSchema, LANGUAGE_SCHEMA } from '@kushal/domain/common/schemaTypes.js';
 import { HOUR_MS } from '@kushal/domain/common/time.js';
@@ -30,7 +31,7 @@ const findOrCreateUser = ({ kind, value }, language, { firestore, clock }) =>
       createdAt: clock.now(),
       consentedAt: null,
     });
-    batch.create(firestore.doc(`profiles/${userId}_self`), {
+    batch.create(firestore.doc(`profiles/${buildSelfProfileId(userId)}`), {
       userId,
       name: '',
       dob: null,

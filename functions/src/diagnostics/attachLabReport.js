@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { buildSelfProfileId } from '@kushal/domain/account/profiles.js';
 import { DomainError } from '@kushal/domain/common/DomainError.js';
 import { canAttachReport } from '@kushal/domain/diagnostics/labRequestRules.js';
 import { attachLabReportSchema } from '@kushal/domain/diagnostics/schemas.js';
@@ -18,7 +19,7 @@ const buildReportFields = async ({ userId, profileId, patient, test, date }, fir
   const hasProfile = profile?.userId === userId;
   return {
     userId,
-    profileId: hasProfile ? profileId : `${userId}_self`,
+    profileId: hasProfile ? profileId : buildSelfProfileId(userId),
     title: hasProfile ? test : `${patient.name}: ${test}`.slice(0, MAX_TITLE_LENGTH),
     type: 'report',
     source: 'lab',

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { useReplicaQuery } from '../../hooks/useReplicaQuery.js';
 import { ACCOUNT_ROUTES } from '../../routes/account.js';
 import { selectAddresses } from '../../selectors/account.js';
+import { formatAddress } from '../../utilities/formatAddress.js';
 import { Button } from '../../widgets/Button.js';
 import { Card } from '../../widgets/Card.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
@@ -37,7 +38,7 @@ export const AddressesPage = ({ navigation }) => {
                   key={id}
                   icon="map-marker-outline"
                   title={label}
-                  subtitle={`${line} ${pinCode}\n${formatPhoneNumber(phone)}`}
+                  subtitle={`${formatAddress({ line, pinCode })}\n${formatPhoneNumber(phone)}`}
                   onPress={() => openForm(id)}
                 />
               ))}

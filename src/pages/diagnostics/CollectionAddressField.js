@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ACCOUNT_ROUTES } from '../../routes/account.js';
+import { formatAddress } from '../../utilities/formatAddress.js';
 import { Card } from '../../widgets/Card.js';
 import { Field } from '../../widgets/form/Field.js';
 import { ListRow } from '../../widgets/ListRow.js';
@@ -19,7 +20,7 @@ export const CollectionAddressField = ({ addresses, value, onChange, error }) =>
           <RadioRow
             key={id}
             title={label}
-            subtitle={`${line} ${pinCode}`}
+            subtitle={formatAddress({ line, pinCode })}
             isSelected={id === value}
             onPress={() => onChange(id)}
           />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useLinks } from '../../hooks/useLinks.js';
 import { COLORS, RADII, SPACING, TONES } from '../../styles/tokens.js';
+import { formatAddress } from '../../utilities/formatAddress.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Card } from '../../widgets/Card.js';
 import { Column } from '../../widgets/Column.js';
@@ -79,7 +80,7 @@ export const LabRequestDetails = ({ request, message, children }) => {
           <ListRow
             icon="home-outline"
             overline={t('homeCollection')}
-            title={`${address.line} ${address.pinCode}`}
+            title={formatAddress(address)}
           />
         )}
         {!request.homeCollection && (

@@ -8,6 +8,7 @@ import { useReplicaQuery } from '../../hooks/useReplicaQuery.js';
 import { ACCOUNT_ROUTES } from '../../routes/account.js';
 import { ORDER_ROUTES } from '../../routes/orders.js';
 import { selectAddresses } from '../../selectors/account.js';
+import { formatAddress } from '../../utilities/formatAddress.js';
 import { formatPhoneNumber } from '../../utilities/formatPhoneNumber.js';
 import { Button } from '../../widgets/Button.js';
 import { Card } from '../../widgets/Card.js';
@@ -20,7 +21,6 @@ import { RadioRow } from '../../widgets/RadioRow.js';
 import { Skeleton } from '../../widgets/Skeleton.js';
 import { CheckoutActionRow } from './checkout/CheckoutActionRow.js';
 import { CheckoutSteps } from './checkout/CheckoutSteps.js';
-import { formatAddress } from './describeOrder.js';
 import { useLastOrder } from './useLastOrder.js';
 
 /** Selects the patient's choice, else an address added here, else the last order's address. */

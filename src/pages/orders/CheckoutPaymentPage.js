@@ -7,6 +7,7 @@ import { placeOrder } from '../../actions/checkout.js';
 import { ORDER_ROUTES } from '../../routes/orders.js';
 import { selectAddressesById } from '../../selectors/account.js';
 import { selectCartBill, selectCartLines } from '../../selectors/cart.js';
+import { formatAddress } from '../../utilities/formatAddress.js';
 import { Card } from '../../widgets/Card.js';
 import { ErrorNotice } from '../../widgets/ErrorNotice.js';
 import { ListRow } from '../../widgets/ListRow.js';
@@ -17,12 +18,7 @@ import { BillCard } from './BillCard.js';
 import { CheckoutActionRow } from './checkout/CheckoutActionRow.js';
 import { CheckoutSteps } from './checkout/CheckoutSteps.js';
 import { useFinishCheckout } from './checkout/useFinishCheckout.js';
-import {
-  formatAddress,
-  formatItemNames,
-  formatItemsAndTotal,
-  PAY_METHOD_ICONS,
-} from './describeOrder.js';
+import { formatItemNames, formatItemsAndTotal, PAY_METHOD_ICONS } from './describeOrder.js';
 import { useLastOrder } from './useLastOrder.js';
 
 const PAY_METHODS = ['cod', 'online'];

@@ -19,8 +19,6 @@ export const PAY_METHOD_ICONS = { cod: 'cash', online: 'qrcode-scan' };
 export const formatOrderTitle = (order, t) =>
   order ? t('order.title', { number: order.number }) : t('order.loadingTitle');
 
-export const formatAddress = ({ line, pinCode }) => `${line} ${pinCode}`;
-
 export const formatItemNames = items => items.map(({ name }) => name).join(', ');
 
 export const formatItemsAndTotal = ({ items, totalPaise }, t) =>

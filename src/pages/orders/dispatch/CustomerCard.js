@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { useLinks } from '../../../hooks/useLinks.js';
+import { formatAddress } from '../../../utilities/formatAddress.js';
 import { formatPhoneNumber } from '../../../utilities/formatPhoneNumber.js';
 import { AppText } from '../../../widgets/AppText.js';
 import { Button } from '../../../widgets/Button.js';
 import { Card } from '../../../widgets/Card.js';
 import { Column } from '../../../widgets/Column.js';
-import { formatAddress } from '../describeOrder.js';
 import { DispatchTags } from './DispatchTags.js';
 
 export const CustomerCard = ({ order }) => {

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatAddress } from '../../../utilities/formatAddress.js';
 import { BottomSheet } from '../../../widgets/BottomSheet.js';
 import { Button } from '../../../widgets/Button.js';
 import { Card } from '../../../widgets/Card.js';
 import { ListRow } from '../../../widgets/ListRow.js';
 import { BillCard } from '../BillCard.js';
-import { formatAddress, formatItemNames, formatItemsAndTotal } from '../describeOrder.js';
+import { formatItemNames, formatItemsAndTotal } from '../describeOrder.js';
 import { OrderItemsCard } from '../OrderItemsCard.js';
 import { PaymentRow } from '../PaymentRow.js';
 import { PrescriptionCopy } from '../PrescriptionCopy.js';

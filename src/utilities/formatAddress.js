@@ -1,0 +1,1 @@
+export const formatAddress = ({ line, pinCode }) => `${line} ${pinCode}`;
