@@ -2,6 +2,7 @@ import { getReactNativePersistence } from 'firebase/auth';
 import { AppRegistry } from 'react-native';
 
 import { App } from '../App.js';
+import { createAuthStorage } from '../authentication/createAuthStorage.js';
 import { createAppStore } from '../store.js';
 import { mergeServices } from '../utilities/mergeServices.js';
 import { createFirebaseServices } from './createFirebaseServices.js';
@@ -18,7 +19,7 @@ export const registerPhoneApp = ({ config, crashReporter, emulators }) => {
     phoneServices,
     createFirebaseServices({
       firebaseConfig: config.firebase,
-      persistence: getReactNativePersistence(phoneServices.storage),
+      persistence: getReactNativePersistence(createAuthStorage(phoneServices.storage)),
       emulators,
     })
   );
