@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 
 import { selectUserId } from '../../selectors/session.js';
 import { BottomSheet } from '../../widgets/BottomSheet.js';
-import { Button } from '../../widgets/Button.js';
+import { HeaderLink } from '../../widgets/HeaderLink.js';
 import { Page } from '../../widgets/Page.js';
 import { SharedRecordsPanel } from '../../widgets/records/SharedRecordsPanel.js';
 import { CallControls } from './CallControls.js';
@@ -51,9 +51,7 @@ export const CallPage = ({ appointment, room, localStream }) => {
       title={displayName}
       isScrollable={false}
       actions={
-        <Button
-          isCompact
-          variant="text"
+        <HeaderLink
           icon="file-document-outline"
           label={t('records')}
           onPress={() => setAreRecordsVisible(true)}
