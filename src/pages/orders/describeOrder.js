@@ -33,7 +33,8 @@ export const getHintKey = order => {
   if (canReplacePrescription(order)) return 'hints.needsPrescription';
   if (isAwaitingPayment(order)) return 'hints.needsPayment';
   if (canReviewPrescription(order)) return 'hints.checkingPrescription';
-  if (paymentStatus === 'submitted') return 'hints.checkingPayment';
+  if (paymentStatus === 'submitted')
+    return status === 'cancelled' ? 'hints.checkingRefund' : 'hints.checkingPayment';
   if (paymentStatus === 'refund_due') return 'hints.refundDue';
   if (status === 'cancelled') return null;
   const isCashDue =

@@ -11,6 +11,10 @@ test.each([
   [{ status: 'out_for_delivery' }, 'hints.keepCash'],
   [{ status: 'out_for_delivery', paymentStatus: 'paid' }, 'hints.out_for_delivery'],
   [{ status: 'cancelled', paymentStatus: 'refund_due' }, 'hints.refundDue'],
+  [
+    { status: 'cancelled', payMethod: 'online', paymentStatus: 'submitted' },
+    'hints.checkingRefund',
+  ],
   [{ status: 'cancelled', payMethod: 'online' }, null],
 ])('the hint for an order with %j is %s', (fields, expected) => {
   expect(getHintKey({ ...order, ...fields })).toBe(expected);

@@ -38,7 +38,11 @@ export const OrderDetailsCard = ({ order }) => {
         {prescription && (
           <ListRow
             icon="prescription"
-            title={t(`prescription.statuses.${prescription.status}`)}
+            title={t(
+              order.status === 'cancelled'
+                ? 'prescription.title'
+                : `prescription.statuses.${prescription.status}`
+            )}
             subtitle={prescription.title}
             onPress={() => setSheetName('prescription')}
           />
