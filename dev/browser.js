@@ -1,6 +1,6 @@
 import { browserSessionPersistence, signInWithCustomToken } from 'firebase/auth';
 import { disableNetwork } from 'firebase/firestore';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, Dimensions } from 'react-native';
 
 import { App } from '../src/App.js';
 import { createFirebaseServices } from '../src/services/createFirebaseServices.js';
@@ -32,5 +32,7 @@ window.kushal = {
   services,
   rehydration,
   signIn: token => signInWithCustomToken(services.auth, token),
+  // A browser always reports 1. A layout reads the new value at its next render.
+  setFontScale: fontScale => Object.assign(Dimensions.get('window'), { fontScale }),
   disableFirestore: () => disableNetwork(services.firestore),
 };

@@ -78,6 +78,7 @@ export const captureScenario = async (
   });
 
   try {
+    await page.evaluate(scale => window.kushal.setFontScale(scale), fontScale);
     await page.evaluate(() => Promise.all([...document.fonts].map(font => font.load())));
     await waitUntilLoaded(page);
     await setUp?.(page, services);
