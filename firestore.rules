@@ -363,32 +363,40 @@ service cloud.firestore {
         && !existsAfter(/databases/$(database)/documents/files/$(fileId)/chunks/0);
 
       match /chunks/{chunkId} {
-        function hasSignature(content, mime) {
-          let signature = {
-            'image/jpeg': 'FFD8FF',
-            'image/png': '89504E470D0A1A0A',
-            'application/pdf': '255044462D'
-          }[mime];
-          return content.toHexString()[0:signature.size()] == signature;
+        // Each pattern is the base64 form of the type's leading bytes.
+        function hasSignature(base64, mime) {
+          return base64.matches({
+            'image/jpeg': '/9j/.*',
+            'image/png': 'iVBORw0KGg[o-r].*',
+            'application/pdf': 'JVBERi[0-3].*'
+          }[mime]);
+        }
+
+        function encodesByteCount(base64, byteCount) {
+          let paddingLength = (3 - byteCount % 3) % 3;
+          return base64.size() * 3 == (byteCount + paddingLength) * 4
+            && base64.matches('[A-Za-z0-9+/]+' + ['', '=', '=='][paddingLength]);
         }
 
         // Each chunk is full except the last, so the chunks total exactly `byteCount`.
-        function isValidChunk(content, file) {
+        function isValidChunk(base64, file) {
           let chunkByteCount = 512 * 1024;
           let remainingByteCount = file.byteCount - int(chunkId) * chunkByteCount;
           return chunkId.matches('1?[0-9]')
             && remainingByteCount > 0
-            && content is bytes
-            && content.size()
-              == (remainingByteCount < chunkByteCount ? remainingByteCount : chunkByteCount)
-            && (chunkId != '0' || hasSignature(content, file.mime));
+            && base64 is string
+            && encodesByteCount(
+              base64,
+              remainingByteCount < chunkByteCount ? remainingByteCount : chunkByteCount
+            )
+            && (chunkId != '0' || hasSignature(base64, file.mime));
         }
 
         allow read: if canReadFile(getData('files', fileId));
         allow create: if isUser(getData('files', fileId).userId)
           && getData('files', fileId).kind == 'upload'
-          && hasExactFields(['bytes'])
-          && isValidChunk(request.resource.data.bytes, getData('files', fileId));
+          && hasExactFields(['base64'])
+          && isValidChunk(request.resource.data.base64, getData('files', fileId));
         allow delete: if request.auth != null
           && (resource == null || canDeleteFile(getData('files', fileId)));
       }

@@ -7,7 +7,8 @@ import {
   MAX_CHUNK_COUNT,
   splitFileIntoChunks,
 } from '@kushal/domain/records/files.js';
-import { Bytes, collection, doc, serverTimestamp, writeBatch } from 'firebase/firestore';
+import { fromByteArray, toByteArray } from 'base64-js';
+import { collection, doc, serverTimestamp, writeBatch } from 'firebase/firestore';
 
 import { createOnce } from '../database/createOnce.js';
 import { fetchDocument, fetchDocuments } from '../database/documents.js';
@@ -35,8 +36,10 @@ export const createFirestoreMediaStore = ({ firestore, auth, timeouts }) => {
   const writeChunks = async (key, bytes, { onProgress, signal }) => {
     let sentByteCount = 0;
     for (const [index, chunk] of splitFileIntoChunks(bytes).entries()) {
-      const fields = { bytes: Bytes.fromUint8Array(chunk) };
-      const isSameChunk = stored => stored.bytes.isEqual(fields.bytes);
+      // Not Firestore's Bytes: its phone build decodes a value with one function argument a byte,
+      // which overflows Hermes's stack of 128,000 registers.
+      const fields = { base64: fromByteArray(chunk) };
+      const isSameChunk = stored => stored.base64 === fields.base64;
       const write = createOnce(getChunkReference(key, index), fields, isSameChunk);
       await withTimeout(write, CHUNK_TIMEOUT_MS);
       if (signal?.aborted) throw new DomainError('upload_cancelled');
@@ -79,9 +82,9 @@ export const createFirestoreMediaStore = ({ firestore, auth, timeouts }) => {
     const download = fetchDocuments(collection(firestore, 'files', key, 'chunks'));
     const chunkDocuments = await withTimeout(download, DOWNLOAD_TIMEOUT_MS);
 
-    const chunks = chunkDocuments.map(({ id, bytes }) => ({
+    const chunks = chunkDocuments.map(({ id, base64 }) => ({
       index: Number(id),
-      bytes: bytes.toUint8Array(),
+      bytes: toByteArray(base64),
     }));
     return encodeDataUri(joinChunks(chunks, file.byteCount), file.mime);
   };

@@ -1,5 +1,5 @@
 import { CHUNK_BYTES, MAX_UPLOAD_BYTES } from '@kushal/domain/records/files.js';
-import { Bytes, deleteDoc, doc, getDocFromServer, serverTimestamp } from 'firebase/firestore';
+import { deleteDoc, doc, getDocFromServer, serverTimestamp } from 'firebase/firestore';
 
 import { buildFileBytes } from '../support/createTestRecord.js';
 import { isAllowed, setUpRules, SIGNED_IN_ACTORS } from '../support/setUpRules.js';
@@ -21,7 +21,7 @@ const sharedRecord = {
 };
 
 const buildChunk = (byteCount, signature) => ({
-  bytes: Bytes.fromUint8Array(buildFileBytes(byteCount, signature)),
+  base64: Buffer.from(buildFileBytes(byteCount, signature)).toString('base64'),
 });
 
 describe.each([
@@ -77,7 +77,7 @@ test.each([
   ['more bytes than the file declares', '0', buildChunk(65)],
   ['an index after the last', '1', buildChunk(64)],
   ['a padded index', '00', buildChunk(64)],
-  ['text instead of bytes', '0', { bytes: 'a'.repeat(64) }],
+  ['text that is not base64', '0', { base64: `/9j/${'অ'.repeat(82)}==` }],
   ['an extra field', '0', { ...buildChunk(64), extra: 'a' }],
 ])('denies a chunk with %s', async (description, chunkId, chunk) => {
   await rules.writeDocuments({ 'files/stored': upload });

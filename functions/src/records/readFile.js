@@ -14,7 +14,7 @@ export const requireOwnFile = async (fileId, userId, { firestore }) => {
 export const readFileBytes = async (file, { firestore }) => {
   const chunks = await listDocuments(firestore.collection(`files/${file.id}/chunks`));
   return joinChunks(
-    chunks.map(({ id, bytes }) => ({ index: Number(id), bytes })),
+    chunks.map(({ id, base64 }) => ({ index: Number(id), bytes: Buffer.from(base64, 'base64') })),
     file.byteCount
   );
 };

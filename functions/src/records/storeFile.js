@@ -14,7 +14,10 @@ export const storeFile = async (
   // A request holds at most 10 MiB, so the chunks cannot share a batch.
   await Promise.all(
     splitFileIntoChunks(bytes).map((chunk, index) =>
-      reference.collection('chunks').doc(String(index)).create({ bytes: chunk })
+      reference
+        .collection('chunks')
+        .doc(String(index))
+        .create({ base64: Buffer.from(chunk).toString('base64') })
     )
   );
   await reference.update({ pendingSince: null });

@@ -14,7 +14,7 @@ const runJobAfter = delayMs => {
 };
 
 beforeEach(() =>
-  server.writeDocuments({ 'files/page': upload, 'files/page/chunks/0': { bytes: Buffer.of(1) } })
+  server.writeDocuments({ 'files/page': upload, 'files/page/chunks/0': { base64: 'AQ==' } })
 );
 
 test('deletes an upload with no record, and its chunks, after a day', async () => {
