@@ -30,7 +30,7 @@ export const signInUser = async (page, { id, role }, services) => {
  */
 export const openPreview = async (
   browser,
-  { port, services, user, isOnboarded = true, width = 360 }
+  { port, services, user, isOnboarded = true, width = 360, fontScale = 1 }
 ) => {
   const context = await browser.newContext({
     viewport: { width, height: 780 },
@@ -42,6 +42,7 @@ export const openPreview = async (
   const page = await context.newPage();
   await page.goto(`http://${LOOPBACK_HOST}:${port}/`);
   await page.evaluate(() => window.kushal.rehydration);
+  await page.evaluate(scale => window.kushal.setFontScale(scale), fontScale);
 
   if (user) await signInUser(page, user, services);
   if (isOnboarded) {

@@ -69,6 +69,7 @@ export const captureScenario = async (
     user: LOGINS[login],
     isOnboarded,
     width,
+    fontScale,
   });
   const errors = [];
   page.on('pageerror', error => errors.push(error.message));
@@ -78,7 +79,6 @@ export const captureScenario = async (
   });
 
   try {
-    await page.evaluate(scale => window.kushal.setFontScale(scale), fontScale);
     await page.evaluate(() => Promise.all([...document.fonts].map(font => font.load())));
     await waitUntilLoaded(page);
     await setUp?.(page, services);

@@ -43,7 +43,7 @@ export const HomeTiles = () => {
           style={[styles.tile, isTextLarge && styles.wideTile]}
         >
           <Pictogram name={pictogram} size={52} />
-          <AppText variant="captionStrong" color={tone} align="center">
+          <AppText variant="captionStrong" color={tone} align="center" maxFontSizeMultiplier={1.7}>
             {t(`home.tiles.${name}`)}
           </AppText>
         </Card>
