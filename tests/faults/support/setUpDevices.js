@@ -77,7 +77,7 @@ export const setUpDevices = () => {
       config: DEV_APP_CONFIG,
       crashReporter: {
         ...device.crashReporter,
-        reportError: error => isKilled || device.crashReporter.reportError(error),
+        reportError: jest.fn(error => isKilled || device.crashReporter.reportError(error)),
       },
       mediaStore,
       storage,
