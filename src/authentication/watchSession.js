@@ -11,6 +11,7 @@ import { callFunction } from '../database/callFunction.js';
 import { listenWithBackoff } from '../database/listenWithBackoff.js';
 import { authenticationChanged, serverConnectionChanged } from '../reducers/runtime.js';
 import { sessionEnded, userReceived } from '../reducers/session.js';
+import { selectSelfProfile } from '../selectors/account.js';
 import { reportAppError } from '../utilities/toAppError.js';
 
 const ROLE_RETRY_DELAY_MS = 10000;
@@ -53,6 +54,9 @@ const watchUserDocument = userId => (dispatch, getState, services) => {
   };
 };
 
+/** The replica names its owner too, so its data is still removed when the session slice is lost. */
+const selectStoredUserId = state => state.session.user?.id ?? selectSelfProfile(state)?.userId;
+
 /** Keeps the session equal to Firebase Authentication's until the returned function is called. */
 export const watchSession = () => (dispatch, getState, services) => {
   let stopWatchingUser;
@@ -64,10 +68,10 @@ export const watchSession = () => (dispatch, getState, services) => {
 
   const unsubscribe = onAuthStateChanged(services.auth, authUser => {
     const userId = authUser?.uid ?? null;
-    const storedUser = getState().session.user;
+    const storedUserId = selectStoredUserId(getState());
     stopWatchingUser?.();
     dispatch(authenticationChanged(userId));
-    if (storedUser && storedUser.id !== userId) {
+    if (storedUserId && storedUserId !== userId) {
       dispatch(sessionEnded());
       dispatch(api.util.resetApiState());
     }

@@ -44,4 +44,15 @@ describe('a second user on the same phone', () => {
     await waitFor(() => expect(JSON.stringify(store.getState())).toContain('permission_denied'));
     expect(JSON.stringify(screen.toJSON())).not.toMatch(privateText);
   });
+
+  test('finds nothing of the first after the stored session alone was lost', async () => {
+    const app = await renderApp({ user: await server.createUser({ name: 'Mitali Roy' }) });
+    await waitFor(() => expect(JSON.stringify(app.store.getState())).toContain('Mitali Roy'));
+    await app.stop();
+    await app.services.storage.removeItem('persist:session');
+
+    const { store } = await renderApp({ overrides: { storage: app.services.storage } });
+
+    await waitFor(() => expect(JSON.stringify(store.getState())).not.toContain('Mitali Roy'));
+  });
 });
