@@ -1,34 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
-import { createDevServerServices } from '../../dev/createDevServerServices.js';
-import { getPorts } from '../../dev/environment.js';
 import { chooseFile } from '../../dev/preview/chooseFile.js';
-import { launchChromium } from '../../dev/preview/launchChromium.js';
-import { openPreview } from '../../dev/preview/openPreview.js';
-import { startPreview } from '../../dev/preview/startPreview.js';
 import { SAMPLE_PAGE_PATHS } from '../../dev/seed/records/samplePages.js';
 import { addRecentTerms } from '../../functions/src/search/addRecentTerms.js';
 import { buildTestProduct } from '../support/buildTestProduct.js';
-import { createServerDriver } from '../support/createServerDriver.js';
 import { readLatestCode } from '../support/readLatestCode.js';
+import { setUpPreview } from '../support/setUpPreview.js';
 
 const TEST_TIMEOUT_MS = 240000;
 
-const ports = getPorts();
-const server = createServerDriver(createDevServerServices());
-let stopPreview;
-let browser;
+const { server, openApp } = setUpPreview();
 let page;
 
-beforeAll(async () => {
-  stopPreview = await startPreview({ port: ports.preview });
-  browser = await launchChromium();
-  page = await openPreview(browser, { port: ports.preview, isOnboarded: false });
+beforeEach(async () => {
+  page = await openApp(undefined, { isOnboarded: false });
 });
-
-afterAll(() =>
-  Promise.all([browser?.close(), stopPreview?.(), server.services.firestore.terminate()])
-);
 
 const pressButton = name => page.getByRole('button', { name, exact: true }).click();
 const fillField = (name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);

@@ -1,18 +1,12 @@
 import { readFileSync } from 'node:fs';
 
-import { createDevServerServices } from '../../dev/createDevServerServices.js';
-import { getPorts } from '../../dev/environment.js';
 import { chooseFile } from '../../dev/preview/chooseFile.js';
-import { launchChromium } from '../../dev/preview/launchChromium.js';
-import { openPreview, openRoute } from '../../dev/preview/openPreview.js';
-import { startPreview } from '../../dev/preview/startPreview.js';
+import { openRoute } from '../../dev/preview/openPreview.js';
 import { LOCKED_PDF, SAMPLE_PAGE_PATHS } from '../../dev/seed/records/samplePages.js';
 import { readFileBytes } from '../../functions/src/records/readFile.js';
-import { createServerDriver } from '../support/createServerDriver.js';
+import { setUpPreview } from '../support/setUpPreview.js';
 
-const server = createServerDriver(createDevServerServices());
-const { services } = server;
-const port = getPorts().preview;
+const { server, openApp } = setUpPreview();
 
 /** An APP1 segment whose only tag is orientation 6: rotate by 90 degrees clockwise to display. */
 const EXIF_ORIENTATION_6 = Buffer.from(
@@ -36,24 +30,16 @@ const readJpegSize = jpeg => {
   return { height: jpeg.readUInt16BE(offset + 5), width: jpeg.readUInt16BE(offset + 7) };
 };
 
-let browser;
-let stopPreview;
 let user;
 let page;
 
 const clickButton = name => page.getByRole('button', { name, exact: true }).click();
 
-beforeAll(async () => {
-  [browser, stopPreview] = await Promise.all([launchChromium(), startPreview({ port })]);
-});
-
 beforeEach(async () => {
   user = await server.createUser();
-  page = await openPreview(browser, { port, services, user });
+  page = await openApp(user);
   await openRoute(page, { name: 'RecordForm' });
 });
-
-afterAll(() => Promise.all([browser.close(), stopPreview(), services.firestore.terminate()]));
 
 test('stores a 12 MB JPEG with EXIF orientation 6 upright and under the limit', async () => {
   await chooseFile(page, {
@@ -67,7 +53,7 @@ test('stores a 12 MB JPEG with EXIF orientation 6 upright and under the limit', 
   await page.getByText('Tap to enlarge').waitFor();
 
   const [file] = await server.listOwnDocuments('files', user.id);
-  const jpeg = Buffer.from(await readFileBytes(file, services));
+  const jpeg = Buffer.from(await readFileBytes(file, server.services));
   expect(file.byteCount).toBeLessThan(1024 * 1024);
   expect(readJpegSize(jpeg)).toEqual({ width: 1100, height: 794 });
   expect(jpeg.includes('Exif')).toBe(false);

@@ -1,20 +1,18 @@
 import { MINUTE_MS } from '@kushal/domain/common/time.js';
 
-import { createDevServerServices } from '../../dev/createDevServerServices.js';
-import { getPorts } from '../../dev/environment.js';
-import { launchChromium } from '../../dev/preview/launchChromium.js';
-import { openPreview, openRoute } from '../../dev/preview/openPreview.js';
-import { startPreview } from '../../dev/preview/startPreview.js';
+import { openRoute } from '../../dev/preview/openPreview.js';
 import { VIDEO_ROUTES } from '../../src/routes/video.js';
 import { createConsultation } from '../support/createConsultation.js';
-import { createServerDriver } from '../support/createServerDriver.js';
+import { setUpPreview } from '../support/setUpPreview.js';
 
 const MIN_FRAME_COUNT = 10;
 
-const services = createDevServerServices();
-const port = getPorts().preview;
-let stopPreview;
-let browser;
+const { server, openApp } = setUpPreview({
+  chromiumArguments: [
+    '--allow-loopback-in-peer-connection',
+    '--disable-features=WebRtcHideLocalIpsWithMdns',
+  ],
+});
 
 /** Runs in the page. It records each connection, and lets it use only the peer's loopback address. */
 const restrictToLoopback = () => {
@@ -53,14 +51,12 @@ const waitForPeerVideo = page =>
   );
 
 const startCall = async () => {
-  const { patient, doctor, createVideoVisit } = await createConsultation(
-    createServerDriver(services)
-  );
+  const { patient, doctor, createVideoVisit } = await createConsultation(server);
   const appointment = await createVideoVisit(Date.now() - MINUTE_MS);
   const route = { name: VIDEO_ROUTES.VIDEO_VISIT, params: { appointmentId: appointment.id } };
   const pages = await Promise.all(
     [patient, doctor].map(async user => {
-      const page = await openPreview(browser, { port, services, user });
+      const page = await openApp(user);
       await page.evaluate(restrictToLoopback);
       await openRoute(page, route);
       await waitForPeerVideo(page);
@@ -69,18 +65,6 @@ const startCall = async () => {
   );
   return { pages, route };
 };
-
-beforeAll(async () => {
-  stopPreview = await startPreview({ port });
-  browser = await launchChromium([
-    '--allow-loopback-in-peer-connection',
-    '--disable-features=WebRtcHideLocalIpsWithMdns',
-  ]);
-});
-
-afterEach(() => Promise.all(browser.contexts().map(context => context.close())));
-
-afterAll(() => Promise.all([browser.close(), stopPreview(), services.firestore.terminate()]));
 
 test('a patient and a doctor exchange video frames over loopback', async () => {
   const { pages } = await startCall();

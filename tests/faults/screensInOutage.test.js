@@ -5,10 +5,10 @@ import { LOGINS, SAMPLE_IDS } from '../../dev/logins.js';
 import { api } from '../../src/database/api.js';
 import { recordsApi } from '../../src/database/records/recordsApi.js';
 import { videoApi } from '../../src/database/video/videoApi.js';
-import { SCREENS } from '../../src/navigation/screenTable.js';
 import { listTabRoles, TAB_ICONS_BY_ROLE } from '../../src/navigation/tabTable.js';
 import { routeRequested } from '../../src/reducers/runtime.js';
 import { TIMEOUTS } from '../../src/services/createFirebaseServices.js';
+import { listScreenNames, ROLES } from '../support/screenRoutes.js';
 import { LONG_TIMEOUTS, setUpDevices } from './support/setUpDevices.js';
 import { startOutageProxy } from './support/startOutageProxy.js';
 
@@ -47,9 +47,6 @@ const buildParams = async () => ({
   start: Date.now(),
   test: 'Blood sugar',
 });
-
-const getRole = ({ name, access }) =>
-  listTabRoles(name)[0] ?? (access in TAB_ICONS_BY_ROLE ? access : 'patient');
 
 const installFakeTimers = () =>
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
@@ -92,7 +89,7 @@ describe.each([
   ['refuses connections from a cold start', startWithoutServer, 'refusing'],
   ['is silent from a cold start', startWithoutServer, 'silent'],
 ])('when the server %s', (description, startApp, mode) => {
-  test.each(Object.keys(TAB_ICONS_BY_ROLE))(
+  test.each(ROLES)(
     'no %s screen is loading after 10 seconds',
     async role => {
       const params = await buildParams();
@@ -101,7 +98,7 @@ describe.each([
       const openRoute = route => act(async () => store.dispatch(routeRequested(route)));
       const loadingScreenNames = [];
 
-      for (const { name } of SCREENS.filter(entry => getRole(entry) === role)) {
+      for (const name of listScreenNames(role)) {
         await openRoute({ name: firstTabName });
         await openRoute({ name, params: listTabRoles(name).length > 0 ? undefined : params });
         for (let elapsedMs = 0; elapsedMs < DEADLINE_MS; elapsedMs += STEP_MS) {

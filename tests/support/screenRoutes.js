@@ -9,6 +9,10 @@ export const ROLES = Object.keys(TAB_ICONS_BY_ROLE);
 const getScreenRole = ({ name, access }) =>
   listTabRoles(name)[0] ?? (ROLES.includes(access) ? access : 'patient');
 
+/** Divides SCREENS between the roles, so that a walk of every role opens each screen once. */
+export const listScreenNames = role =>
+  SCREENS.filter(screen => getScreenRole(screen) === role).map(({ name }) => name);
+
 /**
  * Maps each route that takes params to ones that name seeded documents. A page that needs params
  * and has no entry throws or shows its error state, which fails the screen tests.
@@ -71,12 +75,9 @@ const buildParamsByRouteName = order => {
   };
 };
 
-/** Resolves to `{ name, params }` for each entry of SCREENS that `LOGINS[role]` is to open. */
+/** Resolves to `{ name, params }` for each of `listScreenNames(role)`. */
 export const listScreenRoutes = async (role, server) => {
   const order = await server.getDocument('orders/sample-order-confirmed');
   const paramsByRouteName = buildParamsByRouteName(order);
-  return SCREENS.filter(screen => getScreenRole(screen) === role).map(({ name }) => ({
-    name,
-    params: paramsByRouteName[name],
-  }));
+  return listScreenNames(role).map(name => ({ name, params: paramsByRouteName[name] }));
 };

@@ -5,8 +5,11 @@ import { openPreview } from '../../dev/preview/openPreview.js';
 import { startPreview } from '../../dev/preview/startPreview.js';
 import { createServerDriver } from './createServerDriver.js';
 
-/** Serves the preview for one test file. `openApp(user)` resolves to a signed-in page. */
-export const setUpPreview = () => {
+/**
+ * Serves the preview for one test file. `openApp(user, options)` resolves to a page from
+ * `openPreview`, which closes after its test.
+ */
+export const setUpPreview = ({ chromiumArguments } = {}) => {
   const server = createServerDriver(createDevServerServices());
   const port = getPorts().preview;
   let stopPreview;
@@ -14,7 +17,7 @@ export const setUpPreview = () => {
 
   beforeAll(async () => {
     stopPreview = await startPreview({ port });
-    browser = await launchChromium();
+    browser = await launchChromium(chromiumArguments);
   });
 
   afterEach(() => Promise.all(browser.contexts().map(context => context.close())));
@@ -25,7 +28,8 @@ export const setUpPreview = () => {
 
   return {
     server,
-    openApp: user => openPreview(browser, { port, services: server.services, user }),
+    openApp: (user, options) =>
+      openPreview(browser, { port, services: server.services, user, ...options }),
   };
 };
 
