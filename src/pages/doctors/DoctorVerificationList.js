@@ -83,11 +83,19 @@ export const DoctorVerificationList = () => {
       header={header}
       skeleton={<Skeleton leading="circle" />}
       emptyState={
-        <EmptyState
-          pictogram="checklist"
-          title={t('verification.emptyTitle')}
-          message={t('verification.emptyMessage')}
-        />
+        isVerified && debouncedText ? (
+          <EmptyState
+            pictogram="search"
+            title={t('search.emptyTitle')}
+            message={t('search.emptyMessage')}
+          />
+        ) : (
+          <EmptyState
+            pictogram="checklist"
+            title={t('verification.emptyTitle')}
+            message={t('verification.emptyMessage')}
+          />
+        )
       }
     />
   );
