@@ -41,6 +41,12 @@ const productEditor = { route: 'ProductEditor', params: { productId: 'sample-tel
 
 export const inventoryScenarios = [
   ...listQueryScenarios({ route: 'Inventory', login }),
+  {
+    route: 'Inventory',
+    login,
+    state: 'sort',
+    prepare: page => page.getByRole('button', { name: 'By name' }).click(),
+  },
   ...listStates(
     { route: 'Inventory', login },
     {

@@ -18,6 +18,14 @@ const FILTER_CONSTRAINTS = {
   inactive: () => [where('active', '==', false)],
 };
 
+export const INVENTORY_SORT_ORDERS = {
+  name: { orderField: 'nameKey', direction: 'asc' },
+  lowestPrice: { orderField: 'pricePaise', direction: 'asc' },
+  highestPrice: { orderField: 'pricePaise', direction: 'desc' },
+  highestDiscount: { orderField: 'discountPct', direction: 'desc' },
+  highestStock: { orderField: 'stock', direction: 'desc' },
+};
+
 const queryByNamePrefix = (documents, text, constraints = []) =>
   query(documents, ...constraints, ...buildPrefixConstraints('nameKey', buildNameKey(text)));
 
@@ -36,13 +44,15 @@ export const inventoryApi = api
   .injectEndpoints({
     endpoints: builder => ({
       listInventory: definePagedQuery(builder, {
-        buildQuery: ({ searchText, filter }, { firestore }) =>
-          queryByNamePrefix(
-            collection(firestore, 'products'),
-            searchText,
-            FILTER_CONSTRAINTS[filter]()
-          ),
-        orderField: 'nameKey',
+        buildQuery: ({ searchText, filter, sortOrder }, { firestore }) =>
+          sortOrder === 'name'
+            ? queryByNamePrefix(
+                collection(firestore, 'products'),
+                searchText,
+                FILTER_CONSTRAINTS[filter]()
+              )
+            : collection(firestore, 'products'),
+        getOrder: ({ sortOrder }) => INVENTORY_SORT_ORDERS[sortOrder],
         providesTags: ['Product'],
       }),
       listLowStock: definePagedQuery(builder, {

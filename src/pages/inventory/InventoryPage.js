@@ -7,6 +7,7 @@ import { InventoryRow } from './InventoryRow.js';
 import { StockAdjustmentSheet } from './StockAdjustmentSheet.js';
 import { UnconfirmedRow } from './UnconfirmedRow.js';
 import { useInventoryList } from './useInventoryList.js';
+import { INVENTORY_SORT_ORDERS } from '../../database/inventory/inventoryApi.js';
 import { INVENTORY_ROUTES } from '../../routes/inventory.js';
 import { Button } from '../../widgets/Button.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
@@ -16,6 +17,7 @@ import { Page } from '../../widgets/Page.js';
 import { PagedList } from '../../widgets/PagedList.js';
 import { SearchField } from '../../widgets/SearchField.js';
 import { Skeleton } from '../../widgets/Skeleton.js';
+import { SortChip } from '../../widgets/SortChip.js';
 
 const FILTERS = ['all', 'lowStock', 'unconfirmed', 'inactive'];
 
@@ -24,7 +26,16 @@ const EMPTY_PICTOGRAMS = { all: 'capsule', search: 'search' };
 /** The operator's Catalogue tab: every product, with stock changes and composition confirmation. */
 export const InventoryPage = ({ navigation }) => {
   const { t } = useTranslation('inventory');
-  const { query, filter, searchText, changeFilter, changeSearchText } = useInventoryList();
+  const {
+    query,
+    filter,
+    searchText,
+    changeFilter,
+    changeSearchText,
+    isSortable,
+    sortOrder,
+    setSortOrder,
+  } = useInventoryList();
   const [adjustedId, setAdjustedId] = useState(null);
   const [selectedIds, setSelectedIds] = useState([]);
   const products = query.currentData ?? [];
@@ -56,6 +67,14 @@ export const InventoryPage = ({ navigation }) => {
         <InventoryRow product={item} onEdit={openEditor} onAdjustStock={setAdjustedId} />
       ),
     [isConfirming, selectedIds, toggleSelection, openEditor]
+  );
+
+  const sortChip = isSortable && (
+    <SortChip
+      values={Object.keys(INVENTORY_SORT_ORDERS)}
+      selectedValue={sortOrder}
+      onSelect={setSortOrder}
+    />
   );
 
   return (
@@ -102,7 +121,7 @@ export const InventoryPage = ({ navigation }) => {
       <PagedList
         query={query}
         renderItem={renderProduct}
-        header={isConfirming && <Notice message={t('confirmation.explanation')} />}
+        header={isConfirming ? <Notice message={t('confirmation.explanation')} /> : sortChip}
         skeleton={<Skeleton hasFooter />}
         emptyState={
           <EmptyState

@@ -49,6 +49,20 @@ describe('the Catalogue tab', () => {
     expect(screen.queryByText(/^\d+ in stock$/)).not.toBeOnTheScreen();
   });
 
+  test('lists the most expensive product first when sorted by highest price', async () => {
+    const { name } = await storeProduct({ mrpPaise: 99000000 });
+    await openAsOperator(INVENTORY_ROUTES.INVENTORY);
+
+    await pressControl('By name');
+    await pressControl('Highest price', 'radio');
+
+    await waitFor(() =>
+      expect(
+        screen.getAllByLabelText(/^Change the stock of /)[0].props.accessibilityLabel
+      ).toContain(name)
+    );
+  });
+
   test('finds a product that is not on sale', async () => {
     const { name } = await storeProduct({ active: false });
     await openAsOperator(INVENTORY_ROUTES.INVENTORY);

@@ -5,17 +5,21 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 
 /**
- * Holds the Catalogue tab's search text and filter, and returns their paged `query`. The
- * low-stock list is sorted by stock, so it and a name search replace each other.
+ * Holds the Catalogue tab's search text, filter and sort order, and returns their paged `query`.
+ * The low-stock list is sorted by stock, so it and a name search replace each other. A search and
+ * the other filters are sorted by name.
  */
 export const useInventoryList = () => {
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState('all');
+  const [sortOrder, setSortOrder] = useState('name');
+  const debouncedText = useDebouncedValue(searchText.trim());
   const isLowStock = filter === 'lowStock';
+  const isSortable = filter === 'all' && debouncedText === '';
 
   const namedQuery = usePagedQuery(
     inventoryApi.endpoints.listInventory,
-    { searchText: useDebouncedValue(searchText.trim()), filter },
+    { searchText: debouncedText, filter, sortOrder: isSortable ? sortOrder : 'name' },
     { skip: isLowStock }
   );
   const lowStockQuery = usePagedQuery(inventoryApi.endpoints.listLowStock, undefined, {
@@ -26,6 +30,9 @@ export const useInventoryList = () => {
     query: isLowStock ? lowStockQuery : namedQuery,
     filter,
     searchText,
+    isSortable,
+    sortOrder,
+    setSortOrder,
     changeFilter: nextFilter => {
       setFilter(nextFilter);
       if (nextFilter === 'lowStock') setSearchText('');
