@@ -1,11 +1,9 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 
 import { buildValidators } from '../scripts/validators/buildValidators.js';
-import { clearDatabase } from './clearDatabase.js';
 import { getPorts, PROJECT_ID } from './environment.js';
-import { seedDatabase } from './seed/seedDatabase.js';
 import { clearIndexUsage, readIndexUsage, saveIndexUsage } from './servers/indexUsage.js';
 import { listMissingIndexes } from './servers/listMissingIndexes.js';
 import { runWithBackend } from './servers/runWithBackend.js';
@@ -25,29 +23,36 @@ const runJest = async (jestArguments, addCleanup) => {
 };
 
 /** The emulator does not enforce composite indexes, so this compares them with the tests' queries. */
-const checkIndexes = async () => {
-  await saveIndexUsage(PROJECT_ID, ports);
+const checkIndexes = () => {
   const { indexes } = JSON.parse(readFileSync('firestore.indexes.json', 'utf8'));
   const missingIndexes = listMissingIndexes(readIndexUsage(ports), indexes);
   missingIndexes.forEach(index => console.error(`firestore.indexes.json lacks ${index}`));
   return missingIndexes.length === 0 ? 0 : 1;
 };
 
+/**
+ * The Jest arguments of each phase. Every phase gets new emulators, because the Firestore emulator
+ * cannot be cleared after clients have closed their listeners. A system test replaces the whole
+ * database, so each is a phase.
+ */
+const PHASES = [
+  ['--selectProjects', 'server', 'app'],
+  ['--selectProjects', 'android', 'ios'],
+  ['--selectProjects', 'browser', '--runInBand'],
+  ...readdirSync('tests/system').map(fileName => [`tests/system/${fileName}`]),
+];
+
 clearIndexUsage(ports);
 await buildValidators();
-await runWithBackend({ ports }, async ({ services, addCleanup }) => {
+await runWithBackend({ ports }, async ({ addCleanup, restartEmulators }) => {
   const jestArguments = process.argv.slice(2);
   if (jestArguments.length > 0) return runJest(jestArguments, addCleanup);
 
-  const exitCodes = [await runJest(['--selectProjects', 'server', 'app'], addCleanup)];
-  // Screen tests sign in as the sample users and change their cart and unread counts.
-  exitCodes.push(await runJest(['--selectProjects', 'android', 'ios'], addCleanup));
-  // System tests replace the shared database, so they run alone.
-  exitCodes.push(await runJest(['--selectProjects', 'system', '--runInBand'], addCleanup));
-  await clearDatabase(PROJECT_ID, ports);
-  await seedDatabase(services);
-  // Browser tests run last: the emulator cannot be cleared while it has a closed page's listeners.
-  exitCodes.push(await runJest(['--selectProjects', 'browser', '--runInBand'], addCleanup));
-  exitCodes.push(await checkIndexes());
-  return Math.max(...exitCodes);
+  const exitCodes = [];
+  for (const phase of PHASES) {
+    if (exitCodes.length > 0) await restartEmulators();
+    exitCodes.push(await runJest(phase, addCleanup));
+    await saveIndexUsage(PROJECT_ID, ports);
+  }
+  return Math.max(...exitCodes, checkIndexes());
 });

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 
 import { LOOPBACK_HOST } from '../environment.js';
@@ -23,7 +24,7 @@ export const saveIndexUsage = async (projectId, ports) => {
   const { reports = [] } = await response.json();
   const indexes = reports.map(({ index }) => toIndexDefinition(index));
   mkdirSync(getUsageDirectory(ports), { recursive: true });
-  writeFileSync(`${getUsageDirectory(ports)}/${projectId}.json`, JSON.stringify(indexes));
+  writeFileSync(`${getUsageDirectory(ports)}/${randomUUID()}.json`, JSON.stringify(indexes));
 };
 
 export const readIndexUsage = ports =>

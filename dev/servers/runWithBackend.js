@@ -5,9 +5,10 @@ import { startEmulators } from './startEmulators.js';
 import { startMailServer } from './startMailServer.js';
 
 /**
- * Starts the mail server and the seeded emulators, then calls `run({ services, addCleanup })`.
- * Stops everything and exits when `run` settles or on SIGINT, SIGTERM or SIGHUP. The exit code is
- * the result of `run`. An error is printed as one line.
+ * Starts the mail server and the seeded emulators, then calls
+ * `run({ services, addCleanup, restartEmulators })`. Stops everything and exits when `run` settles
+ * or on SIGINT, SIGTERM or SIGHUP. The exit code is the result of `run`. An error is printed as one
+ * line.
  */
 export const runWithBackend = async ({ ports, dataDirectory, onMessage }, run) => {
   const cleanups = [];
@@ -21,12 +22,18 @@ export const runWithBackend = async ({ ports, dataDirectory, onMessage }, run) =
     await checkPrerequisites(ports);
     console.log('Starting the Firebase emulators…');
     addCleanup(await startMailServer({ ports, onMessage }));
-    const emulators = await startEmulators({ ports, dataDirectory });
-    addCleanup(emulators.stop);
-    await emulators.ready;
+    let emulators;
+    addCleanup(() => emulators?.stop());
     const services = createDevServerServices({ ports });
-    await seedDatabase(services);
-    return run({ services, addCleanup });
+
+    const restartEmulators = async () => {
+      await emulators?.stop();
+      emulators = await startEmulators({ ports, dataDirectory });
+      await emulators.ready;
+      await seedDatabase(services);
+    };
+    await restartEmulators();
+    return run({ services, addCleanup, restartEmulators });
   };
 
   const exitCode = await Promise.race([startAndRun(), interrupted]).catch(error => {
