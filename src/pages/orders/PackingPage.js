@@ -39,25 +39,21 @@ const BatchFields = ({ control, item, index }) => {
           {t('order.itemTitle', { name: item.name, qty: item.qty })}
         </AppText>
       </Row>
-      <Row gap="md" align="flex-start">
-        <FormTextField
-          fill
-          control={control}
-          name={`batches.${index}.number`}
-          label={t('packing.batchNumber')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          maxLength={MAX_BATCH_NUMBER_LENGTH}
-        />
-        <FormTextField
-          fill
-          control={control}
-          name={`batches.${index}.expiry`}
-          label={t('packing.expiry')}
-          inputMode="numeric"
-          maxLength={7}
-        />
-      </Row>
+      <FormTextField
+        control={control}
+        name={`batches.${index}.number`}
+        label={t('packing.batchNumber')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        maxLength={MAX_BATCH_NUMBER_LENGTH}
+      />
+      <FormTextField
+        control={control}
+        name={`batches.${index}.expiry`}
+        label={t('packing.expiry')}
+        inputMode="numeric"
+        maxLength={7}
+      />
     </Card>
   );
 };
