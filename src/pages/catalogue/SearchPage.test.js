@@ -46,10 +46,10 @@ afterEach(() => mockDelaysByKey.clear());
 test('finds a salt despite a typo, and shows the term that it used', async () => {
   await openSearch();
 
-  typeText('paracitamol 650');
+  typeText('atorvastetin 40');
 
-  expect(await screen.findByText('Febrinor 650 Tablet')).toBeOnTheScreen();
-  expect(screen.getByText('Showing results for paracetamol 650')).toBeOnTheScreen();
+  expect(await screen.findByText('Lipisure 40 Tablet')).toBeOnTheScreen();
+  expect(screen.getByText('Showing results for atorvastatin 40')).toBeOnTheScreen();
 });
 
 test("lists matching doctors in Home's search", async () => {
