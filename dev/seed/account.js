@@ -60,6 +60,16 @@ export const seedAccount = async services => {
       subjectUserId: null,
       createdAt: now - DAY_MS,
     },
+    'auditEvents/sample-audit-event-order': {
+      actorId: LOGINS.operator.id,
+      actorContact: LOGINS.operator.email,
+      action: 'advance_order',
+      targetPath: 'orders/sample-order-dispatched',
+      before: { status: 'packed' },
+      after: { status: 'out_for_delivery' },
+      subjectUserId: userId,
+      createdAt: now - HOUR_MS,
+    },
     [`addresses/${SAMPLE_IDS.address}`]: {
       userId,
       label: 'Home',

@@ -127,6 +127,6 @@ export const accountScenarios = [
     route: 'AuditEvents',
     state: 'expanded',
     login: 'operator',
-    prepare: pressButtons('Changed delivery pin codes'),
+    prepare: pressButtons('Changed delivery pin codes', 'Moved an order'),
   },
 ];

@@ -6,7 +6,7 @@ import { EmptyState } from '../../widgets/EmptyState.js';
 import { Page } from '../../widgets/Page.js';
 import { PagedList } from '../../widgets/PagedList.js';
 import { Skeleton } from '../../widgets/Skeleton.js';
-import { AuditEventCard } from './AuditEventCard.js';
+import { AuditEventCard } from './audit/AuditEventCard.js';
 
 const renderItem = ({ item }) => <AuditEventCard event={item} />;
 
