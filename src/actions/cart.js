@@ -26,7 +26,10 @@ export const removeCartLine = productId => async (dispatch, getState) => {
   await deletion;
 };
 
-/** Sets the quantity of `product`, at most MAX_CART_QUANTITY. Zero removes its line. */
+/**
+ * Sets the quantity of `product`, at most MAX_CART_QUANTITY. Zero removes its line.
+ * Its price counts as current unless `product.pricedAt` gives an earlier instant.
+ */
 export const setCartQuantity =
   ({ product, quantity }) =>
   async (dispatch, getState) => {
@@ -35,7 +38,7 @@ export const setCartQuantity =
     if (selectCartQuantity(getState(), product.id) === 0) {
       if (selectCartLineCount(getState()) >= MAX_CART_LINE_COUNT)
         throw new DomainError('cart_full');
-      dispatch(productAdded(product));
+      dispatch(productAdded({ pricedAt: Date.now(), ...product }));
     }
     const userId = selectUserId(getState());
     const qty = Math.min(quantity, MAX_CART_QUANTITY);
@@ -63,14 +66,14 @@ export const mergeGuestCart = () => (dispatch, getState) => {
  * page then replaces the order's prices with the current ones.
  */
 export const repeatOrder =
-  ({ items, prescription }) =>
+  ({ items, prescription, placedAt }) =>
   async dispatch => {
     if (prescription && prescription.status !== 'rejected') {
       dispatch(attachPrescription(prescription.recordId));
     }
     await Promise.all(
       items.map(({ productId, qty, ...item }) => {
-        const product = { ...item, id: productId, stock: qty, active: true };
+        const product = { ...item, id: productId, stock: qty, active: true, pricedAt: placedAt };
         return dispatch(setCartQuantity({ product, quantity: qty }));
       })
     );

@@ -19,7 +19,7 @@ export const refreshCartProducts = () => async (dispatch, getState) => {
   const { data: products, error } = await dispatch(
     productsApi.endpoints.getProducts.initiate(productIds, { subscribe: false, forceRefetch: true })
   );
-  if (!error) dispatch(productsRefreshed({ productIds, products }));
+  if (!error) dispatch(productsRefreshed({ productIds, products, pricedAt: Date.now() }));
   return error;
 };
 

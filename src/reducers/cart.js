@@ -3,7 +3,10 @@ import { createSlice } from '@reduxjs/toolkit';
 
 import { sessionEnded } from './session.js';
 
-/** The fields of a product that the cart shows and checks without a connection. */
+/**
+ * The fields of a product that the cart shows and checks without a connection. `pricedAt` is the
+ * instant at which its price was last known to be current.
+ */
 const PRODUCT_FIELDS = [
   'id',
   'name',
@@ -16,6 +19,7 @@ const PRODUCT_FIELDS = [
   'discountPct',
   'stock',
   'active',
+  'pricedAt',
 ];
 
 /**
@@ -58,11 +62,11 @@ const slice = createSlice({
       delete state.previousUnitPrices[productId];
     },
     /** `products` are those of `productIds` that are still sold. */
-    productsRefreshed: (state, { payload: { productIds, products } }) => {
+    productsRefreshed: (state, { payload: { productIds, products, pricedAt } }) => {
       productIds.forEach(productId => {
         const lastKnownProduct = state.productsById[productId] ?? buildUnknownProduct(productId);
         const product = products.find(({ id }) => id === productId);
-        storeProduct(state, product ?? { ...lastKnownProduct, active: false });
+        storeProduct(state, { ...(product ?? { ...lastKnownProduct, active: false }), pricedAt });
       });
     },
     guestQuantityChanged: (state, { payload: { productId, quantity } }) => {

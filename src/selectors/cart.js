@@ -50,6 +50,12 @@ export const selectCartBill = createSelector([selectCartLines], lines =>
   calculateBill(lines.map(({ product, qty }) => ({ ...product, qty })))
 );
 
+/** The instant of the cart's oldest price, or null when a line has none. */
+export const selectCartPricedAt = createSelector([selectCartLines], lines => {
+  const instants = lines.map(({ product }) => product.pricedAt);
+  return instants.length > 0 && instants.every(Number.isFinite) ? Math.min(...instants) : null;
+});
+
 export const selectRxProductNames = createSelector([selectCartLines], lines =>
   lines.filter(({ product }) => product.rxRequired).map(({ product }) => product.name)
 );

@@ -11,14 +11,17 @@ import {
   selectCartBill,
   selectCartLineCount,
   selectCartLines,
+  selectCartPricedAt,
   selectCheckoutBlocker,
   selectHasUnknownProducts,
 } from '../../selectors/cart.js';
+import { selectIsDisconnected } from '../../selectors/runtime.js';
 import { selectUserId } from '../../selectors/session.js';
 import { Card } from '../../widgets/Card.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
 import { ErrorNotice } from '../../widgets/ErrorNotice.js';
 import { ErrorState } from '../../widgets/ErrorState.js';
+import { LastUpdated } from '../../widgets/LastUpdated.js';
 import { Page } from '../../widgets/Page.js';
 import { QueryView } from '../../widgets/QueryView.js';
 import { Skeleton } from '../../widgets/Skeleton.js';
@@ -49,9 +52,11 @@ const EmptyCart = () => {
   return userId ? <QueryView query={query}>{() => emptyState}</QueryView> : emptyState;
 };
 
-const CartContent = () => {
+const CartContent = ({ hasRefreshFailed }) => {
   const lines = useSelector(selectCartLines);
   const bill = useSelector(selectCartBill);
+  const pricedAt = useSelector(selectCartPricedAt);
+  const isStale = useSelector(selectIsDisconnected) || hasRefreshFailed;
 
   return (
     <>
@@ -61,6 +66,7 @@ const CartContent = () => {
           <CartLineRow key={line.product.id} {...line} />
         ))}
       </Card>
+      {isStale && pricedAt && <LastUpdated instant={pricedAt} />}
       <CartPrescriptionCard />
       <BillCard bill={bill} />
     </>
@@ -123,7 +129,7 @@ export const CartPage = ({ route }) => {
       toolbar={<CheckoutSteps stepName="cart" />}
       footer={<CartFooter refusalReason={route.params?.refusalReason} />}
     >
-      <CartContent />
+      <CartContent hasRefreshFailed={Boolean(error)} />
     </Page>
   );
 };

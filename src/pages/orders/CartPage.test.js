@@ -63,6 +63,16 @@ test("merges a guest's cart into the account's at sign-in", async () => {
   expect(await screen.findByLabelText('Total ₹400')).toBeOnTheScreen();
 });
 
+test('shows the time of its prices while offline', async () => {
+  const { user } = await createShopper();
+  const { services } = await renderApp({ user, route });
+  await screen.findByLabelText('Total ₹160');
+
+  act(() => services.networkMonitor.setOnline(false));
+
+  expect(await screen.findByText(/^Last updated: /)).toBeOnTheScreen();
+});
+
 test('keeps an offline edit across a restart, and sends it after reconnecting', async () => {
   const { user, product } = await createShopper();
   const { services, restart } = await renderApp({ user, route });
