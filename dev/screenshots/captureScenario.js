@@ -62,7 +62,7 @@ export const captureScenario = async (
   scenario,
   { browser, services, ports, languages, width, fontScale, outputDirectory }
 ) => {
-  const { route, params, state, login, isOnboarded, setUp, prepare } = scenario;
+  const { route, params, state, login, isOnboarded, setUp, prepare, beforeCapture } = scenario;
   const page = await openPreview(browser, {
     port: ports.preview,
     services,
@@ -91,6 +91,7 @@ export const captureScenario = async (
 
     for (const language of languages) {
       await dispatchAction(page, 'settings/languageChanged', language);
+      await beforeCapture?.(page);
       await page.waitForTimeout(RENDER_DELAY_MS);
       await page.evaluate(() => document.fonts.ready);
       if (fontScale !== 1) await page.evaluate(scaleText, fontScale);

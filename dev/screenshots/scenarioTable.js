@@ -14,13 +14,15 @@ import { tipsScenarios } from './scenarios/tips.js';
 import { videoScenarios } from './scenarios/video.js';
 
 /**
- * A scenario is `{ route, params, page, state, login, isOnboarded, setUp, prepare }`.
+ * A scenario is `{ route, params, page, state, login, isOnboarded, setUp, prepare,
+ * beforeCapture }`.
  *
  * - `page` names the files and defaults to `route`. `login` is a key of LOGINS; omit it for a guest.
  * - `state` is any name. loading silences the server, error refuses connections, and offline
  *   disconnects after the page has loaded.
  * - `setUp(page, services)` runs before the route opens, and `prepare(page, services)` after it has
  *   loaded. Both get a Playwright page in English. Neither may change the seeded documents.
+ * - `beforeCapture(page)` runs before each picture, in that picture's language.
  */
 export const SCENARIOS_BY_AREA = {
   account: accountScenarios,

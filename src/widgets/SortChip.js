@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { BottomSheet } from './BottomSheet.js';
 import { Card } from './Card.js';
@@ -18,7 +19,7 @@ export const SortChip = ({ values, selectedValue, onSelect }) => {
   };
 
   return (
-    <Row>
+    <Row style={styles.row}>
       <Chip icon="sort" label={t(`sortOrders.${selectedValue}`)} onPress={() => setIsOpen(true)} />
       <BottomSheet isVisible={isOpen} title={t('sortBy')} onClose={() => setIsOpen(false)}>
         <Card isList>
@@ -35,3 +36,5 @@ export const SortChip = ({ values, selectedValue, onSelect }) => {
     </Row>
   );
 };
+
+const styles = StyleSheet.create({ row: { maxWidth: '100%' } });

@@ -186,6 +186,18 @@ describe('an operator', () => {
     expect(await screen.findByText('Chest X-ray')).toBeOnTheScreen();
   });
 
+  test('sorts closed requests earliest first on request', async () => {
+    await renderAsOperator(DIAGNOSTIC_ROUTES.LAB_REQUEST_QUEUE);
+    await pressControl('Done');
+
+    await pressControl('Latest date first');
+    await pressControl('Earliest date first', 'radio');
+
+    await waitFor(() =>
+      expect(screen.getAllByText(/^(Lipid|Thyroid)/)[0]).toHaveTextContent('Lipid profile')
+    );
+  });
+
   test("adds a test to a lab's price list", async () => {
     const facilityId = randomUUID();
     await server.writeDocuments({

@@ -19,7 +19,8 @@ const searchForMissingLab = async page => {
 /** The sample data has a request in every status. */
 const emptyQueue = page =>
   dispatchAction(page, 'api/queries/queryResultPatched', {
-    queryCacheKey: 'watchLabRequestQueue({"itemLimit":20,"status":"requested"})',
+    queryCacheKey:
+      'watchLabRequestQueue({"itemLimit":20,"sortOrder":"earliestVisit","status":"requested"})',
     patches: [{ op: 'replace', path: [], value: [] }],
   });
 

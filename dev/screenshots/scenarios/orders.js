@@ -14,6 +14,7 @@ const fillCart =
       await dispatchAction(page, 'cart/productAdded', {
         ...SAMPLE_PRODUCTS[productId],
         id: productId,
+        pricedAt: Date.now(),
       });
       await dispatchAction(page, 'cart/guestQuantityChanged', { productId, quantity });
     }
@@ -38,6 +39,15 @@ const fillCartWithUnservedAddress = async page => {
     documents: [address],
     receivedAt: Date.now(),
   });
+};
+
+/** A toast keeps the language that it opened in, so each picture removes the line again. */
+const removeCartLine = async page => {
+  await fillCart()(page);
+  const buttons = page.getByRole('button', { name: 'Parasure 650' });
+  await buttons.last().waitFor();
+  const [removeButton] = (await buttons.all()).slice(-2);
+  await removeButton.click();
 };
 
 /** Opens a route that takes the whole order as a param. */
@@ -75,6 +85,7 @@ export const ordersScenarios = [
   { route: 'Cart', state: 'filled', setUp: fillCart() },
   { route: 'Cart', state: 'offline', setUp: fillCart() },
   { route: 'Cart', state: 'empty' },
+  { route: 'Cart', state: 'toast', setUp: fillCart(), beforeCapture: removeCartLine },
   ...listReplicaScenarios('Cart', 'cartItems'),
   { route: 'Cart', state: 'attached', ...checkout },
   {
@@ -120,6 +131,7 @@ export const ordersScenarios = [
   buildUpiScenario('unpaid', 'qr', pressButtons('Show QR code')),
   buildUpiScenario('delivered', 'closed'),
   ...listQueryScenarios({ ...board, empty: { prepare: pressButtons(/^Packed/) } }),
+  { ...board, state: 'sort', prepare: pressButtons('Oldest first') },
   {
     ...board,
     state: 'search',

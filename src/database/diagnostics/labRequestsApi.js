@@ -1,4 +1,3 @@
-import { isOpenRequest } from '@kushal/domain/diagnostics/labRequestRules.js';
 import { collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
 
 import { api, defineCallable } from '../api.js';
@@ -17,17 +16,20 @@ export const labRequestsApi = api.injectEndpoints({
       queryOwnDocuments(context, 'labRequests', orderBy('createdAt', 'desc'), limit(itemLimit))
     ),
 
-    /** Open requests come soonest first, and closed ones latest first. */
-    watchLabRequestQueue: defineLiveQuery(builder, ({ status, itemLimit }, { firestore }) => {
-      const direction = isOpenRequest({ status }) ? 'asc' : 'desc';
-      return query(
-        collection(firestore, 'labRequests'),
-        where('status', '==', status),
-        orderBy('date', direction),
-        orderBy('time', direction),
-        limit(itemLimit)
-      );
-    }),
+    /** `sortOrder` is earliestVisit or latestVisit. */
+    watchLabRequestQueue: defineLiveQuery(
+      builder,
+      ({ status, sortOrder, itemLimit }, { firestore }) => {
+        const direction = sortOrder === 'earliestVisit' ? 'asc' : 'desc';
+        return query(
+          collection(firestore, 'labRequests'),
+          where('status', '==', status),
+          orderBy('date', direction),
+          orderBy('time', direction),
+          limit(itemLimit)
+        );
+      }
+    ),
 
     cancelLabRequest: defineCallable(builder, 'cancelLabRequest'),
     scheduleLabRequest: defineCallable(builder, 'scheduleLabRequest'),

@@ -14,20 +14,41 @@ const IMPORT_TIMEOUT_MS = 5 * MINUTE_MS;
 
 const FILTER_CONSTRAINTS = {
   all: () => [],
+  lowStock: () => [where('active', '==', true), where('stock', '<=', LOW_STOCK_THRESHOLD)],
   unconfirmed: () => [where('isCompositionComplete', '==', false)],
   inactive: () => [where('active', '==', false)],
 };
 
-export const INVENTORY_SORT_ORDERS = {
+const SORT_ORDERS = {
   name: { orderField: 'nameKey', direction: 'asc' },
   lowestPrice: { orderField: 'pricePaise', direction: 'asc' },
   highestPrice: { orderField: 'pricePaise', direction: 'desc' },
   highestDiscount: { orderField: 'discountPct', direction: 'desc' },
+  lowestStock: { orderField: 'stock', direction: 'asc' },
   highestStock: { orderField: 'stock', direction: 'desc' },
 };
 
-const queryByNamePrefix = (documents, text, constraints = []) =>
-  query(documents, ...constraints, ...buildPrefixConstraints('nameKey', buildNameKey(text)));
+const queryByNamePrefix = (documents, text) =>
+  query(documents, ...buildPrefixConstraints('nameKey', buildNameKey(text)));
+
+/**
+ * Returns the sort orders that Firestore's indexes allow, the default first. A range condition
+ * fixes the sort field, so a name search of the low-stock list has none.
+ */
+export const listInventorySortOrders = ({ searchText, filter }) => {
+  if (filter === 'lowStock') return searchText ? [] : ['lowestStock'];
+  return filter === 'all' && !searchText ? Object.keys(SORT_ORDERS) : ['name'];
+};
+
+const buildInventoryQuery = ({ searchText, filter, sortOrder }, { firestore }) => {
+  if (!listInventorySortOrders({ searchText, filter }).includes(sortOrder)) {
+    throw new Error(
+      `sortOrder ${sortOrder} is not supported with filter ${filter} and this searchText`
+    );
+  }
+  const products = query(collection(firestore, 'products'), ...FILTER_CONSTRAINTS[filter]());
+  return searchText ? queryByNamePrefix(products, searchText) : products;
+};
 
 const defineDocumentQuery = (builder, collectionName, options) =>
   builder.query({
@@ -43,26 +64,10 @@ export const inventoryApi = api
   .enhanceEndpoints({ addTagTypes: ['Product', 'Supplier'] })
   .injectEndpoints({
     endpoints: builder => ({
+      /** The argument is `{ searchText, filter, sortOrder }`; see `listInventorySortOrders`. */
       listInventory: definePagedQuery(builder, {
-        buildQuery: ({ searchText, filter, sortOrder }, { firestore }) =>
-          sortOrder === 'name'
-            ? queryByNamePrefix(
-                collection(firestore, 'products'),
-                searchText,
-                FILTER_CONSTRAINTS[filter]()
-              )
-            : collection(firestore, 'products'),
-        getOrder: ({ sortOrder }) => INVENTORY_SORT_ORDERS[sortOrder],
-        providesTags: ['Product'],
-      }),
-      listLowStock: definePagedQuery(builder, {
-        buildQuery: (argument, { firestore }) =>
-          query(
-            collection(firestore, 'products'),
-            where('active', '==', true),
-            where('stock', '<=', LOW_STOCK_THRESHOLD)
-          ),
-        orderField: 'stock',
+        buildQuery: buildInventoryQuery,
+        getOrder: ({ sortOrder }) => SORT_ORDERS[sortOrder],
         providesTags: ['Product'],
       }),
       listSuppliers: definePagedQuery(builder, {

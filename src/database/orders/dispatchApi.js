@@ -1,4 +1,4 @@
-import { FULFILMENT_STATUSES, isOpen } from '@kushal/domain/orders/orderState.js';
+import { FULFILMENT_STATUSES } from '@kushal/domain/orders/orderState.js';
 import { collection, getCountFromServer, limit, orderBy, query, where } from 'firebase/firestore';
 
 import { api } from '../api.js';
@@ -24,14 +24,14 @@ const countQueue = async (firestore, queueName) => {
 
 export const dispatchApi = api.injectEndpoints({
   endpoints: builder => ({
-    /** Work is listed oldest first. Finished orders and `search` results are newest first. */
+    /** `sortOrder`, oldest or newest, applies to a queue. `search` results are newest first. */
     watchDispatchOrders: defineLiveQuery(
       builder,
-      ({ queueName, search, itemLimit }, { firestore }) =>
+      ({ queueName, sortOrder, search, itemLimit }, { firestore }) =>
         queryOrders(
           firestore,
           search ? where(search.field, '==', search.value) : buildQueueFilter(queueName),
-          orderBy('placedAt', !search && isOpen({ status: queueName }) ? 'asc' : 'desc'),
+          orderBy('placedAt', !search && sortOrder === 'oldest' ? 'asc' : 'desc'),
           limit(itemLimit)
         ),
       { keepUnusedDataFor: 60 }

@@ -31,7 +31,7 @@ const RECORD_LINKS = [{ routeName: ACCOUNT_ROUTES.AUDIT_EVENTS, icon: 'history' 
 const QueueLinks = () => {
   const { currentData: labRequests } = usePagedLiveQuery(
     labRequestsApi.endpoints.watchLabRequestQueue,
-    { status: 'requested' }
+    { status: 'requested', sortOrder: 'earliestVisit' }
   );
   const { currentData: reports } = usePagedLiveQuery(
     abuseReportsApi.endpoints.watchOpenAbuseReports

@@ -1,4 +1,4 @@
-import { LAB_REQUEST_STATUSES } from '@kushal/domain/diagnostics/labRequestRules.js';
+import { isOpenRequest, LAB_REQUEST_STATUSES } from '@kushal/domain/diagnostics/labRequestRules.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +11,11 @@ import { Page } from '../../widgets/Page.js';
 import { PagedList } from '../../widgets/PagedList.js';
 import { Skeleton } from '../../widgets/Skeleton.js';
 import { LabRequestCard } from './LabRequestCard.js';
+import { SortChip } from '../../widgets/SortChip.js';
+
+const SORT_ORDERS = ['earliestVisit', 'latestVisit'];
+
+const getDefaultSortOrder = status => (isOpenRequest({ status }) ? 'earliestVisit' : 'latestVisit');
 
 const renderRequest = ({ item }) => (
   <LabRequestCard request={item} routeName={DIAGNOSTIC_ROUTES.OPERATOR_LAB_REQUEST} />
@@ -19,9 +24,20 @@ const renderRequest = ({ item }) => (
 export const LabRequestQueuePage = () => {
   const { t } = useTranslation('diagnostics');
   const [status, setStatus] = useState('requested');
+  const [sortOrder, setSortOrder] = useState(getDefaultSortOrder(status));
   const requestsQuery = usePagedLiveQuery(labRequestsApi.endpoints.watchLabRequestQueue, {
     status,
+    sortOrder,
   });
+
+  const selectStatus = nextStatus => {
+    setStatus(nextStatus);
+    setSortOrder(getDefaultSortOrder(nextStatus));
+  };
+
+  const sortChip = requestsQuery.currentData?.length !== 0 && (
+    <SortChip values={SORT_ORDERS} selectedValue={sortOrder} onSelect={setSortOrder} />
+  );
 
   return (
     <Page
@@ -32,12 +48,13 @@ export const LabRequestQueuePage = () => {
           values={LAB_REQUEST_STATUSES}
           selectedValue={status}
           getLabel={option => t(`queue.statuses.${option}`)}
-          onSelect={setStatus}
+          onSelect={selectStatus}
         />
       }
     >
       <PagedList
         query={requestsQuery}
+        header={sortChip}
         renderItem={renderRequest}
         skeleton={<Skeleton leading="none" hasFooter />}
         emptyState={

@@ -11,7 +11,7 @@ import { formatFilterValue, listFilterValues } from './filterOptions.js';
 /** A longer list is truncated, and gets a search field. */
 const MAX_SHORT_LIST_LENGTH = 20;
 
-/** The options of one filter, or of the sort order. Mount it only while it is open. */
+/** The options of one filter. Mount it only while it is open. */
 export const DoctorFilterSheet = ({ filterName, value, entries, onSelect, onClose }) => {
   const { t } = useTranslation('doctors');
   const [text, setText] = useState('');

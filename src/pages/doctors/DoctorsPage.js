@@ -1,3 +1,4 @@
+import { DOCTOR_SORT_ORDERS } from '@kushal/domain/doctors/searchDoctors.js';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,6 @@ import { APPOINTMENT_ROUTES } from '../../routes/appointments.js';
 import { FACILITY_ROUTES } from '../../routes/facilities.js';
 import { selectPosition } from '../../selectors/facilities.js';
 import { AppText } from '../../widgets/AppText.js';
-import { Button } from '../../widgets/Button.js';
 import { Chip } from '../../widgets/Chip.js';
 import { ChipRow } from '../../widgets/ChipRow.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
@@ -24,6 +24,7 @@ import { Skeleton } from '../../widgets/Skeleton.js';
 import { DoctorCard } from './DoctorCard.js';
 import { DoctorFilterSheet } from './DoctorFilterSheet.js';
 import { FILTER_NAMES, formatFilterValue } from './filterOptions.js';
+import { SortChip } from '../../widgets/SortChip.js';
 
 const renderDoctor = ({ item }) => <DoctorCard entry={item} />;
 
@@ -34,8 +35,9 @@ export const DoctorsPage = ({ navigation, route: { params } }) => {
   const [text, setText] = useState('');
   const [filters, setFilters] = useState({});
   const [openFilterName, setOpenFilterName] = useState(null);
+  const [selectedSortOrder, setSelectedSortOrder] = useState(null);
   const debouncedText = useDebouncedValue(text);
-  const sortOrder = filters.sortOrder ?? (hasPosition ? 'distance' : 'nextSlot');
+  const sortOrder = selectedSortOrder ?? (hasPosition ? 'distance' : 'nextSlot');
   const criteria = useMemo(
     () => ({ ...filters, ...filters.feeRange, sortOrder, text: debouncedText }),
     [filters, sortOrder, debouncedText]
@@ -61,11 +63,14 @@ export const DoctorsPage = ({ navigation, route: { params } }) => {
   const setFilter = (filterName, value) => {
     setFilters({ ...filters, [filterName]: value });
     setOpenFilterName(null);
+  };
+  const selectSortOrder = value => {
+    setSelectedSortOrder(value);
     if (value === 'distance' && !hasPosition) navigation.navigate(ACCOUNT_ROUTES.DELIVERY_AREA);
   };
   const clearSearch = () => {
     setText('');
-    setFilters({ sortOrder: filters.sortOrder });
+    setFilters({});
   };
 
   const header = (
@@ -92,16 +97,14 @@ export const DoctorsPage = ({ navigation, route: { params } }) => {
         })}
       </ChipRow>
       {search.matchCount > 0 && (
-        <Row justify="space-between">
+        <Row wrap justify="space-between">
           <AppText variant="caption" color="secondaryText" aria-live="polite">
             {t('search.matchCount', { count: search.matchCount })}
           </AppText>
-          <Button
-            variant="text"
-            isCompact
-            icon="sort"
-            label={t(`sortOrders.${sortOrder}`)}
-            onPress={() => setOpenFilterName('sortOrder')}
+          <SortChip
+            values={DOCTOR_SORT_ORDERS}
+            selectedValue={sortOrder}
+            onSelect={selectSortOrder}
           />
         </Row>
       )}
@@ -149,7 +152,7 @@ export const DoctorsPage = ({ navigation, route: { params } }) => {
       {openFilterName && (
         <DoctorFilterSheet
           filterName={openFilterName}
-          value={criteria[openFilterName]}
+          value={filters[openFilterName]}
           entries={search.entries ?? []}
           onSelect={value => setFilter(openFilterName, value)}
           onClose={() => setOpenFilterName(null)}

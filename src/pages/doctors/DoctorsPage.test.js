@@ -20,6 +20,17 @@ test('finds a cardiologist by a Bengali word for the heart', async () => {
   expect(screen.getByText(/Harpreet Sandhu/)).toBeOnTheScreen();
 });
 
+test('keeps the sort order when the search is cleared', async () => {
+  await renderApp({ route: { name: DOCTOR_ROUTES.DOCTORS } });
+  await pressControl('Nearest first');
+  await pressControl('Lowest fee first', 'radio');
+
+  await enterText('Name or specialization', 'zzzz');
+  await pressControl('Show all doctors');
+
+  expect(await screen.findByRole('button', { name: 'Lowest fee first' })).toBeOnTheScreen();
+});
+
 test('combines the locality and fee filters', async () => {
   await renderApp({ route: { name: DOCTOR_ROUTES.DOCTORS } });
   await screen.findByText('Nearest first');

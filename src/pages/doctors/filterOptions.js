@@ -1,5 +1,5 @@
 import { formatPaise } from '@kushal/domain/common/money.js';
-import { DOCTOR_SORT_ORDERS, listLocalities } from '@kushal/domain/doctors/searchDoctors.js';
+import { listLocalities } from '@kushal/domain/doctors/searchDoctors.js';
 import { SPECIALIZATIONS } from '@kushal/domain/doctors/specializations.js';
 
 const FEE_RANGES = [
@@ -24,7 +24,6 @@ const LABEL_FORMATTERS = {
   locality: locality => locality,
   feeRange: formatFeeRange,
   minRating: (rating, t) => t('filters.ratingFrom', { rating }),
-  sortOrder: (sortOrder, t) => t(`sortOrders.${sortOrder}`),
 };
 
 export const formatFilterValue = (filterName, value, t) => LABEL_FORMATTERS[filterName](value, t);
@@ -36,7 +35,5 @@ export const listFilterValues = (filterName, entries) => {
     const listedSpecializations = new Set(entries.map(({ specialization }) => specialization));
     return SPECIALIZATIONS.filter(specialization => listedSpecializations.has(specialization));
   }
-  return { feeRange: FEE_RANGES, minRating: MIN_RATINGS, sortOrder: DOCTOR_SORT_ORDERS }[
-    filterName
-  ];
+  return { feeRange: FEE_RANGES, minRating: MIN_RATINGS }[filterName];
 };

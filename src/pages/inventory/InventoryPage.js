@@ -7,7 +7,6 @@ import { InventoryRow } from './InventoryRow.js';
 import { StockAdjustmentSheet } from './StockAdjustmentSheet.js';
 import { UnconfirmedRow } from './UnconfirmedRow.js';
 import { useInventoryList } from './useInventoryList.js';
-import { INVENTORY_SORT_ORDERS } from '../../database/inventory/inventoryApi.js';
 import { INVENTORY_ROUTES } from '../../routes/inventory.js';
 import { Button } from '../../widgets/Button.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
@@ -32,7 +31,7 @@ export const InventoryPage = ({ navigation }) => {
     searchText,
     changeFilter,
     changeSearchText,
-    isSortable,
+    sortOrders,
     sortOrder,
     setSortOrder,
   } = useInventoryList();
@@ -69,12 +68,8 @@ export const InventoryPage = ({ navigation }) => {
     [isConfirming, selectedIds, toggleSelection, openEditor]
   );
 
-  const sortChip = isSortable && (
-    <SortChip
-      values={Object.keys(INVENTORY_SORT_ORDERS)}
-      selectedValue={sortOrder}
-      onSelect={setSortOrder}
-    />
+  const sortChip = sortOrders.length > 1 && query.currentData?.length !== 0 && (
+    <SortChip values={sortOrders} selectedValue={sortOrder} onSelect={setSortOrder} />
   );
 
   return (

@@ -63,6 +63,17 @@ describe('the Catalogue tab', () => {
     );
   });
 
+  test('applies a search typed while sorted by price', async () => {
+    const { name } = await storeProduct();
+    await openAsOperator(INVENTORY_ROUTES.INVENTORY);
+    await pressControl('By name');
+    await pressControl('Lowest price', 'radio');
+
+    await searchFor(name);
+
+    expect(screen.getByText(name)).toBeOnTheScreen();
+  });
+
   test('finds a product that is not on sale', async () => {
     const { name } = await storeProduct({ active: false });
     await openAsOperator(INVENTORY_ROUTES.INVENTORY);

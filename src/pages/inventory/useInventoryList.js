@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { inventoryApi } from '../../database/inventory/inventoryApi.js';
+import { inventoryApi, listInventorySortOrders } from '../../database/inventory/inventoryApi.js';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 
@@ -12,25 +12,19 @@ import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 export const useInventoryList = () => {
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState('all');
-  const [sortOrder, setSortOrder] = useState('name');
+  const [selectedSortOrder, setSortOrder] = useState('name');
   const debouncedText = useDebouncedValue(searchText.trim());
   const isLowStock = filter === 'lowStock';
-  const isSortable = filter === 'all' && debouncedText === '';
-
-  const namedQuery = usePagedQuery(
-    inventoryApi.endpoints.listInventory,
-    { searchText: debouncedText, filter, sortOrder: isSortable ? sortOrder : 'name' },
-    { skip: isLowStock }
-  );
-  const lowStockQuery = usePagedQuery(inventoryApi.endpoints.listLowStock, undefined, {
-    skip: !isLowStock,
-  });
+  const criteria = { searchText: isLowStock ? '' : debouncedText, filter };
+  const sortOrders = listInventorySortOrders(criteria);
+  const sortOrder = sortOrders.includes(selectedSortOrder) ? selectedSortOrder : sortOrders[0];
+  const query = usePagedQuery(inventoryApi.endpoints.listInventory, { ...criteria, sortOrder });
 
   return {
-    query: isLowStock ? lowStockQuery : namedQuery,
+    query,
     filter,
     searchText,
-    isSortable,
+    sortOrders,
     sortOrder,
     setSortOrder,
     changeFilter: nextFilter => {

@@ -1,4 +1,5 @@
 import { parseOrderSearch } from '@kushal/domain/orders/orderNumbers.js';
+import { isOpen } from '@kushal/domain/orders/orderState.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +13,12 @@ import { SearchField } from '../../widgets/SearchField.js';
 import { Skeleton } from '../../widgets/Skeleton.js';
 import { DispatchCard } from './dispatch/DispatchCard.js';
 import { QueueChips } from './dispatch/QueueChips.js';
+import { SortChip } from '../../widgets/SortChip.js';
+
+const SORT_ORDERS = ['oldest', 'newest'];
+
+/** Work is listed oldest first, and finished orders newest first. */
+const getDefaultSortOrder = queueName => (isOpen({ status: queueName }) ? 'oldest' : 'newest');
 
 const renderOrder = ({ item }) => <DispatchCard order={item} />;
 
@@ -19,17 +26,19 @@ const renderOrder = ({ item }) => <DispatchCard order={item} />;
 export const DispatchBoardPage = () => {
   const { t } = useTranslation('orders');
   const [queueName, setQueueName] = useState(QUEUE_NAMES[0]);
+  const [sortOrder, setSortOrder] = useState(getDefaultSortOrder(queueName));
   const [searchText, setSearchText] = useState('');
   const search = parseOrderSearch(searchText);
   const isSearchIncomplete = searchText.trim() !== '' && !search;
   const query = usePagedLiveQuery(
     dispatchApi.endpoints.watchDispatchOrders,
-    search ? { search } : { queueName }
+    search ? { search } : { queueName, sortOrder }
   );
 
   const selectQueue = name => {
     setSearchText('');
     setQueueName(name);
+    setSortOrder(getDefaultSortOrder(name));
   };
 
   const toolbar = (
@@ -42,6 +51,10 @@ export const DispatchBoardPage = () => {
       />
       <QueueChips selectedName={searchText ? null : queueName} onSelect={selectQueue} />
     </>
+  );
+
+  const sortChip = !search && query.currentData?.length !== 0 && (
+    <SortChip values={SORT_ORDERS} selectedValue={sortOrder} onSelect={setSortOrder} />
   );
 
   const emptyState = search ? (
@@ -69,6 +82,7 @@ export const DispatchBoardPage = () => {
       ) : (
         <PagedList
           query={query}
+          header={sortChip}
           renderItem={renderOrder}
           emptyState={emptyState}
           skeleton={<Skeleton leading="none" hasFooter />}

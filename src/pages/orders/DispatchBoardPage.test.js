@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { LOGINS } from '../../../dev/logins.js';
 import { enterText, pressControl } from '../../../tests/support/interactions.js';
@@ -14,6 +14,26 @@ test('lists a queue oldest first', async () => {
   await screen.findByText('K-2041832');
 
   expect(listOrderNumbers().slice(0, 2)).toEqual(['K-2041832', 'K-2041834']);
+});
+
+test('lists a queue newest first on request', async () => {
+  await renderApp({ user: LOGINS.operator });
+  await screen.findByText('K-2041832');
+
+  await pressControl('Oldest first');
+  await pressControl('Newest first', 'radio');
+
+  await waitFor(() => expect(listOrderNumbers()[0]).not.toBe('K-2041832'));
+});
+
+test('sorts the payments queue newest first', async () => {
+  await renderApp({ user: LOGINS.operator });
+  await pressControl(/^Payments · \d+$/);
+
+  await pressControl('Oldest first');
+  await pressControl('Newest first', 'radio');
+
+  expect(await screen.findAllByText(/^K-\d{7}$/)).not.toHaveLength(0);
 });
 
 test.each([
