@@ -16,6 +16,7 @@ import { DOCTOR_ROUTES } from '../../routes/doctors.js';
 import { BottomSheet } from '../../widgets/BottomSheet.js';
 import { Button } from '../../widgets/Button.js';
 import { Card } from '../../widgets/Card.js';
+import { DetailSkeleton } from '../../widgets/DetailSkeleton.js';
 import { ClinicCard } from '../../widgets/doctors/ClinicCard.js';
 import { DoctorIdentity } from '../../widgets/doctors/DoctorIdentity.js';
 import { Stars } from '../../widgets/doctors/Stars.js';
@@ -148,7 +149,7 @@ export const AppointmentPage = ({ route }) => {
       title={t('detail.title')}
       footer={appointment?.doctorId && <AppointmentFooter appointment={appointment} now={now} />}
     >
-      <QueryView query={appointmentQuery}>
+      <QueryView query={appointmentQuery} skeleton={<DetailSkeleton />}>
         {() => <AppointmentDetails appointment={appointment} now={now} />}
       </QueryView>
     </Page>

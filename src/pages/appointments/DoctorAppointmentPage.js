@@ -21,12 +21,12 @@ import { Button } from '../../widgets/Button.js';
 import { Card } from '../../widgets/Card.js';
 import { Column } from '../../widgets/Column.js';
 import { ConfirmSheet } from '../../widgets/ConfirmSheet.js';
+import { DetailSkeleton } from '../../widgets/DetailSkeleton.js';
 import { ListRow } from '../../widgets/ListRow.js';
 import { Page } from '../../widgets/Page.js';
 import { QueryView } from '../../widgets/QueryView.js';
 import { ReasonSheet } from '../../widgets/ReasonSheet.js';
 import { Row } from '../../widgets/Row.js';
-import { Skeleton } from '../../widgets/Skeleton.js';
 import { Tag } from '../../widgets/Tag.js';
 import { formatPatient } from './formatPatient.js';
 import { JoinVideoButton } from './JoinVideoButton.js';
@@ -191,7 +191,7 @@ export const DoctorAppointmentPage = ({ route }) => {
 
   return (
     <Page title={t('detail.title')} footer={footer}>
-      <QueryView query={appointmentQuery} skeleton={<Skeleton count={2} leading="circle" />}>
+      <QueryView query={appointmentQuery} skeleton={<DetailSkeleton />}>
         {() => (
           <>
             <PatientCard appointment={appointment} />

@@ -13,6 +13,7 @@ import { DIAGNOSTIC_ROUTES } from '../../routes/diagnostics.js';
 import { RECORD_ROUTES } from '../../routes/records.js';
 import { Button } from '../../widgets/Button.js';
 import { ConfirmSheet } from '../../widgets/ConfirmSheet.js';
+import { DetailSkeleton } from '../../widgets/DetailSkeleton.js';
 import { Page } from '../../widgets/Page.js';
 import { QueryView } from '../../widgets/QueryView.js';
 import { Row } from '../../widgets/Row.js';
@@ -84,7 +85,7 @@ export const LabRequestPage = ({
 
   return (
     <Page title={t('request.title')} footer={request && <PatientActions request={request} />}>
-      <QueryView query={requestQuery}>
+      <QueryView query={requestQuery} skeleton={<DetailSkeleton />}>
         {() => (
           <LabRequestDetails
             request={request}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useGetLabTestQuery } from '../../database/diagnostics/labTestsApi.js';
+import { FormSkeleton } from '../../widgets/form/FormSkeleton.js';
 import { Page } from '../../widgets/Page.js';
 import { QueryView } from '../../widgets/QueryView.js';
 import { LabTestForm } from './LabTestForm.js';
@@ -17,7 +18,7 @@ export const LabTestFormPage = ({
   if (labTest) return <LabTestForm labTest={labTest} />;
   return (
     <Page title={t('admin.editTest')}>
-      <QueryView query={testQuery} />
+      <QueryView query={testQuery} skeleton={<FormSkeleton fieldCount={3} />} />
     </Page>
   );
 };

@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { useGetLabTestQuery } from '../../database/diagnostics/labTestsApi.js';
 import { selectFacilitiesById } from '../../selectors/facilities.js';
+import { FormSkeleton } from '../../widgets/form/FormSkeleton.js';
 import { Page } from '../../widgets/Page.js';
 import { QueryView } from '../../widgets/QueryView.js';
 import { LabVisitForm } from './LabVisitForm.js';
@@ -25,6 +26,7 @@ export const LabVisitPage = ({
     <Page title={t('visit.request')}>
       <QueryView
         query={isTestInactive ? { ...testQuery, error: { reason: 'test_unavailable' } } : testQuery}
+        skeleton={<FormSkeleton />}
       />
     </Page>
   );

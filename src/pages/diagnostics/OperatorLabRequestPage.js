@@ -6,6 +6,7 @@ import { useLinks } from '../../hooks/useLinks.js';
 import { useNow } from '../../hooks/useNow.js';
 import { formatAgeAndSex } from '../../utilities/formatAgeAndSex.js';
 import { formatPhoneNumber } from '../../utilities/formatPhoneNumber.js';
+import { DetailSkeleton } from '../../widgets/DetailSkeleton.js';
 import { ListRow } from '../../widgets/ListRow.js';
 import { Page } from '../../widgets/Page.js';
 import { QueryView } from '../../widgets/QueryView.js';
@@ -54,7 +55,9 @@ export const OperatorLabRequestPage = ({
       title={t('request.title')}
       footer={hasActions && <OperatorRequestActions request={request} />}
     >
-      <QueryView query={requestQuery}>{renderRequest}</QueryView>
+      <QueryView query={requestQuery} skeleton={<DetailSkeleton />}>
+        {renderRequest}
+      </QueryView>
     </Page>
   );
 };

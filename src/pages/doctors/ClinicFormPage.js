@@ -6,6 +6,7 @@ import { useUpdateClinicMutation } from '../../database/doctors/practiceApi.js';
 import { useLiveDoctor } from '../../hooks/useLiveDoctor.js';
 import { selectUserId } from '../../selectors/session.js';
 import { FormPage } from '../../widgets/form/FormPage.js';
+import { FormSkeleton } from '../../widgets/form/FormSkeleton.js';
 import { Notice } from '../../widgets/Notice.js';
 import { Page } from '../../widgets/Page.js';
 import { QueryView } from '../../widgets/QueryView.js';
@@ -38,7 +39,7 @@ export const ClinicFormPage = () => {
 
   return (
     <Page title={t('clinic.title')}>
-      <QueryView query={doctorQuery} />
+      <QueryView query={doctorQuery} skeleton={<FormSkeleton />} />
     </Page>
   );
 };

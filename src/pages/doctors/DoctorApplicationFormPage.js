@@ -9,6 +9,7 @@ import { usePageUpload } from '../../hooks/usePageUpload.js';
 import { selectSelfProfile } from '../../selectors/account.js';
 import { selectUserId } from '../../selectors/session.js';
 import { FormPage } from '../../widgets/form/FormPage.js';
+import { FormSkeleton } from '../../widgets/form/FormSkeleton.js';
 import { PagesField } from '../../widgets/form/PagesField.js';
 import { Notice } from '../../widgets/Notice.js';
 import { Page } from '../../widgets/Page.js';
@@ -92,7 +93,7 @@ export const DoctorApplicationFormPage = () => {
 
   return (
     <Page title={t('application.title')}>
-      <QueryView query={applicationQuery} />
+      <QueryView query={applicationQuery} skeleton={<FormSkeleton />} />
     </Page>
   );
 };

@@ -6,11 +6,11 @@ import { DOCTOR_ROUTES } from '../../routes/doctors.js';
 import { selectUserId } from '../../selectors/session.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Button } from '../../widgets/Button.js';
+import { DetailSkeleton } from '../../widgets/DetailSkeleton.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
 import { Notice } from '../../widgets/Notice.js';
 import { Page } from '../../widgets/Page.js';
 import { QueryView } from '../../widgets/QueryView.js';
-import { Skeleton } from '../../widgets/Skeleton.js';
 import { APPLICATION_STATUS_STYLES } from './applicationStatuses.js';
 import { CredentialsCard } from './CredentialsCard.js';
 import { useApplication } from './useApplication.js';
@@ -52,7 +52,7 @@ export const DoctorApplicationPage = ({ navigation }) => {
 
   return (
     <Page title={t('application.title')} footer={footer}>
-      <QueryView query={applicationQuery} skeleton={<Skeleton count={3} leading="none" />}>
+      <QueryView query={applicationQuery} skeleton={<DetailSkeleton />}>
         {data =>
           data.application ? (
             <ApplicationStatus {...data} />

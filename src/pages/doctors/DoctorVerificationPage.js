@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { AppText } from '../../widgets/AppText.js';
+import { DetailSkeleton } from '../../widgets/DetailSkeleton.js';
 import { ClinicCard } from '../../widgets/doctors/ClinicCard.js';
 import { FileViewer } from '../../widgets/FileViewer.js';
 import { Notice } from '../../widgets/Notice.js';
@@ -52,7 +53,7 @@ export const DoctorVerificationPage = ({ route }) => {
       title={t('verification.title')}
       footer={data && data.doctor.verification !== 'rejected' && <VerificationActions {...data} />}
     >
-      <QueryView query={{ ...applicationQuery, currentData: data }}>
+      <QueryView query={{ ...applicationQuery, currentData: data }} skeleton={<DetailSkeleton />}>
         {() => <ApplicationDetails {...data} />}
       </QueryView>
     </Page>

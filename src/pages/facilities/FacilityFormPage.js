@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useWatchFacilityQuery } from '../../database/facilities/facilitiesApi.js';
+import { FormSkeleton } from '../../widgets/form/FormSkeleton.js';
 import { Page } from '../../widgets/Page.js';
 import { QueryView } from '../../widgets/QueryView.js';
 import { FacilityForm } from './FacilityForm.js';
@@ -13,7 +14,7 @@ export const FacilityFormPage = ({ route: { params: { facilityId, type } = {} } 
   if (facility) return <FacilityForm facility={facility} />;
   return (
     <Page title={t('form.editTitle')}>
-      <QueryView query={facilityQuery} />
+      <QueryView query={facilityQuery} skeleton={<FormSkeleton />} />
     </Page>
   );
 };

@@ -4,6 +4,7 @@ import { useWatchFacilityQuery } from '../../database/facilities/facilitiesApi.j
 import { DIAGNOSTIC_ROUTES } from '../../routes/diagnostics.js';
 import { FACILITY_ROUTES } from '../../routes/facilities.js';
 import { Card } from '../../widgets/Card.js';
+import { DetailSkeleton } from '../../widgets/DetailSkeleton.js';
 import { IconButton } from '../../widgets/IconButton.js';
 import { ListRow } from '../../widgets/ListRow.js';
 import { Notice } from '../../widgets/Notice.js';
@@ -36,7 +37,7 @@ export const FacilityReviewPage = ({
       }
       footer={facility && <VerificationButtons facility={facility} />}
     >
-      <QueryView query={facilityQuery}>
+      <QueryView query={facilityQuery} skeleton={<DetailSkeleton />}>
         {() => (
           <FacilityDetails facility={facility}>
             {facility.verification === 'pending' && <Notice message={t('review.checklist')} />}

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ProductForm } from './ProductForm.js';
 import { useGetInventoryProductQuery } from '../../database/inventory/inventoryApi.js';
+import { FormSkeleton } from '../../widgets/form/FormSkeleton.js';
 import { Page } from '../../widgets/Page.js';
 import { QueryView } from '../../widgets/QueryView.js';
-import { Skeleton } from '../../widgets/Skeleton.js';
 
 /** Adds a product, or edits the product `productId`. */
 export const ProductEditorPage = ({ route }) => {
@@ -15,7 +15,7 @@ export const ProductEditorPage = ({ route }) => {
   if (!productId || query.currentData) return <ProductForm product={query.currentData} />;
   return (
     <Page title={t('product.editTitle')}>
-      <QueryView query={query} skeleton={<Skeleton leading="none" />} />
+      <QueryView query={query} skeleton={<FormSkeleton />} />
     </Page>
   );
 };

@@ -13,6 +13,7 @@ import { useWatchOrderQuery } from '../../database/orders/ordersApi.js';
 import { ORDER_ROUTES } from '../../routes/orders.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Button } from '../../widgets/Button.js';
+import { DetailSkeleton } from '../../widgets/DetailSkeleton.js';
 import { Page } from '../../widgets/Page.js';
 import { QueryView } from '../../widgets/QueryView.js';
 import { SectionHeader } from '../../widgets/SectionHeader.js';
@@ -69,7 +70,7 @@ export const DispatchOrderPage = ({
         isOpen(loadedOrder) && <AdvanceFooter order={loadedOrder} onAsk={askAction} />
       }
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<DetailSkeleton />}>
         {order => (
           <>
             <CustomerCard order={order} />

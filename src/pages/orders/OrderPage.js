@@ -13,6 +13,7 @@ import { useLinks } from '../../hooks/useLinks.js';
 import { useServices } from '../../hooks/useServices.js';
 import { ORDER_ROUTES } from '../../routes/orders.js';
 import { Button } from '../../widgets/Button.js';
+import { DetailSkeleton } from '../../widgets/DetailSkeleton.js';
 import { Page } from '../../widgets/Page.js';
 import { QueryView } from '../../widgets/QueryView.js';
 import { Row } from '../../widgets/Row.js';
@@ -72,7 +73,7 @@ export const OrderPage = ({
       title={formatOrderTitle(loadedOrder, t)}
       footer={loadedOrder && <OrderFooter order={loadedOrder} />}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<DetailSkeleton />}>
         {order => (
           <>
             <StatusBanner order={order} />

@@ -6,6 +6,7 @@ import { useWatchAppointmentQuery } from '../../database/appointments/appointmen
 import { useGetDoctorQuery } from '../../database/doctors/doctorsApi.js';
 import { selectUserId } from '../../selectors/session.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
+import { FormSkeleton } from '../../widgets/form/FormSkeleton.js';
 import { Page } from '../../widgets/Page.js';
 import { QueryView } from '../../widgets/QueryView.js';
 import { PrescriptionForm } from './PrescriptionForm.js';
@@ -23,7 +24,7 @@ export const PrescriptionFormPage = ({ navigation, route }) => {
 
   return (
     <Page title={t('form.title')}>
-      <QueryView query={appointment ? doctorQuery : appointmentQuery}>
+      <QueryView query={appointment ? doctorQuery : appointmentQuery} skeleton={<FormSkeleton />}>
         {() => (
           <EmptyState
             pictogram="calendar"

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { FormSkeleton } from '../../widgets/form/FormSkeleton.js';
 import { Page } from '../../widgets/Page.js';
 import { QueryView } from '../../widgets/QueryView.js';
 import { AddRecordForm } from './AddRecordForm.js';
@@ -14,7 +15,7 @@ export const RecordFormPage = ({ route: { params } }) => {
   if (query.currentData) return <EditRecordForm record={query.currentData} />;
   return (
     <Page title={t('form.editTitle')}>
-      <QueryView query={query} />
+      <QueryView query={query} skeleton={<FormSkeleton />} />
     </Page>
   );
 };

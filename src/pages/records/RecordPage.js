@@ -8,6 +8,7 @@ import { useEditedRecord } from '../../hooks/useEditedRecord.js';
 import { RECORD_ROUTES } from '../../routes/records.js';
 import { selectProfilesById } from '../../selectors/account.js';
 import { ConfirmSheet } from '../../widgets/ConfirmSheet.js';
+import { DetailSkeleton } from '../../widgets/DetailSkeleton.js';
 import { IconButton } from '../../widgets/IconButton.js';
 import { Page } from '../../widgets/Page.js';
 import { QueryView } from '../../widgets/QueryView.js';
@@ -64,7 +65,9 @@ export const RecordPage = ({ navigation, route }) => {
       actions={actions}
       footer={record?.prescription && <PrescriptionActions record={record} />}
     >
-      <QueryView query={query}>{data => <OwnRecord record={data} />}</QueryView>
+      <QueryView query={query} skeleton={<DetailSkeleton />}>
+        {data => <OwnRecord record={data} />}
+      </QueryView>
       <ConfirmSheet
         isVisible={isConfirmingDelete}
         title={t('detail.deleteTitle')}

@@ -4,8 +4,8 @@ import { useSelector } from 'react-redux';
 
 import { useGetProductQuery } from '../../database/catalogue/productsApi.js';
 import { selectUserId } from '../../selectors/session.js';
+import { FormSkeleton } from '../../widgets/form/FormSkeleton.js';
 import { Page } from '../../widgets/Page.js';
-import { Skeleton } from '../../widgets/Skeleton.js';
 import { MissingReminderPage } from './MissingReminderPage.js';
 import { ReminderForm } from './ReminderForm.js';
 import { getNewValues, getStoredValues } from './reminderFormValues.js';
@@ -34,7 +34,7 @@ export const ReminderFormPage = ({ route }) => {
   if (isLoading) {
     return (
       <Page title={t('form.newTitle')}>
-        <Skeleton />
+        <FormSkeleton />
       </Page>
     );
   }

@@ -4,6 +4,7 @@ import { useGetTipQuery } from '../../database/tips/tipsApi.js';
 import { navigateToTab } from '../../routes/app.js';
 import { DOCTOR_ROUTES } from '../../routes/doctors.js';
 import { Button } from '../../widgets/Button.js';
+import { DetailSkeleton } from '../../widgets/DetailSkeleton.js';
 import { Page } from '../../widgets/Page.js';
 import { QueryView } from '../../widgets/QueryView.js';
 import { TipArticle } from './TipArticle.js';
@@ -24,7 +25,9 @@ export const TipPage = ({ navigation, route }) => {
         />
       }
     >
-      <QueryView query={query}>{tip => <TipArticle tip={tip} />}</QueryView>
+      <QueryView query={query} skeleton={<DetailSkeleton />}>
+        {tip => <TipArticle tip={tip} />}
+      </QueryView>
     </Page>
   );
 };

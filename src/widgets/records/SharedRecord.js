@@ -5,6 +5,7 @@ import { useWatchShareQuery } from '../../database/records/sharesApi.js';
 import { useNow } from '../../hooks/useNow.js';
 import { formatAgeAndSex } from '../../utilities/formatAgeAndSex.js';
 import { joinDetails } from '../../utilities/joinDetails.js';
+import { DetailSkeleton } from '../DetailSkeleton.js';
 import { EmptyState } from '../EmptyState.js';
 import { QueryView } from '../QueryView.js';
 import { RecordContent } from './RecordContent.js';
@@ -15,7 +16,7 @@ const GrantedRecord = ({ share: { recordId, patient } }) => {
   const patientName = joinDetails(patient.name, formatAgeAndSex(patient, useNow(), t));
 
   return (
-    <QueryView query={query}>
+    <QueryView query={query} skeleton={<DetailSkeleton />}>
       {record => <RecordContent record={record} patientName={patientName} />}
     </QueryView>
   );
@@ -40,5 +41,9 @@ export const SharedRecord = ({ recordId, doctorId, onBack }) => {
       />
     );
   }
-  return <QueryView query={shareQuery}>{share => <GrantedRecord share={share} />}</QueryView>;
+  return (
+    <QueryView query={shareQuery} skeleton={<DetailSkeleton />}>
+      {share => <GrantedRecord share={share} />}
+    </QueryView>
+  );
 };
