@@ -1,3 +1,4 @@
+import { HOUR_MS, toKolkataMoment } from '@kushal/domain/common/time.js';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildSessions } from '../../../dev/seed/doctors/sampleDoctors.js';
@@ -18,15 +19,16 @@ let doctor;
 const bookNearestDoctor = async () =>
   fireEvent.press((await screen.findAllByRole('button', { name: 'Book now' }))[0]);
 
+// The doctor's first slot is at least an hour away, so it cannot start during a test.
 beforeEach(async () => {
+  const now = Date.now();
+  const getHourFromNow = hourCount => toKolkataMoment(now + hourCount * HOUR_MS).format('HH:00');
   const sessionFields = { durationMin: 60, emergency: true };
   doctor = await clinic.createDoctorUser({
     specialization: 'paediatrician',
     clinicPinCode: PIN_CODE,
     pediatricEmergency: true,
-    template: ['00:00-12:00', '12:00-00:00'].flatMap(hours =>
-      buildSessions(EVERY_DAY, hours, sessionFields)
-    ),
+    template: buildSessions(EVERY_DAY, `${getHourFromNow(2)}-${getHourFromNow(3)}`, sessionFields),
   });
 });
 

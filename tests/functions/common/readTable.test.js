@@ -77,6 +77,13 @@ describe('in a process with a 96 MB heap', () => {
     const { reason } = await readTable(readFileSync(0), ${JSON.stringify(OPTIONS)}).catch(e => e);
     console.log(JSON.stringify({ reason, residentMb: process.resourceUsage().maxRSS / 1024 }));`;
 
+  /** On Linux a child's peak RSS starts at its parent's, so the parent is a shell and not Jest. */
+  const readInChildProcess = input => {
+    const command = [process.execPath, '--max-old-space-size=96', '--input-type=module'];
+    const shellArguments = ['-c', '"$@"; exit', 'sh', ...command, '--eval', SCRIPT];
+    return JSON.parse(execFileSync('sh', shellArguments, { input }));
+  };
+
   /** Declares every entry as one byte long, in its local header. */
   const falsifySizes = workbook => {
     const signature = Buffer.from('504b0304', 'hex');
@@ -100,11 +107,7 @@ describe('in a process with a 96 MB heap', () => {
     ['one cell at the last address of a sheet', buildSparseWorkbook, 'file_too_large'],
     ['a million CSV rows', () => `Name\n${'a\n'.repeat(1e6)}`, 'too_many_rows'],
   ])('refuses %s', (description, buildInput, expectedReason) => {
-    const nodeArguments = ['--max-old-space-size=96', '--input-type=module', '--eval', SCRIPT];
-
-    const result = JSON.parse(
-      execFileSync(process.execPath, nodeArguments, { input: buildInput() })
-    );
+    const result = readInChildProcess(buildInput());
 
     expect(result.reason).toBe(expectedReason);
     expect(result.residentMb).toBeLessThan(MAX_RESIDENT_MB);
