@@ -4,9 +4,9 @@ import { saveProfile } from '../../src/actions/account.js';
 import { routeRequested } from '../../src/reducers/runtime.js';
 import { ORDER_ROUTES } from '../../src/routes/orders.js';
 import { TIP_ROUTES } from '../../src/routes/tips.js';
-import { selectOutboxEntries } from '../../src/selectors/outbox.js';
 import { selectUserId } from '../../src/selectors/session.js';
-import { LONG_TIMEOUTS, setUpDevices, waitForAssertion } from './support/setUpDevices.js';
+import { LONG_TIMEOUTS, setUpDevices } from './support/setUpDevices.js';
+import { waitForEmptyOutbox } from './support/waitForEmptyOutbox.js';
 import { startFaultProxy } from './support/startFaultProxy.js';
 import { startOutageProxy } from './support/startOutageProxy.js';
 
@@ -103,7 +103,7 @@ describe.each(['refusing', 'silent'])('after a cold start with a %s server', mod
     await screen.findByText(/1 change is waiting to be sent/);
 
     proxy.setMode('forwarding');
-    await waitForAssertion(() => expect(selectOutboxEntries(store.getState())).toEqual([]));
+    await waitForEmptyOutbox(store);
 
     expect(await server.listOwnDocuments('profiles', user.id)).toHaveLength(2);
   });

@@ -5,12 +5,14 @@ import { sendMessage } from '../../src/actions/chat.js';
 import { saveProfile } from '../../src/actions/account.js';
 import { appointmentsApi } from '../../src/database/appointments/appointmentsApi.js';
 import { doctorsApi } from '../../src/database/doctors/doctorsApi.js';
-import { selectIsOutboxStalled, selectOutboxEntries } from '../../src/selectors/outbox.js';
+import { selectIsOutboxStalled } from '../../src/selectors/outbox.js';
 import { decodeDataUri } from '../../src/utilities/dataUri.js';
 import { buildFileBytes } from '../support/createTestRecord.js';
 import { readServerDocuments } from './support/assertAgreement.js';
 import { createPatientFixture } from './support/createPatientFixture.js';
-import { LONG_TIMEOUTS, setUpDevices, waitForAssertion } from './support/setUpDevices.js';
+import { LONG_TIMEOUTS, setUpDevices } from './support/setUpDevices.js';
+import { waitForAssertion } from './support/waitForAssertion.js';
+import { waitForEmptyOutbox } from './support/waitForEmptyOutbox.js';
 import { startFaultProxy } from './support/startFaultProxy.js';
 
 const { server, installApp, launchApp } = setUpDevices();
@@ -40,9 +42,6 @@ const dropResponseTo = (targetChannel, text) => {
     return hasDropped ? DROP : null;
   };
 };
-
-const waitForEmptyOutbox = store =>
-  waitForAssertion(() => expect(selectOutboxEntries(store.getState())).toEqual([]));
 
 test('a message whose acknowledgement is lost is stored once and is not shown as refused', async () => {
   const { store, fixture, setFaults } = await startApp();

@@ -21,7 +21,9 @@ import { buildTestReminder } from '../support/buildTestReminder.js';
 import { createFakeDeviceServices } from '../support/createFakeDeviceServices.js';
 import { AUTH_STORAGE_KEY } from './support/createAuthPersistence.js';
 import { createPatientFixture } from './support/createPatientFixture.js';
-import { setUpDevices, waitForAssertion } from './support/setUpDevices.js';
+import { setUpDevices } from './support/setUpDevices.js';
+import { waitForAssertion } from './support/waitForAssertion.js';
+import { waitForEmptyOutbox } from './support/waitForEmptyOutbox.js';
 import { startOutageProxy } from './support/startOutageProxy.js';
 
 const { server, installApp, launchApp } = setUpDevices();
@@ -72,9 +74,6 @@ const loadSlices = async items => {
 
 const launchWithScreens = async device =>
   launchApp({ device, proxy: await startOutageProxy(), hasScreens: true });
-
-const waitForEmptyOutbox = store =>
-  waitForAssertion(() => expect(selectOutboxEntries(store.getState())).toEqual([]));
 
 // redux-persist logs each value that it cannot parse or store.
 beforeAll(() => ['log', 'error'].map(name => jest.spyOn(console, name).mockImplementation()));

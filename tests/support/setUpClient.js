@@ -15,6 +15,7 @@ import { createFirebaseServices } from '../../src/services/createFirebaseService
 import { createAppStore } from '../../src/store.js';
 import { createFakeDeviceServices } from './createFakeDeviceServices.js';
 import { createServerDriver } from './createServerDriver.js';
+import { trackTimeouts } from './trackTimeouts.js';
 
 /** A busy test machine must not look like an unreachable server. */
 const TEST_TIMEOUTS = { readMs: 40000, callMs: 60000 };
@@ -25,10 +26,11 @@ const TEST_TIMEOUTS = { readMs: 40000, callMs: 60000 };
  */
 export const setUpClient = () => {
   const server = createServerDriver(createDevServerServices());
+  const clearTimeouts = trackTimeouts();
   let stopFunctions = [];
 
   /**
-   * Starts the app and resolves to `{ services, store, openRoute, restart }`.
+   * Starts the app and resolves to `{ services, store, openRoute, stop, restart }`.
    *
    * `user` (`{ id, role }`) is signed in, and `route` (`{ name, params }`) is opened. `device`
    * holds the fake device services, and `overrides` replaces any service.
@@ -104,7 +106,7 @@ export const setUpClient = () => {
   };
 
   afterEach(() => Promise.all(stopFunctions.map(stop => stop())));
-  afterAll(() => server.services.firestore.terminate());
+  afterAll(() => server.services.firestore.terminate().then(clearTimeouts));
 
   return { server, renderApp };
 };

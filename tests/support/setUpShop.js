@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 
 import { waitFor } from '@testing-library/react-native';
 
@@ -30,7 +30,7 @@ export const setUpShop = () => {
       composition: '',
       ...productFields,
     });
-    const phone = `+919${String(Math.random()).slice(2, 11).padEnd(9, '0')}`;
+    const phone = `+91${randomInt(9e9, 1e10)}`;
     await server.writeDocuments({
       [`products/${productId}`]: productDocument,
       [`addresses/${userId}`]: buildTestAddress({ userId, pinCode, phone }),

@@ -9,21 +9,19 @@ const { server, renderWithReminders } = setUpReminders();
 
 const route = { name: REMINDER_ROUTES.REMINDER_FORM };
 
-const pressButton = name => fireEvent.press(screen.getByRole('button', { name }));
-
-const pickDate = (label, date) => {
-  pressButton(label);
+const pickDate = async (label, date) => {
+  await pressControl(label);
   fireEvent(screen.getByTestId('date-picker'), 'confirm', date);
 };
 
 test('stores 08:00 with ASCII digits when the language is Bengali', async () => {
   const { user } = await renderWithReminders({ route, language: 'bn' });
 
-  fireEvent.changeText(await screen.findByLabelText('ওষুধ'), 'Metformin');
-  pressButton('1টি ট্যাবলেট');
-  pickDate('ডোজ 1', new Date(2027, 0, 11, 8, 0));
-  fireEvent.changeText(screen.getByLabelText('এখন কটা ট্যাবলেট আছে'), '৩০');
-  pressButton('রিমাইন্ডার সেভ করুন');
+  await enterText('ওষুধ', 'Metformin');
+  await pressControl('1টি ট্যাবলেট');
+  await pickDate('ডোজ 1', new Date(2027, 0, 11, 8, 0));
+  await enterText('এখন কটা ট্যাবলেট আছে', '৩০');
+  await pressControl('রিমাইন্ডার সেভ করুন');
 
   await waitFor(async () => {
     expect(await server.listOwnDocuments('reminders', user.id)).toMatchObject([
@@ -33,32 +31,31 @@ test('stores 08:00 with ASCII digits when the language is Bengali', async () => 
 });
 
 test.each([
-  ['Add at least one time.', () => pressButton('Remove dose 1')],
+  ['Add at least one time.', () => pressControl('Remove dose 1')],
   [
     'Choose at least one day.',
-    () => ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'].forEach(pressButton),
+    async () => {
+      for (const day of ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat']) await pressControl(day);
+    },
   ],
   [
     'Two doses have the same time.',
-    () => {
-      pressButton('Add a time');
-      pickDate('Dose 2', new Date(2027, 0, 11, 8, 0));
+    async () => {
+      await pressControl('Add a time');
+      await pickDate('Dose 2', new Date(2027, 0, 11, 8, 0));
     },
   ],
   [
     'The last day cannot be before the first day.',
     () => pickDate('Last day', new Date(2020, 0, 1)),
   ],
-  [
-    'Enter a number from 0 to 999.',
-    () => fireEvent.changeText(screen.getByLabelText('Tablets you have now'), 'ten'),
-  ],
+  ['Enter a number from 0 to 999.', () => enterText('Tablets you have now', 'ten')],
 ])('shows "%s" inline', async (message, enterInvalidValue) => {
   await renderWithReminders({ route });
   await screen.findByLabelText('Medicine');
 
-  enterInvalidValue();
-  pressButton('Save reminder');
+  await enterInvalidValue();
+  await pressControl('Save reminder');
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
@@ -81,8 +78,8 @@ test('an edited time replaces the trigger and reaches the server', async () => {
   await openRoute(route.name, { reminderId: reminderIds[0] });
 
   await screen.findByLabelText('Medicine');
-  pickDate('Dose 1', new Date(2027, 0, 11, 17, 50));
-  pressButton('Save reminder');
+  await pickDate('Dose 1', new Date(2027, 0, 11, 17, 50));
+  await pressControl('Save reminder');
 
   await waitFor(async () => {
     expect((await server.getDocument(`reminders/${reminderIds[0]}`)).times).toEqual(['17:50']);

@@ -13,7 +13,8 @@ import {
 } from './assertAgreement.js';
 import { createPatientFixture } from './createPatientFixture.js';
 import { createExpectedState, OPERATION_BUILDERS } from './operations.js';
-import { LONG_TIMEOUTS, waitForAssertion } from './setUpDevices.js';
+import { LONG_TIMEOUTS } from './setUpDevices.js';
+import { waitForAssertion } from './waitForAssertion.js';
 import { startFaultProxy } from './startFaultProxy.js';
 
 const SHORT_TIMEOUTS = { readMs: 2000, callMs: 2000 };

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 
 import { findPinCodeArea } from '@kushal/domain/account/pinCodes.js';
 import { render } from '@testing-library/react-native';
@@ -20,26 +19,12 @@ import { createFirestoreMediaStore } from '../../../src/services/createFirestore
 import { createAppStore } from '../../../src/store.js';
 import { createFakeDeviceServices } from '../../support/createFakeDeviceServices.js';
 import { createServerDriver } from '../../support/createServerDriver.js';
+import { trackTimeouts } from '../../support/trackTimeouts.js';
 import { createAuthPersistence } from './createAuthPersistence.js';
+import { waitForAssertion } from './waitForAssertion.js';
 
 /** A busy test machine must not look like an unreachable server. */
 export const LONG_TIMEOUTS = { readMs: 60000, callMs: 60000 };
-
-const POLL_INTERVAL_MS = 25;
-const POLL_TIMEOUT_MS = 80000;
-
-/** Like Testing Library's `waitFor`, for a test that renders nothing. */
-export const waitForAssertion = async assert => {
-  const deadline = Date.now() + POLL_TIMEOUT_MS;
-  for (;;) {
-    try {
-      return await assert();
-    } catch (error) {
-      if (Date.now() > deadline) throw error;
-      await sleep(POLL_INTERVAL_MS);
-    }
-  }
-};
 
 /** Returns `storage` with writes that have no effect once `isKilled()` is true. */
 const guardStorage = (storage, isKilled) => ({
@@ -54,6 +39,7 @@ const guardStorage = (storage, isKilled) => ({
  */
 export const setUpDevices = () => {
   const server = createServerDriver(createDevServerServices());
+  const clearTimeouts = trackTimeouts();
   const killFunctions = new Set();
 
   /**
@@ -121,23 +107,11 @@ export const setUpDevices = () => {
     return { ...app, device };
   };
 
-  // A killed app's timers would end with its process. Here they would outlive the test file.
-  const timers = new Set();
-  const setRealTimeout = global.setTimeout;
-  global.setTimeout = (...parameters) => {
-    const timer = setRealTimeout(...parameters);
-    timers.add(timer);
-    return timer;
-  };
-
   afterEach(() => {
     jest.useRealTimers();
     return Promise.all([...killFunctions].map(kill => kill()));
   });
-  afterAll(async () => {
-    await server.services.firestore.terminate();
-    timers.forEach(clearTimeout);
-  });
+  afterAll(() => server.services.firestore.terminate().then(clearTimeouts));
 
   return { server, installApp, launchApp };
 };

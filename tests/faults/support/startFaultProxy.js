@@ -91,7 +91,7 @@ const createGrpcProxy = ({ port, chooseFault }) => {
 };
 
 /**
- * Starts a proxy for the three emulators, and resolves to `{ ports, stop }`.
+ * Starts a proxy for the three emulators, and resolves to `{ ports, closeConnections, stop }`.
  *
  * `chooseFault({ channel, direction, bytes })` is called for each HTTP body and gRPC data frame.
  * `channel` is auth, functions, listen or write, and `direction` is request or response. It returns
