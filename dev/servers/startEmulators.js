@@ -29,8 +29,8 @@ const writeEmulatorConfig = ports => {
 };
 
 /**
- * Starts the Auth, Firestore and Functions emulators, and returns a function that stops them.
- * With `dataDirectory`, they load it at the start and save it at the end.
+ * Starts the Auth, Firestore and Functions emulators, and resolves to `{ ready, stop }`.
+ * They import `dataDirectory`, when it is given, at start-up and export to it on exit.
  */
 export const startEmulators = async ({ ports, dataDirectory }) => {
   // The CLI finds a running hub through a file in TMPDIR, so each instance has its own.

@@ -21,7 +21,7 @@ import { videoArea } from './video/area.js';
  * - `exportUserData(userId, services)`, which returns `{ [collection]: documents }`
  * - `deleteUserData(userId, services)`, which is idempotent
  */
-export const AREAS = [
+const AREAS = [
   accountArea,
   catalogueArea,
   ordersArea,

@@ -7,8 +7,8 @@ import { computeKeyedHash } from '../common/computeKeyedHash.js';
 import { consumeRateLimit } from '../common/consumeRateLimit.js';
 import { issueCode, parseIdentifier, revokeCode } from './signInCodes.js';
 
-/** Mobile carriers put many users behind one address, so this limit is the looser one. */
-const ADDRESS_RATE_LIMIT = { limit: 60, windowMs: HOUR_MS };
+/** Mobile carriers put many users behind one IP address, so this limit is the higher one. */
+const IP_ADDRESS_RATE_LIMIT = { limit: 60, windowMs: HOUR_MS };
 const IDENTIFIER_RATE_LIMIT = { limit: 10, windowMs: HOUR_MS };
 
 const MESSAGES = {
@@ -17,7 +17,7 @@ const MESSAGES = {
   hi: code => `${code} आपका कुशल कोड है। यह 10 मिनट तक चलेगा। इसे किसी को न बताएँ।`,
 };
 
-const checkIdentifierLimit = async (identifier, services) => {
+const consumeIdentifierLimit = async (identifier, services) => {
   const key = `signIn_${computeKeyedHash(identifier, services)}`;
   const isWithinLimit = await consumeRateLimit({ key, ...IDENTIFIER_RATE_LIMIT }, services);
   if (!isWithinLimit) throw new DomainError('rate_limited');
@@ -34,10 +34,10 @@ const sendSms = async (to, text, services) => {
 export const requestSignInCode = {
   access: 'public',
   schema: buildObjectSchema({ identifier: IDENTIFIER_SCHEMA, language: LANGUAGE_SCHEMA }),
-  rateLimit: ADDRESS_RATE_LIMIT,
+  rateLimit: IP_ADDRESS_RATE_LIMIT,
   handle: async ({ data }, services) => {
     const { kind, value: to } = parseIdentifier(data.identifier);
-    await checkIdentifierLimit(to, services);
+    await consumeIdentifierLimit(to, services);
     const text = MESSAGES[data.language](await issueCode(to, services));
 
     try {

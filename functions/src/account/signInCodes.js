@@ -32,11 +32,12 @@ export const getCodeReference = (identifier, services) =>
 const hashCode = (identifier, code, services) =>
   computeKeyedHash(`${identifier}:${code}`, services);
 
-/** Returns the failures of the last day, across codes. Throws when they reach the limit. */
-const checkFailureTimes = (snapshot, now) => {
-  const failureTimes = (snapshot.get('failureTimes') ?? []).filter(time => now - time < DAY_MS);
+/** Returns the times of the failures in the last 24 hours, across codes. */
+const listFailureTimes = (snapshot, now) =>
+  (snapshot.get('failureTimes') ?? []).filter(time => now - time < DAY_MS);
+
+const assertNotLocked = failureTimes => {
   if (failureTimes.length >= MAX_FAILURES_PER_DAY) throw new DomainError('identifier_locked');
-  return failureTimes;
 };
 
 /** Replaces the code of `identifier` with a random one, and returns it. Only its hash is stored. */
@@ -44,7 +45,8 @@ export const issueCode = (identifier, services) =>
   commitWithRetry(services.firestore, async batch => {
     const now = services.clock.now();
     const snapshot = await getCodeReference(identifier, services).get();
-    const failureTimes = checkFailureTimes(snapshot, now);
+    const failureTimes = listFailureTimes(snapshot, now);
+    assertNotLocked(failureTimes);
     if (snapshot.get('codeHash') && now - snapshot.get('issuedAt') < RESEND_DELAY_MS) {
       throw new DomainError('resend_too_soon');
     }
@@ -65,14 +67,15 @@ export const revokeCode = (identifier, services) =>
   getCodeReference(identifier, services).update({ codeHash: null });
 
 /**
- * Uses up the code of `identifier`, or throws. The outcome of a guess is known only after its
+ * Consumes the code of `identifier`, or throws. The outcome of a guess is known only after its
  * attempt is committed, so concurrent guesses cannot exceed the limit.
  */
 export const redeemCode = async (identifier, code, services) => {
   const isCorrect = await commitWithRetry(services.firestore, async batch => {
     const now = services.clock.now();
     const snapshot = await getCodeReference(identifier, services).get();
-    const failureTimes = checkFailureTimes(snapshot, now);
+    const failureTimes = listFailureTimes(snapshot, now);
+    assertNotLocked(failureTimes);
     const { codeHash, issuedAt, attemptCount } = snapshot.data() ?? {};
     if (!codeHash || now - issuedAt >= SIGN_IN_CODE_LIFETIME_MS)
       throw new DomainError('code_expired');

@@ -49,7 +49,7 @@ export const verifySignInCode = {
     code: SIGN_IN_CODE_SCHEMA,
     language: LANGUAGE_SCHEMA,
   }),
-  // An address gets 60 codes an hour, with 5 attempts each.
+  // An IP address gets 60 codes an hour, with 5 attempts each.
   rateLimit: { limit: 300, windowMs: HOUR_MS },
   handle: async ({ data }, services) => {
     const identifier = parseIdentifier(data.identifier);

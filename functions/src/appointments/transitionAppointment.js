@@ -16,9 +16,9 @@ export const addStatusChange = (batch, snapshot, change, { clock }) => {
 };
 
 /**
- * Applies the change that `getChange(appointment)` returns, releases the slot when the visit is
- * off, and notifies the other side. `getChange` runs again after a concurrent write, and returns
- * null to change nothing.
+ * Applies the change that `getChange(appointment)` returns, releases the slot after a decline or a
+ * cancellation, and notifies the other side. `getChange` runs again after a concurrent write, and
+ * returns null to change nothing.
  */
 export const transitionAppointment = async (appointmentId, getChange, services) => {
   const { firestore } = services;

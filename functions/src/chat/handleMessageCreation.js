@@ -1,9 +1,8 @@
-import { createHash } from 'node:crypto';
-
 import { getOtherSide, getParticipantId, getSide } from '@kushal/domain/chat/threads.js';
 import { MINUTE_MS } from '@kushal/domain/common/time.js';
 
 import { consumeRateLimit } from '../common/consumeRateLimit.js';
+import { hashToId } from '../common/hashToId.js';
 import { notifyUser } from '../common/notifyUser.js';
 import { refreshThread } from './refreshThread.js';
 
@@ -24,7 +23,7 @@ export const handleMessageCreation = async ({ params, data: message }, services)
 
   const side = getOtherSide(getSide(participants, senderId));
   if (thread.unreadCounts[side] === 0) return;
-  const key = `chat_${createHash('sha256').update(`${threadId}_${side}`).digest('hex')}`;
+  const key = `chat_${hashToId(`${threadId}_${side}`)}`;
   if (!(await consumeRateLimit({ key, ...NOTIFICATION_LIMIT }, services))) return;
 
   // The entry names no sender, so it holds nothing of an account that is later deleted.

@@ -1,6 +1,6 @@
 /**
  * Awaits `processDocument(snapshot)` for each of a job's `snapshots` in turn. A failure is logged
- * and does not stop the rest, because every later run would meet the same document first.
+ * and does not stop the rest, because every later run would fail on the same document first.
  */
 export const processEach = async (snapshots, processDocument, { logger }) => {
   for (const snapshot of snapshots) {

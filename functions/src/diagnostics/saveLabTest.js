@@ -6,7 +6,7 @@ import { buildNameKey } from '@kushal/domain/facilities/buildNameKey.js';
 import { addAuditEvent } from '../common/addAuditEvent.js';
 import { commitWithRetry, upsertIfUnchanged } from '../common/commitWithRetry.js';
 import { listDocuments, requireDocument } from '../common/documents.js';
-import { listChangedFields } from '../common/listChangedFields.js';
+import { diffFields } from '../common/diffFields.js';
 
 const assertUniqueName = async (testId, { facilityId, testKey }, firestore) => {
   const sameNameTests = await listDocuments(
@@ -44,7 +44,7 @@ export const saveLabTest = {
           caller,
           action: 'save_lab_test',
           targetPath: snapshot.ref.path,
-          ...listChangedFields(before, fields),
+          ...diffFields(before, fields),
         },
         services
       );

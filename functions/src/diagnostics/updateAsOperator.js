@@ -3,7 +3,7 @@ import { DomainError } from '@kushal/domain/common/DomainError.js';
 import { addAuditEvent } from '../common/addAuditEvent.js';
 import { commitWithRetry, updateIfUnchanged } from '../common/commitWithRetry.js';
 import { readSnapshot } from '../common/documents.js';
-import { listChangedFields } from '../common/listChangedFields.js';
+import { diffFields } from '../common/diffFields.js';
 
 /**
  * Applies `changes` to a lab request for which `isAllowed(request)` holds, with an audit event and
@@ -29,7 +29,7 @@ export const updateAsOperator = (
         action,
         targetPath: snapshot.ref.path,
         subjectUserId: request.userId,
-        ...listChangedFields(request, changes),
+        ...diffFields(request, changes),
       },
       services
     );

@@ -5,7 +5,7 @@ import { saveFacilitySchema } from '@kushal/domain/facilities/schemas.js';
 
 import { addAuditEvent } from '../common/addAuditEvent.js';
 import { commitWithRetry } from '../common/commitWithRetry.js';
-import { listChangedFields } from '../common/listChangedFields.js';
+import { diffFields } from '../common/diffFields.js';
 import { addFacilityWrites } from './addFacilityWrites.js';
 
 /** Creates a facility that awaits verification, or edits one and keeps its verification. */
@@ -25,7 +25,7 @@ export const saveFacility = {
           caller,
           action: 'save_facility',
           targetPath: snapshot.ref.path,
-          ...listChangedFields(snapshot.data(), fields),
+          ...diffFields(snapshot.data(), fields),
         },
         services
       );

@@ -1,5 +1,6 @@
 import { cancelForPaymentTimeout } from '@kushal/domain/orders/fulfilmentTransitions.js';
 
+import { processEach } from '../common/processEach.js';
 import { changeOrder } from './changeOrder.js';
 import { notifyOrderChange } from './notifyOrderChange.js';
 
@@ -13,9 +14,7 @@ const cancelIfUnpaid = async (orderId, services) => {
     await notifyOrderChange(order, 'order_payment_timeout', services);
   } catch (error) {
     // order_changed means that a UTR or another run came after the query.
-    if (error.reason === 'order_changed') return;
-    const errorCode = error.reason ?? error.code;
-    services.logger.error('Cancelling an unpaid order failed', { orderId, errorCode });
+    if (error.reason !== 'order_changed') throw error;
   }
 };
 
@@ -28,6 +27,6 @@ export const cancelUnpaidOrders = {
       .select()
       .limit(MAX_ORDER_COUNT)
       .get();
-    for (const { id } of docs) await cancelIfUnpaid(id, services);
+    await processEach(docs, ({ id }) => cancelIfUnpaid(id, services), services);
   },
 };

@@ -20,7 +20,7 @@ import {
 } from '@kushal/domain/orders/schemas.js';
 
 import { addAuditEvent } from '../common/addAuditEvent.js';
-import { listChangedFields } from '../common/listChangedFields.js';
+import { diffFields } from '../common/diffFields.js';
 import { changeOrder } from './changeOrder.js';
 import { notifyOrderChange } from './notifyOrderChange.js';
 
@@ -52,7 +52,7 @@ const buildOperatorAction = ({ action, transition, formSchema, getNotificationTy
         caller,
         action,
         targetPath: `orders/${orderId}`,
-        ...listChangedFields(getAuditedFields(before), getAuditedFields(after)),
+        ...diffFields(getAuditedFields(before), getAuditedFields(after)),
         subjectUserId: after.userId,
       };
       addAuditEvent(batch, event, services);

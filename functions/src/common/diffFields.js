@@ -4,7 +4,7 @@ import { isDeepStrictEqual } from 'node:util';
  * Returns the `{ before, after }` of an audit event: the values of `fields` that differ from the
  * `stored` document. `before` is null when there is no stored document.
  */
-export const listChangedFields = (stored, fields) => {
+export const diffFields = (stored, fields) => {
   if (!stored) return { before: null, after: fields };
   const changedKeys = Object.keys(fields).filter(
     key => !isDeepStrictEqual(stored[key], fields[key])
