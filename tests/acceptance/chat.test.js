@@ -214,9 +214,7 @@ test("an operator's block closes the reported chat", async () => {
     ({ reporterId }) => reporterId === doctor.id
   );
   // The queue is shared and oldest first, so this puts the report at its top.
-  await server.services.firestore
-    .doc(`abuseReports/${report.id}`)
-    .update({ createdAt: -Date.now() });
+  await server.updateDocument(`abuseReports/${report.id}`, { createdAt: -Date.now() });
   await renderApp({ user: LOGINS.operator, route: { name: CHAT_ROUTES.ABUSE_REPORTS } });
 
   fireEvent.press((await screen.findAllByText('Block chat'))[0]);

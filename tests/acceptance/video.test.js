@@ -90,9 +90,7 @@ test('the call closes when the doctor completes the appointment', async () => {
   const { appointment } = await openVisit();
   await screen.findByText('End call');
 
-  await server.services.firestore
-    .doc(`appointments/${appointment.id}`)
-    .update({ status: 'completed' });
+  await server.updateDocument(`appointments/${appointment.id}`, { status: 'completed' });
 
   expect(await screen.findByText('This visit is closed')).toBeOnTheScreen();
 });

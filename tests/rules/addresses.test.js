@@ -1,31 +1,18 @@
 import { where } from 'firebase/firestore';
 
-import { setUpRules } from '../support/setUpRules.js';
+import { buildTestAddress } from '../support/buildTestAddress.js';
+import { OWNER_ACCESS, setUpRules } from '../support/setUpRules.js';
 
 const rules = setUpRules();
 
-const address = {
-  userId: 'owner',
-  label: 'Home',
-  line: '14 Dover Lane',
-  pinCode: '700019',
-  phone: '+919830000000',
-  lat: 22.5,
-  lng: 88.4,
-};
+const address = buildTestAddress({ userId: 'owner', lat: 22.5, lng: 88.4 });
 
 rules.describeAccess({
   collectionPath: 'addresses',
   document: address,
   listConstraints: [where('userId', '==', 'owner')],
   update: { label: 'Office' },
-  allowed: {
-    get: ['owner'],
-    list: ['owner'],
-    create: ['owner'],
-    update: ['owner'],
-    delete: ['owner'],
-  },
+  allowed: OWNER_ACCESS,
 });
 
 test.each([
@@ -38,7 +25,7 @@ test.each([
   expect(await rules.canSet('owner', 'addresses/new', { ...address, ...fields })).toBe(false);
 });
 
-test('denies taking over the address of another user', async () => {
+test("denies changing the owner of another user's address", async () => {
   await rules.writeDocuments({ 'addresses/stored': address });
 
   expect(

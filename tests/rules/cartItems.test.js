@@ -1,6 +1,6 @@
 import { where } from 'firebase/firestore';
 
-import { setUpRules } from '../support/setUpRules.js';
+import { OWNER_ACCESS, setUpRules } from '../support/setUpRules.js';
 
 const rules = setUpRules();
 
@@ -14,13 +14,7 @@ rules.describeAccess({
   newDocument: { ...item, productId: 'syrup' },
   listConstraints: [where('userId', '==', 'owner')],
   update: { qty: 10 },
-  allowed: {
-    get: ['owner'],
-    list: ['owner'],
-    create: ['owner'],
-    update: ['owner'],
-    delete: ['owner'],
-  },
+  allowed: OWNER_ACCESS,
 });
 
 test.each([

@@ -5,7 +5,7 @@ import { setUpRules } from '../support/setUpRules.js';
 
 const rules = setUpRules();
 
-describe('a token that outlives its account', () => {
+describe('a token of a deleted account', () => {
   const message = buildMessage({
     patientUserId: 'owner',
     doctorId: 'doctor',

@@ -1,6 +1,6 @@
 import { where } from 'firebase/firestore';
 
-import { setUpRules } from '../support/setUpRules.js';
+import { OWNER_ACCESS, setUpRules } from '../support/setUpRules.js';
 
 const rules = setUpRules();
 
@@ -32,13 +32,7 @@ rules.describeAccess({
   newDocumentId: 'own_2027-01-11_2000',
   newDocument: { ...log, time: '20:00' },
   update: { status: 'snoozed', snoozedUntil: 2 },
-  allowed: {
-    get: ['owner'],
-    list: ['owner'],
-    create: ['owner'],
-    update: ['owner'],
-    delete: ['owner'],
-  },
+  allowed: OWNER_ACCESS,
 });
 
 test.each([

@@ -1,6 +1,6 @@
 import { deleteDoc, doc, where } from 'firebase/firestore';
 
-import { isAllowed, setUpRules } from '../support/setUpRules.js';
+import { isAllowed, OWNER_ACCESS, setUpRules } from '../support/setUpRules.js';
 
 const rules = setUpRules();
 
@@ -18,13 +18,7 @@ rules.describeAccess({
   document: profile,
   listConstraints: [where('userId', '==', 'owner')],
   update: { name: 'Dadu' },
-  allowed: {
-    get: ['owner'],
-    list: ['owner'],
-    create: ['owner'],
-    update: ['owner'],
-    delete: ['owner'],
-  },
+  allowed: OWNER_ACCESS,
 });
 
 test.each([

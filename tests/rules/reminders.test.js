@@ -1,7 +1,7 @@
 import { where } from 'firebase/firestore';
 
 import { buildTestReminder } from '../support/buildTestReminder.js';
-import { setUpRules } from '../support/setUpRules.js';
+import { OWNER_ACCESS, setUpRules } from '../support/setUpRules.js';
 
 const rules = setUpRules();
 
@@ -24,13 +24,7 @@ rules.describeAccess({
   document: reminder,
   listConstraints: [where('userId', '==', 'owner')],
   update: { active: false },
-  allowed: {
-    get: ['owner'],
-    list: ['owner'],
-    create: ['owner'],
-    update: ['owner'],
-    delete: ['owner'],
-  },
+  allowed: OWNER_ACCESS,
 });
 
 test('allows an update with a supply and three past schedules', async () => {

@@ -16,8 +16,11 @@ export const createServerDriver = services => {
   return {
     services,
     writeDocuments: documentsByPath => writeDocuments(firestore, documentsByPath),
+    updateDocument: (documentPath, fields) => firestore.doc(documentPath).update(fields),
     getDocument: documentPath => getDocument(firestore.doc(documentPath)),
     listDocuments: collectionPath => listDocuments(firestore.collection(collectionPath)),
+    listIds: async collectionPath =>
+      (await listDocuments(firestore.collection(collectionPath))).map(({ id }) => id),
     listOwnDocuments: (collectionName, userId) =>
       listDocuments(queryOwnDocuments(firestore, collectionName, userId)),
 

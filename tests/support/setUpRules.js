@@ -39,6 +39,15 @@ const ROLE_CLAIMS = {
 export const EVERY_ACTOR = Object.keys(ROLE_CLAIMS);
 export const SIGNED_IN_ACTORS = EVERY_ACTOR.filter(actor => actor !== 'guest');
 
+/** The `allowed` of a collection whose owner has every operation, and no other actor has any. */
+export const OWNER_ACCESS = {
+  get: ['owner'],
+  list: ['owner'],
+  create: ['owner'],
+  update: ['owner'],
+  delete: ['owner'],
+};
+
 const ACTOR_DOCUMENTS = {
   'users/owner': { role: 'patient', language: 'en' },
   'users/otherPatient': { role: 'patient' },

@@ -62,8 +62,7 @@ export const setUpShop = () => {
     createShopper,
     createOrder,
     getOrder,
-    updateProduct: ({ id }, fields) =>
-      server.services.firestore.doc(`products/${id}`).update(fields),
+    updateProduct: ({ id }, fields) => server.updateDocument(`products/${id}`, fields),
     callAsOperator: async (name, order, data) => {
       const operator = await server.createUser({ role: 'operator' });
       const { revision } = await getOrder(order);

@@ -232,6 +232,6 @@ test('a confirmed appointment has a trigger an hour before it until it is cancel
   );
   await waitFor(() => expect(phone.listAlarmTimes()).toEqual([start - HOUR_MS]));
 
-  await server.services.firestore.doc(`appointments/${id}`).update({ status: 'cancelled' });
+  await server.updateDocument(`appointments/${id}`, { status: 'cancelled' });
   await waitForAlarms(0);
 });

@@ -72,9 +72,7 @@ test("a doctor's schedule change cannot cancel another doctor's appointment", as
 });
 
 test("deleting a record keeps another user's file that has the id of a removed page", async () => {
-  await server.services.firestore
-    .doc('records/otherPatient-record')
-    .update({ fileIds: ['owner-file'] });
+  await server.updateDocument('records/otherPatient-record', { fileIds: ['owner-file'] });
 
   await server.call({ id: 'otherPatient', role: 'patient' }, 'deleteRecord', {
     recordId: 'otherPatient-record',
@@ -84,9 +82,7 @@ test("deleting a record keeps another user's file that has the id of a removed p
 });
 
 test("a lab report is not filed under another user's profile that has a deleted one's id", async () => {
-  await server.services.firestore
-    .doc('labRequests/done')
-    .update({ profileId: 'otherPatient_self' });
+  await server.updateDocument('labRequests/done', { profileId: 'otherPatient_self' });
 
   await server.getOutcome('operator', 'attachLabReport', {
     requestId: 'done',

@@ -111,7 +111,7 @@ describe('adjustStock', () => {
 
   test('keeps concurrent sales', async () => {
     const sellOne = () =>
-      server.services.firestore.doc('products/stored').update({ stock: FieldValue.increment(-1) });
+      server.updateDocument('products/stored', { stock: FieldValue.increment(-1) });
 
     await Promise.all([adjustStock(20), sellOne(), sellOne(), sellOne()]);
 

@@ -32,7 +32,7 @@ const storeProduct = fields =>
 
 const getStoredProduct = () => server.getDocument('products/stored');
 
-const setStock = stock => server.services.firestore.doc('products/stored').update({ stock });
+const setStock = stock => server.updateDocument('products/stored', { stock });
 
 test('previews the columns and the new, changed and refused rows', async () => {
   await storeProduct({ mrpPaise: 10000 });

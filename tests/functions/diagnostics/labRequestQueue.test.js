@@ -115,7 +115,7 @@ describe('a request that is done', () => {
   });
 
   test("files the report of a deleted profile under the patient's name", async () => {
-    await services.firestore.doc('labRequests/request').update({ profileId: 'deleted' });
+    await server.updateDocument('labRequests/request', { profileId: 'deleted' });
 
     await attachReport();
 

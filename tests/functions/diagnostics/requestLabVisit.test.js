@@ -4,9 +4,6 @@ import { HOME_COLLECTION, setUpLab } from '../../support/setUpLab.js';
 
 const { server, users, saveTest, requestVisit, getRequest } = setUpLab();
 
-const updateDocument = (documentPath, fields) =>
-  server.services.firestore.doc(documentPath).update(fields);
-
 test('stores a home collection with its own copy of the price and address', async () => {
   await requestVisit(HOME_COLLECTION);
 
@@ -42,7 +39,7 @@ test.each([
   ['an unverified lab', 'facilities/lab', { verified: false }, 'test_unavailable'],
   ['an inactive test', 'labTests/lipid', { active: false }, 'test_unavailable'],
 ])('refuses home collection with %s', async (description, documentPath, fields, reason) => {
-  await updateDocument(documentPath, fields);
+  await server.updateDocument(documentPath, fields);
 
   await expect(requestVisit(HOME_COLLECTION)).rejects.toMatchObject({ reason });
 });
@@ -89,7 +86,7 @@ describe('cancellation by the patient', () => {
   });
 
   test('refuses a request that is done', async () => {
-    await updateDocument('labRequests/request', { status: 'done' });
+    await server.updateDocument('labRequests/request', { status: 'done' });
 
     await expect(cancelRequest(users.patient)).rejects.toMatchObject({
       reason: 'lab_request_changed',

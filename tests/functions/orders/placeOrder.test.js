@@ -4,9 +4,6 @@ import { TEST_START_TIME } from '../../support/setUpServer.js';
 const server = setUpOrders();
 const { placeOrder, getOrder, getStock } = server;
 
-const updateDocument = (documentPath, fields) =>
-  server.services.firestore.doc(documentPath).update(fields);
-
 test('stores the order with its amounts, number and time', async () => {
   expect(await getOrder(await placeOrder())).toMatchObject({
     userId: 'patient',
@@ -43,8 +40,8 @@ test('charges 8970 paise for 10 units of MRP 1055 at 15% off', async () => {
 
 test('keeps its prices and address after the originals change', async () => {
   const order = await placeOrder();
-  await updateDocument('products/otc', { mrpPaise: 1 });
-  await updateDocument('addresses/patient-address', { line: 'Elsewhere' });
+  await server.updateDocument('products/otc', { mrpPaise: 1 });
+  await server.updateDocument('addresses/patient-address', { line: 'Elsewhere' });
 
   expect(await getOrder(order)).toMatchObject({
     items: [{ mrpPaise: 10000 }],
@@ -65,7 +62,7 @@ test.each([
 });
 
 test('refuses a total that differs from the one that the patient saw', async () => {
-  await updateDocument('products/otc', { discountPct: 10 });
+  await server.updateDocument('products/otc', { discountPct: 10 });
 
   await expect(placeOrder()).rejects.toMatchObject({
     reason: 'total_changed',
@@ -80,7 +77,7 @@ test.each([
   [{ drugSchedule: 'X' }, 'unavailable'],
   [{ drugSchedule: 'narcotic' }, 'unavailable'],
 ])('flags a product with %j as %s', async (fields, problem) => {
-  await updateDocument('products/otc', fields);
+  await server.updateDocument('products/otc', fields);
 
   await expect(placeOrder()).rejects.toMatchObject({
     reason: 'items_unavailable',
@@ -99,7 +96,7 @@ test.each([
   ['outside the service area', 'addresses/patient-address', { pinCode: '110001' }],
   ['in an inactive service area', 'serviceAreas/700019', { active: false }],
 ])('refuses an address %s', async (description, documentPath, fields) => {
-  await updateDocument(documentPath, fields);
+  await server.updateDocument(documentPath, fields);
 
   await expect(placeOrder()).rejects.toMatchObject({ reason: 'area_not_served' });
 });
@@ -136,7 +133,7 @@ describe('prescription', () => {
 
   test("from a doctor is copied as text, without the doctor's account id", async () => {
     const { id } = await server.createPrescription();
-    await updateDocument(`records/${id}`, {
+    await server.updateDocument(`records/${id}`, {
       fileIds: [],
       prescription: { appointmentId: 'visit', doctor: { id: 'doctor', name: 'Sen' }, items: [] },
     });
@@ -153,7 +150,7 @@ describe('prescription', () => {
   });
 
   test('leaves no copy for an order that loses the last stock', async () => {
-    await updateDocument('products/rx', { stock: 2 });
+    await server.updateDocument('products/rx', { stock: 2 });
 
     await listOutcomes([server.placePrescriptionOrder(), server.placePrescriptionOrder()]);
 
@@ -165,7 +162,7 @@ describe('idempotency', () => {
   const idempotencyKey = 'key';
 
   test('returns the first order for a retry, after that order took the last stock', async () => {
-    await updateDocument('products/otc', { stock: 2 });
+    await server.updateDocument('products/otc', { stock: 2 });
     const order = await placeOrder({ idempotencyKey });
 
     expect(await placeOrder({ idempotencyKey })).toEqual(order);
@@ -192,7 +189,7 @@ describe('idempotency', () => {
 
 describe('50 concurrent orders of one product', () => {
   const placeFiftyOrders = async stock => {
-    await updateDocument('products/otc', { stock });
+    await server.updateDocument('products/otc', { stock });
     const users = await Promise.all(
       Array.from({ length: 50 }, (_, index) => server.createPatient(`buyer-${index}`))
     );

@@ -5,9 +5,6 @@ import { setUpServer } from '../../support/setUpServer.js';
 const server = setUpServer();
 const { services } = server;
 
-const listIds = async collectionPath =>
-  (await server.listDocuments(collectionPath)).map(({ id }) => id);
-
 beforeEach(async () => {
   await createTestRecord({ id: 'own', userId: 'rina' }, services);
   await createTestRecord({ id: 'foreign', userId: 'arun' }, services);
@@ -28,16 +25,16 @@ test('exports only the records, shares and files of the user', async () => {
 test('deletes only the records, shares, files and chunks of the user', async () => {
   await deleteUserData('rina', services);
 
-  expect(await listIds('records')).toEqual(['foreign']);
-  expect(await listIds('recordShares')).toEqual(['foreign_basu']);
-  expect(await listIds('files')).toEqual(['foreign_page']);
-  expect(await listIds('files/own_page/chunks')).toEqual([]);
+  expect(await server.listIds('records')).toEqual(['foreign']);
+  expect(await server.listIds('recordShares')).toEqual(['foreign_basu']);
+  expect(await server.listIds('files')).toEqual(['foreign_page']);
+  expect(await server.listIds('files/own_page/chunks')).toEqual([]);
 });
 
 test('deletes the shares that a doctor received', async () => {
   await deleteUserData('sen', services);
 
-  expect(await listIds('recordShares')).toEqual(['foreign_basu']);
+  expect(await server.listIds('recordShares')).toEqual(['foreign_basu']);
 });
 
 test('keeps the copy of an order, without its owner', async () => {

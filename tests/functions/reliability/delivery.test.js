@@ -18,8 +18,7 @@ const CONNECTION_HANDLERS = {
 const cancelAsOperator = order =>
   server.callAsOperator('cancelOrderAsOperator', order, { note: 'Damaged strip' });
 
-const setPatientPhone = () =>
-  server.services.firestore.doc('users/patient').update({ phone: PHONE });
+const setPatientPhone = () => server.updateDocument('users/patient', { phone: PHONE });
 
 describe.each(Object.keys(CONNECTION_HANDLERS))('with a provider that %s connections', kind => {
   const provider = net.createServer(CONNECTION_HANDLERS[kind]);

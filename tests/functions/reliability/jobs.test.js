@@ -69,7 +69,7 @@ const SCENARIOS = {
     arrange: async () => {
       const { id, fileIds } = await createTestRecord({ userId: 'patient' }, server.services);
       const upload = { userId: 'patient', recordId: id, pendingSince: new Date(TEST_START_TIME) };
-      await server.services.firestore.doc(`files/${fileIds[0]}`).update(upload);
+      await server.updateDocument(`files/${fileIds[0]}`, upload);
       await server.writeDocuments({ 'files/abandoned': upload });
     },
     assert: async () => {
@@ -142,7 +142,7 @@ describe.each(Object.keys(JOBS))('%s', name => {
 
 describe('a document on which a job fails', () => {
   const breakSchedule = doctorId =>
-    server.services.firestore.doc(`slotTemplates/${doctorId}`).update({ template: null });
+    server.updateDocument(`slotTemplates/${doctorId}`, { template: null });
 
   test('does not keep later requests from being declined', async () => {
     await Promise.all([createDoctorUser('broken'), createDoctorUser('doctor')]);

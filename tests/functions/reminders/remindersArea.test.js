@@ -3,9 +3,6 @@ import { setUpServer } from '../../support/setUpServer.js';
 
 const server = setUpServer();
 
-const listIds = async collectionPath =>
-  (await server.listDocuments(collectionPath)).map(({ id }) => id);
-
 describe('user data', () => {
   beforeEach(() =>
     server.writeDocuments({
@@ -26,8 +23,8 @@ describe('user data', () => {
   test('deletes only the reminders and dose logs of the user', async () => {
     await remindersArea.deleteUserData('owner', server.services);
 
-    expect(await listIds('reminders')).toEqual(['other']);
-    expect(await listIds('doseLogs')).toEqual(['other']);
+    expect(await server.listIds('reminders')).toEqual(['other']);
+    expect(await server.listIds('doseLogs')).toEqual(['other']);
   });
 });
 
@@ -40,5 +37,5 @@ test('deletes a dose log after 90 days', async () => {
 
   await remindersArea.jobs.deleteExpiredDoseLogs.run(server.services);
 
-  expect(await listIds('doseLogs')).toEqual(['day90']);
+  expect(await server.listIds('doseLogs')).toEqual(['day90']);
 });
