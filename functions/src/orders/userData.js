@@ -1,6 +1,7 @@
 import { detachFromAccount } from '@kushal/domain/orders/fulfilmentTransitions.js';
 
 import { deleteDocuments, listDocuments, queryOwnDocuments } from '../common/documents.js';
+import { processConcurrently } from '../common/processConcurrently.js';
 import { changeOrder } from './changeOrder.js';
 
 export const exportUserData = async (userId, { firestore }) => ({
@@ -14,5 +15,5 @@ export const deleteUserData = async (userId, services) => {
   await deleteDocuments(queryOwnDocuments(firestore, 'cartItems', userId));
   const { docs } = await queryOwnDocuments(firestore, 'orders', userId).select().get();
   const getChanges = (order, now) => detachFromAccount(order, { now });
-  for (const { id } of docs) await changeOrder({ orderId: id, getChanges }, services);
+  await processConcurrently(docs, ({ id }) => changeOrder({ orderId: id, getChanges }, services));
 };

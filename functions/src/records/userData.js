@@ -1,4 +1,5 @@
 import { deleteDocuments, listDocuments, queryOwnDocuments } from '../common/documents.js';
+import { processConcurrently } from '../common/processConcurrently.js';
 import { deleteFiles } from './deleteFiles.js';
 
 /** Files are listed without their content, which can exceed a response's size limit. */
@@ -21,8 +22,10 @@ export const deleteUserData = async (userId, services) => {
   await deleteDocuments(firestore.collection('recordShares').where('doctorId', '==', userId));
   await deleteDocuments(queryOwnDocuments(firestore, 'records', userId));
 
-  for (const file of await listDocuments(queryOwnDocuments(firestore, 'files', userId))) {
-    if (file.kind === 'order') await firestore.doc(`files/${file.id}`).update({ userId: null });
-    else await deleteFiles([file.id], services);
-  }
+  const files = await listDocuments(queryOwnDocuments(firestore, 'files', userId));
+  await processConcurrently(files, ({ id, kind }) =>
+    kind === 'order'
+      ? firestore.doc(`files/${id}`).update({ userId: null })
+      : deleteFiles([id], services)
+  );
 };
