@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { revokeShare } from '../../actions/records.js';
-import { useGetSharedRecordQuery } from '../../database/records/recordsApi.js';
+import { recordsApi } from '../../database/records/recordsApi.js';
 import { useErrorMessage } from '../../hooks/useErrorMessage.js';
 import { useToast } from '../../hooks/useToast.js';
 import { SPACING } from '../../styles/tokens.js';
@@ -41,7 +41,9 @@ const RevokeButton = ({ share }) => {
 export const ShareRow = memo(({ share, isOwner, onPress }) => {
   const { t } = useTranslation('records');
   const getErrorMessage = useErrorMessage();
-  const { currentData: record, error } = useGetSharedRecordQuery(share.recordId);
+  const { getRecord, getSharedRecord } = recordsApi.endpoints;
+  const recordEndpoint = isOwner ? getRecord : getSharedRecord;
+  const { currentData: record, error } = recordEndpoint.useQuery(share.recordId);
   const failure = record === null ? { reason: 'not_found' } : error;
 
   return (
