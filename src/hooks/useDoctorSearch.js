@@ -1,8 +1,6 @@
 import { MINUTE_MS } from '@kushal/domain/common/time.js';
 import { searchDoctors } from '@kushal/domain/doctors/searchDoctors.js';
-import { SPECIALIZATIONS } from '@kushal/domain/doctors/specializations.js';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import {
@@ -11,24 +9,15 @@ import {
 } from '../database/doctors/doctorsApi.js';
 import { selectPosition } from '../selectors/facilities.js';
 import { useNow } from './useNow.js';
+import { useSpecializationTerms } from './useSpecializationTerms.js';
 
 const DOCTOR_PAGE_SIZE = 10;
-
-/** People search in English whatever the app's language, and by organ as well as by title. */
-const buildSpecializationTerms = t =>
-  Object.fromEntries(
-    SPECIALIZATIONS.map(specialization => {
-      const keys = [`specializations.${specialization}`, `searchTerms.${specialization}`];
-      return [specialization, keys.flatMap(key => [t(key), t(key, { lng: 'en' })]).join(' ')];
-    })
-  );
 
 /**
  * Searches the doctor index on the device, for `PagedList`. `criteria` must be memoised. The
  * result also has `entries`, the whole index, and `matchCount`.
  */
 export const useDoctorSearch = (criteria, { skip = false } = {}) => {
-  const { t } = useTranslation('doctors');
   const position = useSelector(selectPosition);
   const indexQuery = useGetDoctorIndexQuery(undefined, {
     skip,
@@ -39,7 +28,7 @@ export const useDoctorSearch = (criteria, { skip = false } = {}) => {
   const [paging, setPaging] = useState(null);
   const itemLimit = paging?.criteria === criteria ? paging.itemLimit : DOCTOR_PAGE_SIZE;
 
-  const specializationTerms = useMemo(() => buildSpecializationTerms(t), [t]);
+  const specializationTerms = useSpecializationTerms();
   const matches = useMemo(
     () => entries && searchDoctors(entries, criteria, { now, position, specializationTerms }),
     [entries, criteria, now, position, specializationTerms]

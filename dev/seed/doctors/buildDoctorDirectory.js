@@ -4,6 +4,7 @@ import { buildDoctor } from '@kushal/domain/doctors/buildDoctor.js';
 import { getIndexShardId, packIndexEntry } from '@kushal/domain/doctors/doctorIndex.js';
 import { packFreeSlots } from '@kushal/domain/doctors/freeSlots.js';
 import { generateSlots } from '@kushal/domain/doctors/generateSlots.js';
+import { listSearchKeys } from '@kushal/domain/doctors/searchKeys.js';
 import { SPECIALIZATIONS } from '@kushal/domain/doctors/specializations.js';
 
 import { buildSessions, SAMPLE_DOCTORS } from './sampleDoctors.js';
@@ -33,7 +34,13 @@ export const buildDoctorDirectory = (doctorCount, now) => {
     const feePaise = 20000 + (index % 20) * 5000;
     const clinic = { clinicLocality: locality ?? pinCode, feePaise, lat, lng };
     const doctor = buildDoctor({ userId: id, credentials, clinic, now });
-    return { ...doctor, id, verification: 'verified', freeSlots };
+    return {
+      ...doctor,
+      id,
+      verification: 'verified',
+      freeSlots,
+      searchKeys: listSearchKeys(doctor),
+    };
   });
 
   const shardsByPath = {};

@@ -32,9 +32,22 @@ const listFreeRanges = (freeSlots, now) => {
   return ranges;
 };
 
+/** Stores each minute as its difference from the previous one, in 3 digits instead of 8. */
+const packRanges = ranges =>
+  ranges.flat().map((minute, index, minutes) => minute - (minutes[index - 1] ?? 0));
+
+const unpackRanges = differences => {
+  const ranges = [];
+  for (let index = 0; index < differences.length; index += 2) {
+    const firstMinute = (ranges.at(-1)?.[1] ?? 0) + differences[index];
+    ranges.push([firstMinute, firstMinute + differences[index + 1]]);
+  }
+  return ranges;
+};
+
 const roundTo = (value, digitCount) => Number(value.toFixed(digitCount));
 
-/** Packs a doctor's searchable fields into one string of about 150 bytes. */
+/** Packs a doctor's searchable fields into one string of about 110 bytes. */
 export const packIndexEntry = (doctor, now) =>
   JSON.stringify([
     doctor.name,
@@ -45,11 +58,11 @@ export const packIndexEntry = (doctor, now) =>
     doctor.feePaise,
     roundTo(doctor.ratingAvg, 1),
     doctor.ratingCount,
-    listFreeRanges(doctor.freeSlots, now),
+    packRanges(listFreeRanges(doctor.freeSlots, now)),
   ]);
 
 const unpackIndexEntry = ([id, packedEntry]) => {
-  const [name, specialization, locality, lat, lng, feePaise, ratingAvg, ratingCount, freeRanges] =
+  const [name, specialization, locality, lat, lng, feePaise, ratingAvg, ratingCount, ranges] =
     JSON.parse(packedEntry);
   return {
     id,
@@ -61,7 +74,7 @@ const unpackIndexEntry = ([id, packedEntry]) => {
     feePaise,
     ratingAvg,
     ratingCount,
-    freeRanges,
+    freeRanges: unpackRanges(ranges),
   };
 };
 

@@ -1,20 +1,10 @@
 import { calculateDistanceKm } from '../common/distance.js';
-import { memoize } from '../common/memoize.js';
 import { DAY_MS, getKolkataDate, getKolkataInstant, MINUTE_MS } from '../common/time.js';
-import { getSkeleton } from '../search/phonetics.js';
-import { isIndic, transliterate } from '../search/transliterate.js';
+import { isIndic } from '../search/transliterate.js';
 import { BOOKING_CUTOFF_MS } from './freeSlots.js';
+import { getSound, isTitle, splitWords } from './searchWords.js';
 
 export const DOCTOR_SORT_ORDERS = ['distance', 'nextSlot', 'rating', 'fee'];
-
-const TITLES = ['dr', 'doctor', 'ডা', 'ডাঃ', 'ডাক্তার', 'डॉ', 'डॉक्टर'];
-
-const splitWords = memoize(text =>
-  text
-    .toLowerCase()
-    .split(/[\s.,;:()/-]+/)
-    .filter(Boolean)
-);
 
 /** A range has short gaps, so within one the result is up to an hour early. */
 const estimateNextSlotStart = ({ freeRanges }, now) => {
@@ -22,8 +12,6 @@ const estimateNextSlotStart = ({ freeRanges }, now) => {
   const range = freeRanges.find(([, lastMinute]) => lastMinute >= earliestMinute);
   return range ? Math.max(range[0], earliestMinute) * MINUTE_MS : Number.MAX_SAFE_INTEGER;
 };
-
-const getSound = memoize(word => getSkeleton(isIndic(word) ? transliterate(word) : word));
 
 const isPrefixMatch = (word, queryWord) => word.startsWith(queryWord);
 
@@ -36,7 +24,7 @@ const isSoundMatch = (word, queryWord) =>
 
 /** Returns the entries that match every word by prefix or, when there are none, by sound. */
 const filterByText = (entries, text, specializationTerms) => {
-  const queryWords = splitWords(text).filter(word => !TITLES.includes(word));
+  const queryWords = splitWords(text).filter(word => !isTitle(word));
   if (queryWords.length === 0) return entries;
 
   const filterEntries = isMatch =>

@@ -1,4 +1,5 @@
 import { getIndexShardId, packIndexEntry } from '@kushal/domain/doctors/doctorIndex.js';
+import { listSearchKeys } from '@kushal/domain/doctors/searchKeys.js';
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { updateIfUnchanged } from '../common/commitWithRetry.js';
@@ -21,8 +22,10 @@ const setIndexEntry = (batch, { doctorId, entry }, { firestore }) =>
  */
 export const updateDoctor = (batch, doctorSnapshot, fields, services) => {
   const now = services.clock.now();
-  const entry = getIndexEntry({ ...doctorSnapshot.data(), ...fields }, now);
-  updateIfUnchanged(batch, doctorSnapshot, { ...fields, updatedAt: now });
+  const doctor = { ...doctorSnapshot.data(), ...fields };
+  const entry = getIndexEntry(doctor, now);
+  const searchKeys = listSearchKeys(doctor);
+  updateIfUnchanged(batch, doctorSnapshot, { ...fields, searchKeys, updatedAt: now });
   if (entry !== getIndexEntry(doctorSnapshot.data(), doctorSnapshot.get('updatedAt'))) {
     setIndexEntry(batch, { doctorId: doctorSnapshot.id, entry }, services);
   }

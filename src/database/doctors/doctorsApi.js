@@ -14,6 +14,9 @@ const REVIEW_PAGE_SIZE = 5;
 /** The index is large, so it is fetched again only when it is this old. */
 export const DOCTOR_INDEX_MAX_AGE_SECONDS = 600;
 
+const queryVerifiedDoctors = (firestore, ...constraints) =>
+  query(collection(firestore, 'doctors'), where('verification', '==', 'verified'), ...constraints);
+
 /** On a weak signal the download can outlast the timeout, and its result then replaces the error. */
 const fetchDoctorIndex = async (arg, { firestore, timeouts, dispatch }) => {
   const shards = query(collection(firestore, 'doctorIndex'), limit(DOCTOR_INDEX_SHARD_COUNT));
@@ -28,6 +31,13 @@ const fetchDoctorIndex = async (arg, { firestore, timeouts, dispatch }) => {
   }
 };
 
+const hasDoctorWithKey = async (searchKey, { firestore }) => {
+  const doctors = await fetchDocuments(
+    queryVerifiedDoctors(firestore, where('searchKeys', 'array-contains', searchKey), limit(1))
+  );
+  return doctors.length > 0;
+};
+
 export const doctorsApi = api
   .enhanceEndpoints({ addTagTypes: ['Doctor', 'DoctorIndex'] })
   .injectEndpoints({
@@ -40,6 +50,7 @@ export const doctorsApi = api
           dispatch(api.util.invalidateTags(['Doctor']));
         },
       }),
+      hasDoctorWithKey: builder.query({ queryFn: createReadFn(hasDoctorWithKey) }),
       getDoctor: builder.query({
         queryFn: createReadFn((doctorId, { firestore }) =>
           fetchRequiredDocument(firestore, 'doctors', doctorId)
@@ -54,9 +65,8 @@ export const doctorsApi = api
       watchOnCallDoctors: defineLiveQuery(
         builder,
         (argument, { firestore }) =>
-          query(
-            collection(firestore, 'doctors'),
-            where('verification', '==', 'verified'),
+          queryVerifiedDoctors(
+            firestore,
             where('pediatricEmergency', '==', true),
             limit(MAX_ON_CALL_DOCTORS)
           ),
@@ -77,6 +87,7 @@ export const doctorsApi = api
 export const {
   useGetDoctorIndexQuery,
   useGetDoctorQuery,
+  useHasDoctorWithKeyQuery,
   useReportReviewMutation,
   useWatchDoctorQuery,
   useWatchOnCallDoctorsQuery,

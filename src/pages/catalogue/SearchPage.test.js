@@ -4,6 +4,7 @@ import { Profiler as MockProfiler } from 'react';
 import { pressControl } from '../../../tests/support/interactions.js';
 import { setUpClient } from '../../../tests/support/setUpClient.js';
 import { api } from '../../database/api.js';
+import { doctorsApi } from '../../database/doctors/doctorsApi.js';
 import { CATALOGUE_ROUTES } from '../../routes/catalogue.js';
 
 const mockRenderedIds = [];
@@ -56,6 +57,21 @@ test("lists matching doctors in Home's search", async () => {
   await openSearch({ query: 'farida molla', includesDoctors: true });
 
   expect(await screen.findByText('Dr Farida Molla')).toBeOnTheScreen();
+});
+
+test("finds doctors by an everyday term in Home's search", async () => {
+  await openSearch({ query: 'skin nasreen', includesDoctors: true });
+
+  expect(await screen.findByText('Dr Nasreen Akhtar')).toBeOnTheScreen();
+});
+
+test("does not download the doctor index for a medicine in Home's search", async () => {
+  const { store } = await openSearch({ query: 'sartanil', includesDoctors: true });
+  const { getDoctorIndex, hasDoctorWithKey } = doctorsApi.endpoints;
+
+  await waitFor(() => expect(hasDoctorWithKey.select('sarta')(store.getState()).data).toBe(false));
+
+  expect(getDoctorIndex.select()(store.getState()).isUninitialized).toBe(true);
 });
 
 test('applies every filter together', async () => {

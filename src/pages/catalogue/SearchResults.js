@@ -1,8 +1,8 @@
-import { memo, useEffect, useMemo, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { useDoctorSearch } from '../../hooks/useDoctorSearch.js';
+import { useHasDoctorMatches } from '../../hooks/useHasDoctorMatches.js';
 import { useProductSearch } from '../../hooks/useProductSearch.js';
 import { COLORS } from '../../styles/tokens.js';
 import { AppText } from '../../widgets/AppText.js';
@@ -15,8 +15,6 @@ import { Skeleton } from '../../widgets/Skeleton.js';
 import { DoctorMatches } from '../doctors/DoctorMatches.js';
 import { renderProductCard } from './ProductCard.js';
 import { useRecentSearchRecorder } from './useRecentSearchRecorder.js';
-
-const MIN_DOCTOR_QUERY_LENGTH = 3;
 
 const SearchStatus = ({ isOutdated, correctedTerm }) => {
   const { t } = useTranslation('catalogue');
@@ -44,12 +42,6 @@ const NoResults = ({ onClearFilters, onClearText }) => {
   );
 };
 
-const useHasDoctorMatches = (text, includesDoctors) => {
-  const skip = !includesDoctors || text.length < MIN_DOCTOR_QUERY_LENGTH;
-  const criteria = useMemo(() => ({ text }), [text]);
-  return useDoctorSearch(criteria, { skip }).matchCount > 0 && !skip;
-};
-
 /**
  * The products for `text` and `filters`, below the matching doctors with `includesDoctors`.
  * `onClearFilters` is null when no filter is in use.
@@ -60,7 +52,7 @@ export const SearchResults = memo(({ text, filters, includesDoctors, ...emptyAct
   const search = useProductSearch({ text, filters });
   const { isOutdated, correctedTerm } = search;
   const hasProducts = search.currentData?.length > 0;
-  const hasDoctors = useHasDoctorMatches(text, includesDoctors);
+  const hasDoctors = useHasDoctorMatches(text, { skip: !includesDoctors });
   const hasStatus = isOutdated || Boolean(correctedTerm);
   useRecentSearchRecorder(hasDoctors || (hasProducts && !isOutdated) ? text : null);
 

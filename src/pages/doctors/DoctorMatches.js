@@ -9,17 +9,15 @@ import { Column } from '../../widgets/Column.js';
 import { SectionHeader } from '../../widgets/SectionHeader.js';
 import { DoctorCard } from './DoctorCard.js';
 
-const MIN_QUERY_LENGTH = 3;
 const MATCH_LIMIT = 2;
 
 /** The nearest doctors that match the text of Home's search. It renders nothing when none do. */
 export const DoctorMatches = ({ query: text }) => {
   const { t } = useTranslation('doctors');
   const navigation = useNavigation();
-  const isTooShort = text.trim().length < MIN_QUERY_LENGTH;
   const criteria = useMemo(() => ({ text }), [text]);
-  const { currentData: entries, matchCount } = useDoctorSearch(criteria, { skip: isTooShort });
-  if (isTooShort || matchCount === 0) return null;
+  const { currentData: entries, matchCount } = useDoctorSearch(criteria);
+  if (matchCount === 0) return null;
 
   const openAllMatches = () => navigateToTab(navigation, DOCTOR_ROUTES.DOCTORS, { text });
 
