@@ -25,6 +25,9 @@ const ROLE_CLAIMS = {
 
 export const ACTORS = Object.keys(ROLE_CLAIMS);
 
+/** Returns the `{ id, role }` with which `actor` calls, or null for the guest. */
+export const getActorUser = actor => ROLE_CLAIMS[actor] && { id: actor, role: ROLE_CLAIMS[actor] };
+
 const ACCOUNT_IDS = [
   ...ACTORS.filter(id => !['guest', 'deletedOperator'].includes(id)),
   'applicant',
@@ -169,9 +172,18 @@ const readDatabase = async firestore => {
 };
 
 /**
- * Extends `setUpServer` with the accounts of `ACTORS`, and with the owner's documents in every
- * state that a callable acts on. The fixture is built once and restored before each test.
+ * Writes the accounts of `ACTORS`, and the owner's documents in every state that a callable acts
+ * on. The server's clock must be at `TEST_START_TIME`. Returns the documents by path.
  */
+export const createAccessFixture = async server => {
+  await createUsers(server);
+  await createCareHistory(server);
+  await createOrders(server);
+  await createLabRequests(server);
+  return readDatabase(server.services.firestore);
+};
+
+/** Extends `setUpServer` with the access fixture, which is built once and restored for each test. */
 export const setUpAccessFixture = () => {
   const server = setUpServer();
   let fixture;
@@ -181,11 +193,7 @@ export const setUpAccessFixture = () => {
       await server.writeDocuments(fixture);
       return;
     }
-    await createUsers(server);
-    await createCareHistory(server);
-    await createOrders(server);
-    await createLabRequests(server);
-    fixture = await readDatabase(server.services.firestore);
+    fixture = await createAccessFixture(server);
   });
 
   return {
@@ -193,7 +201,7 @@ export const setUpAccessFixture = () => {
     readDatabase: () => readDatabase(server.services.firestore),
     /** Resolves to `allowed`, or to the reason for the refusal. Rethrows an unexpected error. */
     getOutcome: (actor, name, data) =>
-      server.call(ROLE_CLAIMS[actor] && { id: actor, role: ROLE_CLAIMS[actor] }, name, data).then(
+      server.call(getActorUser(actor), name, data).then(
         () => 'allowed',
         error => error.reason ?? Promise.reject(error)
       ),
