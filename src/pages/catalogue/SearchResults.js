@@ -2,7 +2,7 @@ import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { useHasDoctorMatches } from '../../hooks/useHasDoctorMatches.js';
+import { useDoctorLookup } from '../../hooks/useDoctorLookup.js';
 import { useProductSearch } from '../../hooks/useProductSearch.js';
 import { COLORS } from '../../styles/tokens.js';
 import { AppText } from '../../widgets/AppText.js';
@@ -52,7 +52,8 @@ export const SearchResults = memo(({ text, filters, includesDoctors, ...emptyAct
   const search = useProductSearch({ text, filters });
   const { isOutdated, correctedTerm } = search;
   const hasProducts = search.currentData?.length > 0;
-  const hasDoctors = useHasDoctorMatches(text, { skip: !includesDoctors });
+  const doctorLookup = useDoctorLookup(text, { skip: !includesDoctors });
+  const hasDoctors = doctorLookup.hasMatches;
   const hasStatus = isOutdated || Boolean(correctedTerm);
   useRecentSearchRecorder(hasDoctors || (hasProducts && !isOutdated) ? text : null);
 
@@ -68,14 +69,17 @@ export const SearchResults = memo(({ text, filters, includesDoctors, ...emptyAct
     </>
   );
 
+  const skeleton = <Skeleton hasFooter />;
+  const emptyState = doctorLookup.isPending ? skeleton : <NoResults {...emptyActions} />;
+
   return (
     <PagedList
       ref={listRef}
       query={search}
       renderItem={renderProductCard}
       header={hasDoctors || hasStatus ? header : null}
-      skeleton={<Skeleton hasFooter />}
-      emptyState={hasDoctors ? null : <NoResults {...emptyActions} />}
+      skeleton={skeleton}
+      emptyState={hasDoctors ? null : emptyState}
       keyboardDismissMode="on-drag"
       style={isOutdated && styles.outdated}
     />
