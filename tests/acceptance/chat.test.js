@@ -70,7 +70,7 @@ test('acceptance check 1: a guest who taps Chat on a doctor sees sign-in', async
     route: { name: DOCTOR_ROUTES.DOCTOR_PROFILE, params: { doctorId: doctor.id } },
   });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Chat' }));
+  await pressControl('Chat');
 
   expect(await screen.findByRole('heading', { name: /Sign in/ })).toBeOnTheScreen();
   expect(screen.queryByLabelText('Write a message')).not.toBeOnTheScreen();

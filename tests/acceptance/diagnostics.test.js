@@ -12,6 +12,7 @@ import { DIAGNOSTIC_ROUTES } from '../../src/routes/diagnostics.js';
 import { buildTestFacility } from '../support/buildTestFacility.js';
 import { enterText, pressControl } from '../support/interactions.js';
 import { setUpClient } from '../support/setUpClient.js';
+import { buildTestAddress } from '../support/buildTestAddress.js';
 
 const { server, renderApp } = setUpClient();
 
@@ -22,15 +23,7 @@ const visitRoute = { name: DIAGNOSTIC_ROUTES.LAB_VISIT, params: { testId: TEST_I
 const createPatientAt = async pinCode => {
   const user = await server.createUser();
   await server.writeDocuments({
-    [`addresses/${randomUUID()}`]: {
-      userId: user.id,
-      label: 'Home',
-      line: '14 Dover Lane',
-      pinCode,
-      phone: '+919000000012',
-      lat: null,
-      lng: null,
-    },
+    [`addresses/${randomUUID()}`]: buildTestAddress({ userId: user.id, pinCode }),
   });
   return user;
 };

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { REMINDER_ROUTES } from '../../src/routes/reminders.js';
 import { setUpReminders } from '../support/setUpReminders.js';
+import { enterText } from '../support/interactions.js';
 
 const { server, renderWithReminders } = setUpReminders();
 
@@ -13,7 +14,7 @@ test('acceptance check 10: a reminder set 2 minutes ahead notifies on an offline
   const dueAt = new Date(Date.now() + 2 * MINUTE_MS);
   dueAt.setSeconds(0, 0);
 
-  fireEvent.changeText(await screen.findByLabelText('Medicine'), 'Metformin 500 mg');
+  await enterText('Medicine', 'Metformin 500 mg');
   fireEvent.press(screen.getByRole('button', { name: '1 tablet' }));
   fireEvent.press(screen.getByRole('button', { name: 'Dose 1' }));
   fireEvent(screen.getByTestId('date-picker'), 'confirm', dueAt);

@@ -9,8 +9,10 @@ import { buildTestFacility } from './buildTestFacility.js';
 import { buildTestProduct } from './buildTestProduct.js';
 import { createTestFile, createTestRecord } from './createTestRecord.js';
 import { setUpServer, TEST_START_TIME } from './setUpServer.js';
+import { readAllDocuments } from './readAllDocuments.js';
+import { buildTestAddress } from './buildTestAddress.js';
 
-/** Each caller's role claim. The claims of the last three outlive their roles. */
+/** Each caller's role claim. The last three no longer have the role that they claim. */
 const ROLE_CLAIMS = {
   guest: null,
   owner: 'patient',
@@ -82,10 +84,7 @@ const createUsers = async ({ services, createUser, writeDocuments }) => {
   }
   for (const userId of ['owner', 'otherPatient']) {
     await createTestRecord({ id: `${userId}-record`, userId }, services);
-    const address = { userId, label: 'Home', line: '14 Dover Lane', pinCode: '700019' };
-    await writeDocuments({
-      [`addresses/${userId}-address`]: { ...address, phone: '+919830000000', lat: null, lng: null },
-    });
+    await writeDocuments({ [`addresses/${userId}-address`]: buildTestAddress({ userId }) });
   }
   await createDoctor({ id: 'doctor', template: [SESSION] }, services);
   await createDoctor({ id: 'otherDoctor' }, services);
@@ -161,15 +160,12 @@ const createLabRequests = async ({ call, writeDocuments, getDocument }) => {
 };
 
 /** Returns every document by its path, except the rate limits' counters. */
-const readDatabase = async firestore => {
-  const collections = (await firestore.listCollections()).filter(({ id }) => id !== 'rateLimits');
-  const results = await Promise.all(
-    [...collections, firestore.collectionGroup('chunks')].map(query => query.get())
+const readDatabase = async firestore =>
+  Object.fromEntries(
+    Object.entries(await readAllDocuments(firestore)).filter(
+      ([path]) => !path.startsWith('rateLimits/')
+    )
   );
-  return Object.fromEntries(
-    results.flatMap(({ docs }) => docs.map(snapshot => [snapshot.ref.path, snapshot.data()]))
-  );
-};
 
 /**
  * Writes the accounts of `ACTORS`, and the owner's documents in every state that a callable acts

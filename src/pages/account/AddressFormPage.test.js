@@ -12,7 +12,7 @@ test('stores a pin code typed in Bengali digits as 700019', async () => {
   const user = await server.createUser({ phone: '+919830000000' });
   await renderApp({ user, route, language: 'bn', pinCode: null });
 
-  fireEvent.changeText(await screen.findByLabelText('বাড়ি ও রাস্তা'), '14 Dover Lane');
+  await enterText('বাড়ি ও রাস্তা', '14 Dover Lane');
   fireEvent.changeText(screen.getByLabelText('পিন কোড'), '৭০০০১৯');
   fireEvent.press(screen.getByRole('button', { name: 'সেভ করুন' }));
 
@@ -26,10 +26,7 @@ test('stores a pin code typed in Bengali digits as 700019', async () => {
 test('shows the error of a malformed phone number beside its field', async () => {
   await renderApp({ user: await server.createUser(), route });
 
-  fireEvent.changeText(
-    await screen.findByLabelText('Mobile number of the person receiving'),
-    '983'
-  );
+  await enterText('Mobile number of the person receiving', '983');
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 
   expect(await screen.findByText('Enter a 10-digit Indian mobile number.')).toBeOnTheScreen();
@@ -38,7 +35,7 @@ test('shows the error of a malformed phone number beside its field', async () =>
 test('asks before going back discards typed text', async () => {
   await renderApp({ user: await server.createUser(), route });
 
-  fireEvent.changeText(await screen.findByLabelText('House and street'), '14 Dover Lane');
+  await enterText('House and street', '14 Dover Lane');
   fireEvent.press(screen.getByRole('button', { name: 'Back' }));
 
   expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { setUpClient } from '../../../tests/support/setUpClient.js';
 import { CATALOGUE_ROUTES } from '../../routes/catalogue.js';
+import { pressControl } from '../../../tests/support/interactions.js';
 
 const { renderApp } = setUpClient();
 
@@ -20,7 +21,7 @@ test('lists the offers with the biggest discount first', async () => {
 test('opens a category as a search filter', async () => {
   await renderApp({ route });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Equipment' }));
+  await pressControl('Equipment');
 
   expect(await screen.findByRole('button', { name: 'Remove filter: Equipment' })).toBeOnTheScreen();
 });

@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildTestProduct } from '../../../tests/support/buildTestProduct.js';
 import { setUpClient } from '../../../tests/support/setUpClient.js';
 import { CATALOGUE_ROUTES } from '../../routes/catalogue.js';
 import { selectCartQuantity } from '../../selectors/cart.js';
+import { pressControl } from '../../../tests/support/interactions.js';
 
 const { server, renderApp } = setUpClient();
 
@@ -19,8 +20,8 @@ const createProduct = async fields => {
 test('adds the product to the cart and raises its quantity', async () => {
   const { store } = await openProduct('sample-parasure-650');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Add to cart' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'One more Parasure 650 Tablet' }));
+  await pressControl('Add to cart');
+  await pressControl('One more Parasure 650 Tablet');
 
   expect(selectCartQuantity(store.getState(), 'sample-parasure-650')).toBe(2);
 });
@@ -28,7 +29,7 @@ test('adds the product to the cart and raises its quantity', async () => {
 test('starts a reminder from the product', async () => {
   await openProduct('sample-glucorin-500', { user: await server.createUser() });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Set reminder' }));
+  await pressControl('Set reminder');
 
   await screen.findByText('New reminder');
   expect(await screen.findByText('Glucorin 500 Tablet')).toBeOnTheScreen();
@@ -69,7 +70,7 @@ test('loads more similar products on request', async () => {
   );
   await openProduct(productId);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Show more' }));
+  await pressControl('Show more');
 
   expect(await screen.findByText('₹64')).toBeOnTheScreen();
 });

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildTestProduct } from '../../../tests/support/buildTestProduct.js';
-import { createTestVisit } from '../../../tests/support/createTestShare.js';
+import { createTestVisit } from '../../../tests/support/createTestVisit.js';
 import { setUpClient } from '../../../tests/support/setUpClient.js';
 import { RECORD_ROUTES } from '../../routes/records.js';
 import { selectPrescriptionRecordId } from '../../selectors/cart.js';
+import { pressControl } from '../../../tests/support/interactions.js';
 
 const { server, renderApp } = setUpClient();
 
@@ -37,7 +38,7 @@ const openOrderSheet = async items => {
     user: patient,
     route: { name: RECORD_ROUTES.RECORD, params: { recordId } },
   });
-  fireEvent.press(await screen.findByRole('button', { name: 'Order these medicines' }));
+  await pressControl('Order these medicines');
   return { patient, recordId, store };
 };
 
@@ -48,7 +49,7 @@ test('fills the cart with the packs of the course, and attaches the prescription
   ];
   const { patient, recordId, store } = await openOrderSheet(items);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Add 1 medicine to cart' }));
+  await pressControl('Add 1 medicine to cart');
 
   await waitFor(async () => {
     expect(await server.listOwnDocuments('cartItems', patient.id)).toMatchObject([

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createTestVisit } from '../../../tests/support/createTestShare.js';
-import { pressControl } from '../../../tests/support/interactions.js';
+import { createTestVisit } from '../../../tests/support/createTestVisit.js';
+import { enterText, pressControl } from '../../../tests/support/interactions.js';
 import { setUpClient } from '../../../tests/support/setUpClient.js';
 import { PRESCRIPTION_ROUTES } from '../../routes/prescriptions.js';
 
@@ -18,7 +18,7 @@ const openForm = async () => {
 };
 
 const enterDirections = async () => {
-  fireEvent.changeText(await screen.findByLabelText('Each dose'), '0.5');
+  await enterText('Each dose', '0.5');
   fireEvent.changeText(screen.getByLabelText('Days'), '৩০');
   await pressControl('8:00 pm');
   await pressControl('Before food');
@@ -29,7 +29,7 @@ test("stores a catalogue medicine with its directions in the patient's records",
   const { patient } = await openForm();
 
   await pressControl('Catalogue');
-  fireEvent.changeText(await screen.findByLabelText('Search medicines'), 'telvora 40');
+  await enterText('Search medicines', 'telvora 40');
   fireEvent.press(await screen.findByText('Telvora 40 Tablet'));
   await enterDirections();
   await screen.findByText('½ tablet · Before food · 30 days');

@@ -3,7 +3,7 @@ import { MAX_UPLOAD_BYTES } from '@kushal/domain/records/files.js';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildFileBytes } from '../../../tests/support/createTestRecord.js';
-import { pressControl } from '../../../tests/support/interactions.js';
+import { enterText, pressControl } from '../../../tests/support/interactions.js';
 import { setUpClient } from '../../../tests/support/setUpClient.js';
 import { setCartQuantity } from '../../actions/cart.js';
 import { ORDER_ROUTES } from '../../routes/orders.js';
@@ -14,7 +14,7 @@ const { server, renderApp } = setUpClient();
 const openForm = async () => {
   const user = await server.createUser();
   const { services } = await renderApp({ user, route: { name: RECORD_ROUTES.RECORD_FORM } });
-  fireEvent.changeText(await screen.findByLabelText('Title'), 'Knee X-ray');
+  await enterText('Title', 'Knee X-ray');
 
   const pickFile = bytes => {
     services.documentPicker.pickFile.mockResolvedValueOnce({ name: 'scan.jpg', bytes });

@@ -5,10 +5,11 @@ import {
   createTestFile,
   createTestRecord,
 } from '../../../tests/support/createTestRecord.js';
-import { createTestShare, createTestVisit } from '../../../tests/support/createTestShare.js';
-import { pressControl } from '../../../tests/support/interactions.js';
+import { createTestShare } from '../../../tests/support/createTestShare.js';
+import { enterText, pressControl } from '../../../tests/support/interactions.js';
 import { setUpClient } from '../../../tests/support/setUpClient.js';
 import { RECORD_ROUTES } from '../../routes/records.js';
+import { createTestVisit } from '../../../tests/support/createTestVisit.js';
 
 const { server, renderApp } = setUpClient();
 
@@ -46,7 +47,7 @@ test('shows an offline edit at once, and sends it after reconnecting', async () 
   const visit = await createTestVisit(server);
   const { services } = await openRecord(visit);
   await pressControl('Edit record');
-  fireEvent.changeText(await screen.findByLabelText('Title'), 'Knee X-ray');
+  await enterText('Title', 'Knee X-ray');
   act(() => services.networkMonitor.setOnline(false));
 
   await pressControl('Save');

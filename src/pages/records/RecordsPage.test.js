@@ -5,6 +5,7 @@ import { createTestShare } from '../../../tests/support/createTestShare.js';
 import { setUpClient } from '../../../tests/support/setUpClient.js';
 import { PAGE_SIZE } from '../../database/definePagedQuery.js';
 import { RECORD_ROUTES } from '../../routes/records.js';
+import { enterText, pressControl } from '../../../tests/support/interactions.js';
 
 const { server, renderApp } = setUpClient();
 
@@ -17,8 +18,7 @@ const createRecords = (user, records) =>
     )
   );
 
-const searchRecords = async text =>
-  fireEvent.changeText(await screen.findByLabelText('Search your records'), text);
+const searchRecords = text => enterText('Search your records', text);
 
 describe('filters', () => {
   const RECORDS = [
@@ -47,7 +47,7 @@ describe('filters', () => {
     await renderApp({ user, route });
 
     await searchRecords(text);
-    for (const name of chips) fireEvent.press(await screen.findByRole('button', { name }));
+    for (const name of chips) await pressControl(name);
 
     await waitFor(() => {
       const titles = screen.getAllByText(/^Sample/).map(({ props }) => props.children);
@@ -71,8 +71,8 @@ test('revokes a share from the page that shows who can see what', async () => {
   const { patient, sharePath } = await createTestShare(server);
   await renderApp({ user: patient, route });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Who can see' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Stop sharing' }));
+  await pressControl('Who can see');
+  await pressControl('Stop sharing');
 
   expect(await screen.findByText('No doctor can see your records')).toBeOnTheScreen();
   expect(await server.getDocument(sharePath)).toBeNull();

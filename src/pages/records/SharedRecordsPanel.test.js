@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createTestShare, createTestVisit } from '../../../tests/support/createTestShare.js';
+import { createTestShare } from '../../../tests/support/createTestShare.js';
 import { pressControl } from '../../../tests/support/interactions.js';
 import { setUpClient } from '../../../tests/support/setUpClient.js';
 import { APPOINTMENT_ROUTES } from '../../routes/appointments.js';
+import { createTestVisit } from '../../../tests/support/createTestVisit.js';
 
 const { server, renderApp } = setUpClient();
 

@@ -1,18 +1,15 @@
 import { LOGINS } from '../../../dev/logins.js';
 import { seedDatabase } from '../../../dev/seed/seedDatabase.js';
 import { setUpServer } from '../../support/setUpServer.js';
+import { readAllDocuments } from '../../support/readAllDocuments.js';
 
 const server = setUpServer();
 
 /** Returns each document of the database as one line of text: its path, then its fields. */
-const listDocumentTexts = async () => {
-  const { firestore } = server.services;
-  const collectionIds = [...(await firestore.listCollections()).map(({ id }) => id), 'chunks'];
-  const results = await Promise.all(collectionIds.map(id => firestore.collectionGroup(id).get()));
-  return results.flatMap(({ docs }) =>
-    docs.map(snapshot => `${snapshot.ref.path} ${JSON.stringify(snapshot.data())}`)
+const listDocumentTexts = async () =>
+  Object.entries(await readAllDocuments(server.services.firestore)).map(
+    ([path, fields]) => `${path} ${JSON.stringify(fields)}`
   );
-};
 
 /** The id sample-doctor is a prefix of other ids, such as sample-doctor-01. */
 const containsValue = (text, value) => text.replaceAll(`${value}-`, '').includes(value);

@@ -7,6 +7,7 @@ import { JOBS } from '../../../functions/src/areas.js';
 import { createTestRecord } from '../../support/createTestRecord.js';
 import { setUpOrders } from '../../support/setUpOrders.js';
 import { TEST_START_TIME } from '../../support/setUpServer.js';
+import { readAllDocuments } from '../../support/readAllDocuments.js';
 
 const server = setUpOrders();
 
@@ -59,8 +60,8 @@ const SCENARIOS = {
     },
     assert: async documentsBefore => {
       const slots = await server.listDocuments('slots');
-      const countBefore = Object.keys(documentsBefore).filter(path => path.startsWith('slots/'));
-      expect(slots).toHaveLength(countBefore.length + 2 * 3);
+      const pathsBefore = Object.keys(documentsBefore).filter(path => path.startsWith('slots/'));
+      expect(slots).toHaveLength(pathsBefore.length + 2 * 3);
       expect(slots.filter(({ booked }) => booked)).toMatchObject([{ start: RUN_TIME + DAY_MS }]);
     },
   },
@@ -100,14 +101,6 @@ const SCENARIOS = {
   },
 };
 
-const readAllDocuments = async () => {
-  const collections = await server.services.firestore.listCollections();
-  const snapshots = await Promise.all(collections.map(collection => collection.get()));
-  return Object.fromEntries(
-    snapshots.flatMap(({ docs }) => docs.map(snapshot => [snapshot.ref.path, snapshot.data()]))
-  );
-};
-
 test('every job has a scenario', () => {
   expect(Object.keys(SCENARIOS).sort()).toEqual(Object.keys(JOBS).sort());
 });
@@ -119,16 +112,16 @@ describe.each(Object.keys(JOBS))('%s', name => {
   beforeEach(async () => {
     await SCENARIOS[name].arrange();
     server.setTime(RUN_TIME);
-    documentsBefore = await readAllDocuments();
+    documentsBefore = await readAllDocuments(server.services.firestore);
   });
 
   test('changes nothing in a second run', async () => {
     await runJob();
-    const documents = await readAllDocuments();
+    const documents = await readAllDocuments(server.services.firestore);
 
     await runJob();
 
-    expect(await readAllDocuments()).toEqual(documents);
+    expect(await readAllDocuments(server.services.firestore)).toEqual(documents);
     await SCENARIOS[name].assert(documentsBefore);
   });
 
