@@ -4,7 +4,7 @@ import { DomainError } from '@kushal/domain/common/DomainError.js';
 import { removeFreeSlot } from '@kushal/domain/doctors/freeSlots.js';
 
 import { commitWithRetry, updateIfUnchanged } from '../common/commitWithRetry.js';
-import { readSnapshot } from '../common/documents.js';
+import { readSnapshot, requireOwnDocument } from '../common/documents.js';
 import { updateDoctor } from '../doctors/updateDoctor.js';
 import { assertPatientCanChange } from './cancelAppointment.js';
 import { holdSlot, readBookingSnapshots, requireFreeSlot } from './holdSlot.js';
@@ -15,17 +15,21 @@ import { releaseSlot } from './releaseSlot.js';
 export const rescheduleAppointment = async ({ caller, data }, services) => {
   const { firestore, clock } = services;
   const { appointmentId, start } = data;
+  const reference = firestore.doc(`appointments/${appointmentId}`);
+  const { doctorId } = await requireOwnDocument(reference, caller.id);
 
   const movedAppointment = await commitWithRetry(firestore, async batch => {
     const now = clock.now();
-    const snapshot = await firestore.doc(`appointments/${appointmentId}`).get();
+    // The appointment is read with the slot, so a repeat never finds the slot taken by itself.
+    const snapshots = await readBookingSnapshots(
+      { userId: caller.id, doctorId, start, otherReferences: [reference] },
+      services
+    );
+    const [snapshot] = snapshots.otherSnapshots;
     const appointment = readSnapshot(snapshot);
-    if (appointment?.userId !== caller.id) throw new DomainError('not_found');
     if (isActiveAppointment(appointment) && appointment.start === start) return null;
     assertPatientCanChange(appointment, now);
 
-    const { doctorId } = appointment;
-    const snapshots = await readBookingSnapshots({ userId: caller.id, doctorId, start }, services);
     const { doctor, slot } = requireFreeSlot(snapshots, data, now);
     if (slot.emergency) throw new DomainError('slot_taken');
     const fields = { ...buildSlotFields({ doctor, slot, now }), changedBy: 'patient' };

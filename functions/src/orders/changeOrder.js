@@ -3,7 +3,7 @@ import { applyOrderChanges } from '@kushal/domain/orders/applyOrderChanges.js';
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { commitWithRetry, updateIfUnchanged } from '../common/commitWithRetry.js';
-import { readSnapshot, requireSnapshot } from '../common/documents.js';
+import { getDocument, readSnapshot, requireSnapshot } from '../common/documents.js';
 
 const restoreStock = (batch, { items }, firestore) =>
   items.forEach(({ productId, qty }) => {
@@ -16,7 +16,9 @@ const movePaymentReference = async (batch, { before, after }, firestore) => {
   if (before.paymentRef) batch.delete(references.doc(before.paymentRef));
   if (!after.paymentRef) return;
   const reference = references.doc(after.paymentRef);
-  if ((await reference.get()).exists) throw new DomainError('utr_already_used');
+  const holder = await getDocument(reference);
+  // When this order holds it, a concurrent duplicate has committed, and the batch will conflict.
+  if (holder && holder.orderId !== after.id) throw new DomainError('utr_already_used');
   batch.create(reference, { orderId: after.id });
 };
 

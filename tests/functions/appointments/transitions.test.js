@@ -1,4 +1,5 @@
 import { declineExpiredRequests } from '../../../functions/src/appointments/declineExpiredRequests.js';
+import { runBeforeRead } from '../../support/runBeforeRead.js';
 import { getMondayTime, setUpClinic } from '../../support/setUpClinic.js';
 
 const clinic = setUpClinic();
@@ -82,6 +83,12 @@ describe('rescheduleAppointment', () => {
 
   test('succeeds when it is repeated', async () => {
     await rescheduleTo('10:20');
+
+    await expect(rescheduleTo('10:20')).resolves.toEqual({ appointmentId });
+  });
+
+  test('succeeds when a repeat commits just before it reads the slot', async () => {
+    runBeforeRead(clinic.services.firestore, 'slots', () => rescheduleTo('10:20'));
 
     await expect(rescheduleTo('10:20')).resolves.toEqual({ appointmentId });
   });

@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@kushal/domain/common/time.js';
 
 import { cancelUnpaidOrders } from '../../../functions/src/orders/cancelUnpaidOrders.js';
+import { runBeforeRead } from '../../support/runBeforeRead.js';
 import { listOutcomes, setUpOrders, UTR } from '../../support/setUpOrders.js';
 import { TEST_START_TIME } from '../../support/setUpServer.js';
 
@@ -60,6 +61,13 @@ describe('UTR', () => {
       'fulfilled',
       'fulfilled',
     ]);
+  });
+
+  test('is accepted when a repeat commits just before its uniqueness check', async () => {
+    const order = await placeOnlineOrder();
+    runBeforeRead(server.services.firestore, 'paymentReferences', () => submitUtr(order));
+
+    expect(await listOutcomes([submitUtr(order)])).toEqual(['fulfilled']);
   });
 
   test('is released when the patient corrects it', async () => {
