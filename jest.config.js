@@ -41,6 +41,10 @@ const app = {
 };
 
 export default {
+  globalSetup: '<rootDir>/tests/support/firestoreRelay.js',
+  // Whole-app test files share a database, and the Firestore emulator can fail a write that
+  // notifies another client's closing listener. Server test files have a database each.
+  maxWorkers: 1,
   testTimeout: 90000,
   workerIdleMemoryLimit: '1GB',
   projects: [

@@ -36,7 +36,8 @@ const checkIndexes = () => {
  * database, so each is a phase.
  */
 const PHASES = [
-  ['--selectProjects', 'server', 'app'],
+  ['--selectProjects', 'server', '--maxWorkers=75%'],
+  ['--selectProjects', 'app'],
   ['--selectProjects', 'android', 'ios'],
   ['--selectProjects', 'browser', '--runInBand'],
   ...readdirSync('tests/system').map(fileName => [`tests/system/${fileName}`]),

@@ -28,7 +28,13 @@ const buildCallableUrl = ({ projectId }, emulators) => {
  * Firestore is the largest library, so the services that need it are getters that create it at
  * first use. Combine them with `mergeServices`, because a spread would call them.
  */
-export const createFirebaseServices = ({ firebaseConfig, persistence, emulators, appName }) => {
+export const createFirebaseServices = ({
+  firebaseConfig,
+  persistence,
+  emulators,
+  appName,
+  timeouts = TIMEOUTS,
+}) => {
   const app = initializeApp(firebaseConfig, appName);
   const auth = initializeAuth(app, { persistence });
 
@@ -42,7 +48,7 @@ export const createFirebaseServices = ({ firebaseConfig, persistence, emulators,
     if (emulators) connectFirestoreEmulator(firestore, emulators.host, emulators.ports.firestore);
     return {
       firestore,
-      mediaStore: createFirestoreMediaStore({ firestore, auth, timeouts: TIMEOUTS }),
+      mediaStore: createFirestoreMediaStore({ firestore, auth, timeouts }),
       pushGateway: createFirestorePushGateway(firestore),
     };
   };
@@ -57,7 +63,7 @@ export const createFirebaseServices = ({ firebaseConfig, persistence, emulators,
     auth,
     functions: getFunctions(app),
     callableUrl: buildCallableUrl(firebaseConfig, emulators),
-    timeouts: TIMEOUTS,
+    timeouts,
     get firestore() {
       return getFirestoreServices().firestore;
     },

@@ -17,6 +17,12 @@ Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
 // Pages wait for the emulators, where a function's first call starts a worker process.
 configure({ asyncUtilTimeout: 30000 });
 
+// Jest's first transform of a module can block for longer than an emulator keeps an idle socket
+// open, and the next request would then fail on that socket.
+const fetchWithKeepAlive = global.fetch;
+global.fetch = (url, options) =>
+  fetchWithKeepAlive(url, { ...options, headers: { ...options?.headers, Connection: 'close' } });
+
 // Firestore logs each refusal and lost connection, which tests cause on purpose.
 setLogLevel('silent');
 

@@ -6,7 +6,7 @@ import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
 
 import { createDevServerServices } from '../../dev/createDevServerServices.js';
-import { DEV_APP_CONFIG, getPorts, LOOPBACK_HOST } from '../../dev/environment.js';
+import { DEV_APP_CONFIG, LOOPBACK_HOST } from '../../dev/environment.js';
 import { App } from '../../src/App.js';
 import { api } from '../../src/database/api.js';
 import { routeRequested } from '../../src/reducers/runtime.js';
@@ -15,6 +15,7 @@ import { createFirebaseServices } from '../../src/services/createFirebaseService
 import { createAppStore } from '../../src/store.js';
 import { createFakeDeviceServices } from './createFakeDeviceServices.js';
 import { createServerDriver } from './createServerDriver.js';
+import { getClientPorts } from './firestoreRelay.js';
 import { trackTimeouts } from './trackTimeouts.js';
 
 /** A busy test machine must not look like an unreachable server. */
@@ -43,7 +44,7 @@ export const setUpClient = () => {
       isOnboarded = true,
       pinCode = '700019',
       device = createFakeDeviceServices(),
-      ports = getPorts(),
+      ports = getClientPorts(),
       overrides,
     } = options;
     const services = {
@@ -53,8 +54,8 @@ export const setUpClient = () => {
         persistence: inMemoryPersistence,
         emulators: { host: LOOPBACK_HOST, ports },
         appName: randomUUID(),
+        timeouts: TEST_TIMEOUTS,
       }),
-      timeouts: TEST_TIMEOUTS,
       ...device,
       ...overrides,
     };

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 
-import { getPorts, LOOPBACK_HOST } from '../../../dev/environment.js';
+import { LOOPBACK_HOST } from '../../../dev/environment.js';
+import { getClientPorts } from '../../support/firestoreRelay.js';
 
 const EMULATOR_NAMES = ['auth', 'firestore', 'functions'];
 
@@ -13,7 +14,7 @@ export const listenOnLoopback = async createServer => {
   const ports = {};
 
   const startServer = async name => {
-    const server = createServer(name, getPorts()[name]);
+    const server = createServer(name, getClientPorts()[name]);
     server.on('connection', socket => {
       sockets.add(socket);
       socket.on('close', () => sockets.delete(socket));

@@ -15,7 +15,6 @@ import { api } from '../../../src/database/api.js';
 import { areaChanged, onboardingCompleted } from '../../../src/reducers/settings.js';
 import { selectUserId } from '../../../src/selectors/session.js';
 import { createFirebaseServices } from '../../../src/services/createFirebaseServices.js';
-import { createFirestoreMediaStore } from '../../../src/services/createFirestoreMediaStore.js';
 import { createAppStore } from '../../../src/store.js';
 import { createFakeDeviceServices } from '../../support/createFakeDeviceServices.js';
 import { createServerDriver } from '../../support/createServerDriver.js';
@@ -55,8 +54,8 @@ export const setUpDevices = () => {
       persistence: createAuthPersistence(createAuthStorage(storage)),
       emulators: { host: LOOPBACK_HOST, ports: proxy.ports },
       appName: randomUUID(),
+      timeouts,
     });
-    const mediaStore = createFirestoreMediaStore({ ...firebaseServices, timeouts });
     const services = {
       ...firebaseServices,
       ...device,
@@ -65,9 +64,7 @@ export const setUpDevices = () => {
         ...device.crashReporter,
         reportError: jest.fn(error => isKilled || device.crashReporter.reportError(error)),
       },
-      mediaStore,
       storage,
-      timeouts,
     };
     const { store, persistor, rehydration } = createAppStore(services);
     await rehydration;

@@ -1,12 +1,10 @@
 import http from 'node:http';
-import http2 from 'node:http2';
 import { buffer as readBody } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { LOOPBACK_HOST } from '../../../dev/environment.js';
+import { createGrpcProxy } from '../../support/createGrpcProxy.js';
 import { listenOnLoopback } from './listenOnLoopback.js';
-
-const GRPC_UNAVAILABLE = { 'grpc-status': '14' };
 
 /** Waits for the fault's delay, and resolves to whether the data is delivered. */
 const applyFault = async fault => {
@@ -43,52 +41,18 @@ const createHttpProxy = ({ channel, port, chooseFault }) => {
 };
 
 /** HTTP/2 never skips or reorders data, so a delay holds later data and a drop ends the stream. */
-const forwardStream = ({ request, response, upstreamSession, chooseFault }) => {
-  const channel = request.url.endsWith('/Write') ? 'write' : 'listen';
-  const upstream = upstreamSession.request(request.headers);
-  let status = GRPC_UNAVAILABLE;
-  let isClosed = false;
-
-  const closeStreams = trailers => {
-    if (isClosed) return;
-    isClosed = true;
-    response.addTrailers(trailers);
-    response.end();
-    upstream.close(http2.constants.NGHTTP2_CANCEL);
-  };
-
-  const forwardData = async (source, destination, direction) => {
-    for await (const bytes of source.iterator({ destroyOnReturn: false })) {
-      const isDelivered = await applyFault(chooseFault({ channel, direction, bytes }));
-      if (!isDelivered) closeStreams(GRPC_UNAVAILABLE);
-      if (isClosed) return;
-      destination.write(bytes);
-    }
-  };
-
-  const storeStatus = headers => {
-    if (!headers['grpc-status']) return;
-    status = {
-      'grpc-status': headers['grpc-status'],
-      'grpc-message': headers['grpc-message'] ?? '',
-    };
-  };
-
-  const abortStreams = () => closeStreams(GRPC_UNAVAILABLE);
-  response.writeHead(200, { 'content-type': 'application/grpc' }).on('close', abortStreams);
-  upstream.on('response', storeStatus).on('trailers', storeStatus).on('error', abortStreams);
-  forwardData(request, upstream, 'request').then(() => upstream.end(), abortStreams);
-  forwardData(upstream, response, 'response').then(() => closeStreams(status), abortStreams);
-};
-
-const createGrpcProxy = ({ port, chooseFault }) => {
-  const upstreamSession = http2.connect(`http://${LOOPBACK_HOST}:${port}`);
-  return http2
-    .createServer((request, response) =>
-      forwardStream({ request, response, upstreamSession, chooseFault })
-    )
-    .on('close', () => upstreamSession.destroy());
-};
+const createFirestoreProxy = ({ port, chooseFault }) =>
+  createGrpcProxy({
+    port,
+    async *transformData(chunks, { path, direction }) {
+      const channel = path.endsWith('/Write') ? 'write' : 'listen';
+      for await (const bytes of chunks) {
+        const isDelivered = await applyFault(chooseFault({ channel, direction, bytes }));
+        if (!isDelivered) throw new Error(`Dropped a ${direction} on the ${channel} channel`);
+        yield bytes;
+      }
+    },
+  });
 
 /**
  * Starts a proxy for the three emulators, and resolves to `{ ports, closeConnections, stop }`.
@@ -101,6 +65,6 @@ const createGrpcProxy = ({ port, chooseFault }) => {
 export const startFaultProxy = chooseFault =>
   listenOnLoopback((name, port) =>
     name === 'firestore'
-      ? createGrpcProxy({ port, chooseFault })
+      ? createFirestoreProxy({ port, chooseFault })
       : createHttpProxy({ channel: name, port, chooseFault })
   );
