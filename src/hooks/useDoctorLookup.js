@@ -9,9 +9,10 @@ const MIN_QUERY_LENGTH = 3;
 
 /**
  * Returns `{ hasMatches, isPending }` for the `text` of a search that is mostly for medicines. It
- * downloads the doctor index only for a text that starts with a doctor term, a name or a locality.
+ * downloads the doctor index only for a text that starts with a doctor term, a name or a locality,
+ * or when the search `hasNoProducts`.
  */
-export const useDoctorLookup = (text, { skip }) => {
+export const useDoctorLookup = (text, { skip, hasNoProducts }) => {
   const isSearchable = !skip && text.length >= MIN_QUERY_LENGTH;
   const hasDoctorTerm = startsWithDoctorTerm(text, useSpecializationTerms());
   const searchKey = getQueryKey(text);
@@ -19,7 +20,8 @@ export const useDoctorLookup = (text, { skip }) => {
     skip: !isSearchable || hasDoctorTerm || !searchKey,
   });
 
-  const needsIndex = isSearchable && (hasDoctorTerm || keyQuery.currentData === true);
+  const needsIndex =
+    isSearchable && (hasNoProducts || hasDoctorTerm || keyQuery.currentData === true);
   const criteria = useMemo(() => ({ text }), [text]);
   const search = useDoctorSearch(criteria, { skip: !needsIndex });
   return {

@@ -65,6 +65,12 @@ test("finds doctors by an everyday term in Home's search", async () => {
   expect(await screen.findByText('Dr Nasreen Akhtar')).toBeOnTheScreen();
 });
 
+test("finds a doctor by part of a name in Home's search when no medicine matches", async () => {
+  await openSearch({ query: 'akht', includesDoctors: true });
+
+  expect(await screen.findByText('Dr Nasreen Akhtar')).toBeOnTheScreen();
+});
+
 test("does not download the doctor index for a medicine in Home's search", async () => {
   const { store } = await openSearch({ query: 'sartanil', includesDoctors: true });
   const { getDoctorIndex, hasDoctorWithKey } = doctorsApi.endpoints;

@@ -52,7 +52,8 @@ export const SearchResults = memo(({ text, filters, includesDoctors, ...emptyAct
   const search = useProductSearch({ text, filters });
   const { isOutdated, correctedTerm } = search;
   const hasProducts = search.currentData?.length > 0;
-  const doctorLookup = useDoctorLookup(text, { skip: !includesDoctors });
+  const hasNoProducts = !isOutdated && search.currentData?.length === 0;
+  const doctorLookup = useDoctorLookup(text, { skip: !includesDoctors, hasNoProducts });
   const hasDoctors = doctorLookup.hasMatches;
   const hasStatus = isOutdated || Boolean(correctedTerm);
   useRecentSearchRecorder(hasDoctors || (hasProducts && !isOutdated) ? text : null);
