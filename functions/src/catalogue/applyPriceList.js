@@ -12,6 +12,9 @@ import { commitWithRetry, updateIfUnchanged } from '../common/commitWithRetry.js
 import { readSnapshot, requireDocument } from '../common/documents.js';
 import { rebuildSearchShards } from '../search/rebuildSearchShards.js';
 
+/** More chunks in a call save round trips, and fewer move the progress bar sooner. */
+export const CHUNK_COUNT_PER_CALL = 5;
+
 /** The chunk and the import's progress commit together, so each chunk is applied exactly once. */
 const applyNextChunk = ({ caller, importId }, services) => {
   const { firestore, clock } = services;
@@ -37,12 +40,21 @@ const applyNextChunk = ({ caller, importId }, services) => {
   });
 };
 
+const applyNextChunks = async (request, services) => {
+  let storedImport;
+  for (let index = 0; index < CHUNK_COUNT_PER_CALL; index += 1) {
+    storedImport = await applyNextChunk(request, services);
+    if (storedImport.appliedCount === storedImport.changeCount) break;
+  }
+  return storedImport;
+};
+
 /** Applies the next part of a previewed import. The app repeats the call until `isComplete`. */
 export const applyPriceList = {
   access: 'operator',
   schema: applyPriceListSchema,
   handle: async ({ caller, data: { importId } }, services) => {
-    const storedImport = await applyNextChunk({ caller, importId }, services);
+    const storedImport = await applyNextChunks({ caller, importId }, services);
     const { appliedCount, changeCount, needsShardRebuild } = storedImport;
     const isComplete = appliedCount === changeCount;
     if (isComplete && !storedImport.isComplete) {

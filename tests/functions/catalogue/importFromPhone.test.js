@@ -1,6 +1,7 @@
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT } from '@kushal/domain/catalogue/limits.js';
 import { isOrderable } from '@kushal/domain/catalogue/isOrderable.js';
 
+import { CHUNK_COUNT_PER_CALL } from '../../../functions/src/catalogue/applyPriceList.js';
 import { IMPORT_CHUNK_SIZE } from '../../../functions/src/catalogue/priceList/addImportWrites.js';
 import { IMPORT_LIFETIME_MS } from '../../../functions/src/catalogue/priceList/storedImports.js';
 import { buildTestProduct } from '../../support/buildTestProduct.js';
@@ -23,9 +24,9 @@ const previewCsv = (text, options) =>
     ...options,
   });
 
-const applyChunk = ({ importId }) => server.call(operator, 'applyPriceList', { importId });
+const applyNextPart = ({ importId }) => server.call(operator, 'applyPriceList', { importId });
 
-const importCsv = async (text, options) => applyChunk(await previewCsv(text, options));
+const importCsv = async (text, options) => applyNextPart(await previewCsv(text, options));
 
 const storeProduct = fields =>
   server.writeDocuments({ 'products/stored': buildTestProduct({ itemCode: 'H1', ...fields }) });
@@ -126,7 +127,7 @@ test('keeps the sales made since the preview', async () => {
   const preview = await previewCsv('Code,Stock\nH1,250');
   await setStock(97);
 
-  await applyChunk(preview);
+  await applyNextPart(preview);
 
   expect((await getStoredProduct()).stock).toBe(247);
 });
@@ -135,22 +136,23 @@ test('concurrent and repeated calls apply a stock change once', async () => {
   await storeProduct({ stock: 100 });
   const preview = await previewCsv('Code,Stock\nH1,250');
 
-  await Promise.all([applyChunk(preview), applyChunk(preview)]);
-  await applyChunk(preview);
+  await Promise.all([applyNextPart(preview), applyNextPart(preview)]);
+  await applyNextPart(preview);
 
   expect((await getStoredProduct()).stock).toBe(250);
 });
 
 test('an interrupted import resumes without undoing a later sale', async () => {
   await storeProduct({ stock: 100 });
-  const newRows = Array.from({ length: IMPORT_CHUNK_SIZE }, (_, index) => `N${index},Balm,85,1`);
+  const rowCountPerCall = CHUNK_COUNT_PER_CALL * IMPORT_CHUNK_SIZE;
+  const newRows = Array.from({ length: rowCountPerCall }, (_, index) => `N${index},Balm,85,1`);
   const text = ['Code,Name,MRP,Stock', 'H1,,,250', ...newRows].join('\n');
   await importCsv(text);
   await setStock(247);
 
   const progress = await importCsv(text);
 
-  expect(progress).toEqual({ appliedCount: IMPORT_CHUNK_SIZE + 1, isComplete: true });
+  expect(progress).toEqual({ appliedCount: rowCountPerCall + 1, isComplete: true });
   expect((await getStoredProduct()).stock).toBe(247);
 });
 
@@ -167,14 +169,14 @@ test('refuses a preview after another import has written', async () => {
   server.setTime(TEST_START_TIME + 1);
   await importCsv('Name,MRP\nSoap,20');
 
-  await expect(applyChunk(preview)).rejects.toMatchObject({ reason: 'import_outdated' });
+  await expect(applyNextPart(preview)).rejects.toMatchObject({ reason: 'import_outdated' });
 });
 
 test('refuses an expired preview', async () => {
   const preview = await previewCsv('Name,MRP\nBalm,85');
   server.setTime(TEST_START_TIME + IMPORT_LIFETIME_MS);
 
-  await expect(applyChunk(preview)).rejects.toMatchObject({ reason: 'import_outdated' });
+  await expect(applyNextPart(preview)).rejects.toMatchObject({ reason: 'import_outdated' });
 });
 
 test.each([
