@@ -26,11 +26,12 @@ export const signInUser = async (page, { id, role }, services) => {
 
 /**
  * Opens the preview on `port` in a new phone-sized browser context, and returns its page.
- * `user` (`{ id, role }`) is signed in with a token from `services.auth`.
+ * `user` (`{ id, role }`) is signed in with a token from `services.auth`. The page's clock starts
+ * at the instant `systemTime`, if given.
  */
 export const openPreview = async (
   browser,
-  { port, services, user, isOnboarded = true, width = 360, fontScale = 1 }
+  { port, services, user, isOnboarded = true, width = 360, fontScale = 1, systemTime }
 ) => {
   const context = await browser.newContext({
     viewport: { width, height: 780 },
@@ -39,6 +40,7 @@ export const openPreview = async (
     timezoneId: 'Asia/Kolkata',
   });
   context.setDefaultTimeout(WAIT_TIMEOUT_MS);
+  if (systemTime) await context.clock.setSystemTime(systemTime);
   const page = await context.newPage();
   await page.goto(`http://${LOOPBACK_HOST}:${port}/`);
   await page.evaluate(() => window.kushal.rehydration);

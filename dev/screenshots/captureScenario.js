@@ -1,5 +1,6 @@
 import { LOGINS } from '../logins.js';
 import { dispatchAction, openPreview, openRoute } from '../preview/openPreview.js';
+import { listTextProblems } from './listTextProblems.js';
 
 const RENDER_DELAY_MS = 250;
 
@@ -62,12 +63,14 @@ export const captureScenario = async (
   scenario,
   { browser, services, ports, languages, width, fontScale, outputDirectory }
 ) => {
-  const { route, params, state, login, isOnboarded, setUp, prepare, beforeCapture } = scenario;
+  const { route, params, state, login, isOnboarded, systemTime, setUp, prepare, beforeCapture } =
+    scenario;
   const page = await openPreview(browser, {
     port: ports.preview,
     services,
     user: LOGINS[login],
     isOnboarded,
+    systemTime,
     width,
     fontScale,
   });
@@ -95,9 +98,10 @@ export const captureScenario = async (
       await page.waitForTimeout(RENDER_DELAY_MS);
       await page.evaluate(() => document.fonts.ready);
       if (fontScale !== 1) await page.evaluate(scaleText, fontScale);
-      await page.screenshot({
-        path: `${outputDirectory}/${scenario.page ?? route}.${state}.${language}.png`,
-      });
+      const pictureName = `${scenario.page ?? route}.${state}.${language}`;
+      await page.screenshot({ path: `${outputDirectory}/${pictureName}.png` });
+      const textProblems = await page.evaluate(listTextProblems);
+      if (textProblems.length > 0) console.warn(`${pictureName}: ${textProblems.join(', ')}`);
       if (fontScale !== 1) await page.evaluate(resetTextScale);
     }
   } catch (error) {

@@ -14,8 +14,8 @@ import { tipsScenarios } from './scenarios/tips.js';
 import { videoScenarios } from './scenarios/video.js';
 
 /**
- * A scenario is `{ route, params, page, state, login, isOnboarded, setUp, prepare,
- * beforeCapture }`.
+ * A scenario is `{ route, params, page, state, login, isOnboarded, systemTime, setUp,
+ * prepare, beforeCapture }`.
  *
  * - `page` names the files and defaults to `route`. `login` is a key of LOGINS; omit it for a guest.
  * - `state` is any name. loading silences the server, error refuses connections, and offline

@@ -6,6 +6,9 @@ import { pressFirstButtons } from '../scenarioSteps.js';
 
 const TELVORA_PARAMS = { reminderId: 'sample-reminder-telvora' };
 
+/** The page starts at this time, because a jump of its clock fires the alerts that it skips. */
+const MORNING = getKolkataInstant(getKolkataDate(Date.now()), '09:41');
+
 const waitForReplica = page =>
   page.waitForFunction(() => {
     const { receivedAt } = window.kushal.store.getState().replica;
@@ -26,7 +29,7 @@ const disconnectReplica = async page => {
 
 /** Shows the same morning at any hour: 08:00 is taken and 09:30 is due. Nothing reaches the server. */
 const showMorning = async page => {
-  const today = getKolkataDate(Date.now());
+  const today = getKolkataDate(MORNING);
   await disconnectReplica(page);
   const logs = await page.evaluate(() =>
     Object.values(window.kushal.store.getState().replica.documents.doseLogs)
@@ -40,7 +43,6 @@ const showMorning = async page => {
     answeredAt: getKolkataInstant(today, '08:04'),
   }));
   await setReplica(page, 'doseLogs', [...logs.filter(({ date }) => date < today), ...morningLogs]);
-  await page.clock.setSystemTime(getKolkataInstant(today, '09:41'));
   await dispatchAction(page, 'reminders/reconciliationRequested');
 };
 
@@ -63,7 +65,7 @@ const restrictNotifications = (restrictions, hasAsked) => async page => {
 };
 
 const showAlert = async page => {
-  await page.clock.setSystemTime(getKolkataInstant(getKolkataDate(Date.now()), '20:00'));
+  await page.clock.setSystemTime(getKolkataInstant(getKolkataDate(MORNING), '20:00'));
   await page.getByRole('alert').getByRole('button', { name: 'Taken' }).waitFor();
 };
 
@@ -75,7 +77,13 @@ const submitWithoutTimes = async page => {
 };
 
 const buildScenarios = (shared, scenarios) =>
-  scenarios.map(scenario => ({ login: 'patient', setUp: showMorning, ...shared, ...scenario }));
+  scenarios.map(scenario => ({
+    login: 'patient',
+    systemTime: MORNING,
+    setUp: showMorning,
+    ...shared,
+    ...scenario,
+  }));
 
 export const remindersScenarios = [
   ...buildScenarios({ route: 'Home' }, [{ state: 'dueToday', prepare: scrollTo('Update count') }]),
