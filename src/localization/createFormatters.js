@@ -2,6 +2,7 @@ import {
   addDays,
   getKolkataDate,
   getWeekday,
+  MINUTE_MS,
   TIME_FORMAT,
   toKolkataMoment,
 } from '@kushal/domain/common/time.js';
@@ -15,6 +16,8 @@ const DAY_PERIODS = [
   { endHour: 20, name: 'evening' },
   { endHour: 24, name: 'night' },
 ];
+
+const MAX_COUNTDOWN_MINUTES = 120;
 
 /**
  * Returns date, time and distance formatters in the language of `t`, always with digits 0-9.
@@ -51,14 +54,25 @@ export const createFormatters = t => {
     return t('common:calendar.day', { ...splitDate(date), weekday });
   };
 
+  const formatDateTime = instant => `${formatDay(getKolkataDate(instant))}, ${formatTime(instant)}`;
+
+  /** Counts the minutes to a near `instant`: at 11:40 pm, "Tomorrow, 12:00 am" reads as a day away. */
+  const formatStartTime = (instant, now) => {
+    const minutes = Math.ceil((instant - now) / MINUTE_MS);
+    return minutes > 0 && minutes <= MAX_COUNTDOWN_MINUTES
+      ? t('common:calendar.inMinutes', { minutes, time: formatTime(instant) })
+      : formatDateTime(instant);
+  };
+
   return {
     formatClockTime,
     formatDate,
+    formatDateTime,
     formatDay,
+    formatStartTime,
     formatTime,
     formatWeekday,
     splitClockTime,
-    formatDateTime: instant => `${formatDay(getKolkataDate(instant))}, ${formatTime(instant)}`,
     formatDistance: km => t('common:distanceKm', { distance: km.toFixed(km < 10 ? 1 : 0) }),
   };
 };

@@ -24,3 +24,15 @@ test.each([
 ])('on 2027-01-10, formats %s as %s', (date, expected) => {
   expect(getFormatters('en').formatDay(date, '2027-01-10')).toBe(expected);
 });
+
+test.each([
+  ['2020-03-01T23:40+05:30', 'In 20 min, at 12:00 am'],
+  ['2020-03-01T21:59+05:30', '2 Mar 2020, 12:00 am'],
+  ['2020-03-02T00:00+05:30', '2 Mar 2020, 12:00 am'],
+])('at %s, formats a start at midnight as "%s"', (nowText, expectedText) => {
+  const { formatStartTime } = getFormatters('en');
+
+  expect(formatStartTime(Date.parse('2020-03-02T00:00+05:30'), Date.parse(nowText))).toBe(
+    expectedText
+  );
+});

@@ -17,7 +17,7 @@ import { FormField } from '../../widgets/form/FormField.js';
 import { FormTextField } from '../../widgets/form/FormTextField.js';
 
 /** Creates a child's profile without leaving the page. `onSaved` gets its id. */
-export const ChildProfileSheet = ({ submitLabel, onSaved, onClose }) => {
+export const ChildProfileSheet = ({ submitLabelKey, onSaved, onClose }) => {
   const { t } = useTranslation('appointments');
   const dispatch = useDispatch();
   const now = useNow();
@@ -37,7 +37,7 @@ export const ChildProfileSheet = ({ submitLabel, onSaved, onClose }) => {
       isVisible
       title={t('emergency.addChild')}
       onClose={onClose}
-      footer={<Button label={submitLabel} onPress={form.handleSubmit(saveChild)} />}
+      footer={<Button label={t(submitLabelKey)} onPress={form.handleSubmit(saveChild)} />}
     >
       <FormTextField
         control={form.control}

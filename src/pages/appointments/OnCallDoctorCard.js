@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDistanceText } from '../../hooks/useDistanceText.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useLinks } from '../../hooks/useLinks.js';
+import { useNow } from '../../hooks/useNow.js';
 import { joinDetails } from '../../utilities/joinDetails.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Button } from '../../widgets/Button.js';
@@ -17,7 +18,8 @@ import { Tag } from '../../widgets/Tag.js';
 /** An on-call paediatrician with their first emergency `slot`. */
 export const OnCallDoctorCard = ({ doctor, slot, onBook }) => {
   const { t } = useTranslation('appointments');
-  const { formatDateTime } = useFormatters();
+  const { formatStartTime } = useFormatters();
+  const now = useNow();
   const { dialNumber } = useLinks();
   const distanceText = useDistanceText(doctor);
 
@@ -32,7 +34,7 @@ export const OnCallDoctorCard = ({ doctor, slot, onBook }) => {
         <Tag icon={MODE_ICONS[slot.mode]} label={t(`shortModes.${slot.mode}`)} />
       </DoctorIdentity>
       <Column>
-        <AppText variant="strong">{formatDateTime(slot.start)}</AppText>
+        <AppText variant="strong">{formatStartTime(slot.start, now)}</AppText>
         <AppText variant="caption" color="secondaryText">
           {joinDetails(doctor.clinicLocality, distanceText, formatPaise(doctor.feePaise))}
         </AppText>

@@ -56,8 +56,8 @@ export const PaediatricEmergencyPage = ({ navigation }) => {
   const offers = listEmergencyOffers(doctorsQuery.currentData ?? [], position, now);
   const profileId = chosenProfileId ?? childProfiles[0]?.id;
 
-  const addChild = async submitLabel => {
-    const newProfileId = await childPrompt.requestAnswer({ submitLabel });
+  const addChild = async submitLabelKey => {
+    const newProfileId = await childPrompt.requestAnswer({ submitLabelKey });
     if (newProfileId) setChosenProfileId(newProfileId);
     return newProfileId;
   };
@@ -67,7 +67,7 @@ export const PaediatricEmergencyPage = ({ navigation }) => {
       navigation.navigate(ACCOUNT_ROUTES.SIGN_IN);
       return;
     }
-    const childId = profileId ?? (await addChild(t('emergency.saveAndBook')));
+    const childId = profileId ?? (await addChild('emergency.saveAndBook'));
     if (!childId) return;
     const booking = { doctorId: doctor.id, start, mode, profileId: childId, reason: '' };
     const appointmentId = await dispatch(bookAppointment(booking));
@@ -75,7 +75,11 @@ export const PaediatricEmergencyPage = ({ navigation }) => {
   };
 
   return (
-    <Page title={t('emergency.title')} toolbar={<EmergencyCallButtons />}>
+    <Page
+      title={t('emergency.title')}
+      offlineMessage={t('facilities:emergency.offline')}
+      toolbar={<EmergencyCallButtons />}
+    >
       <Notice tone="error" message={t('emergency.dangerSigns')} />
       {upcomingAppointments
         .filter(({ emergency }) => emergency)
@@ -99,7 +103,7 @@ export const PaediatricEmergencyPage = ({ navigation }) => {
           <Chip
             icon="plus"
             label={t('emergency.addChild')}
-            onPress={() => addChild(t('actions.save'))}
+            onPress={() => addChild('actions.save')}
           />
         </ChipRow>
       )}
