@@ -3,6 +3,16 @@ const BODY_FAMILIES = { en: 'HindSiliguri', bn: 'HindSiliguri', hi: 'Hind' };
 const MAX_FONT_SCALE = 2;
 const MAX_SCALED_FONT_SIZE = 34;
 
+/** A word of this many characters fills a row's text column at a font scale of 1. */
+const COLUMN_CHARACTER_COUNT = 24;
+const MIN_LONG_WORD_FONT_SCALE = 1.25;
+
+/** Longer text is a paragraph, which has the page's whole width. */
+const MAX_LABEL_LENGTH = 80;
+
+/** An e-mail address is not one word: it wraps, and the sentence around it stays large. */
+const LONG_WORD_PATTERN = /[a-z]{15,}/gi;
+
 const VARIANTS = {
   title: { fontSize: 24, isHeading: true },
   heading: { fontSize: 20, isHeading: true },
@@ -40,8 +50,19 @@ export const getTextStyle = (variant, language) => {
   };
 };
 
-/** Body text doubles with the system's setting. Large text stops sooner, so that a word fits a line. */
-export const getMaxFontScale = variant =>
-  Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / VARIANTS[variant].fontSize);
+const getLongWordFontScale = text => {
+  const isLabel = typeof text === 'string' && text.length <= MAX_LABEL_LENGTH;
+  const longWords = isLabel && text.match(LONG_WORD_PATTERN);
+  if (!longWords) return MAX_FONT_SCALE;
+  const wordLength = Math.max(...longWords.map(word => word.length));
+  return Math.max(MIN_LONG_WORD_FONT_SCALE, COLUMN_CHARACTER_COUNT / wordLength);
+};
+
+/**
+ * Body text doubles with the system's setting. A large variant, or a `text` with a word as long as
+ * "Hydrochlorothiazide", stops sooner, so that the word fits a line.
+ */
+export const getMaxFontScale = (variant, text) =>
+  Math.min(getLongWordFontScale(text), MAX_SCALED_FONT_SIZE / VARIANTS[variant].fontSize);
 
 export const isHeadingVariant = variant => Boolean(VARIANTS[variant].isHeading);

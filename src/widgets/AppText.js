@@ -28,7 +28,7 @@ export const AppText = ({
   return (
     <Text
       role={isHeadingVariant(variant) ? 'heading' : undefined}
-      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      maxFontSizeMultiplier={getMaxFontScale(variant, children)}
       style={[textStyle, { color: COLORS[color], textAlign: align, flexShrink: 1 }, style]}
       {...props}
     >

@@ -50,13 +50,19 @@ export const PagedList = ({
     <FlatList
       data={status === 'ready' ? query.currentData : null}
       keyExtractor={getItemKey}
-      ListHeaderComponent={header && <Column gap="md">{header}</Column>}
+      ListHeaderComponent={
+        (header || staleSince) && (
+          <Column gap="md">
+            {header}
+            {staleSince && <LastUpdated instant={staleSince} />}
+          </Column>
+        )
+      }
       ListEmptyComponent={placeholders[status]}
       ListFooterComponent={
         status === 'ready' && (
           <Column gap="md">
             {query.isFetchingNextPage && <Skeleton count={1} />}
-            {staleSince && <LastUpdated instant={staleSince} />}
             {query.error && (
               <Button variant="text" label={t('actions.retry')} onPress={query.refetch} />
             )}

@@ -5,13 +5,19 @@ import { Skeleton } from './Skeleton.js';
 
 /**
  * Renders the loading, error and offline states of `query`, a query hook's result, and otherwise
- * `children(data)`. Null data is shown as not found.
+ * `children(data)`. Null data is shown as not found. A section of a page passes `ErrorNotice` as
+ * `errorView`, so that its error does not fill the screen.
  */
-export const QueryView = ({ query, skeleton = <Skeleton count={3} />, children }) => {
+export const QueryView = ({
+  query,
+  skeleton = <Skeleton count={3} />,
+  errorView: ErrorView = ErrorState,
+  children,
+}) => {
   const { status, error, staleSince } = useQueryStatus(query);
 
   if (status === 'loading') return skeleton;
-  if (status === 'error') return <ErrorState error={error} onRetry={query.refetch} />;
+  if (status === 'error') return <ErrorView error={error} onRetry={query.refetch} />;
   return (
     <>
       {children(query.currentData)}

@@ -12,6 +12,7 @@ export const SearchField = ({ value, onChangeText, placeholder, ...props }) => {
 
   return (
     <InputBox
+      maxFontSizeMultiplier={1.5}
       aria-label={placeholder}
       placeholder={placeholder}
       value={value}

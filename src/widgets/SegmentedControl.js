@@ -22,7 +22,7 @@ export const SegmentedControl = ({ options, value, onChange }) => (
           style={[styles.segment, isSelected && styles.selected]}
         >
           {option.icon && <Icon name={option.icon} size={18} color={color} />}
-          <AppText variant="captionStrong" color={color} align="center">
+          <AppText variant="captionStrong" color={color} align="center" maxFontSizeMultiplier={1.5}>
             {option.label}
           </AppText>
         </Touchable>

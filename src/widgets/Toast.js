@@ -11,6 +11,9 @@ import { Touchable } from './Touchable.js';
 
 const DURATION_MS = 6000;
 
+/** Larger text would cover the page. */
+const MAX_FONT_SCALE = 1.4;
+
 /** Clears a page's pinned action and the tab bar. */
 const BOTTOM_OFFSET = 84;
 
@@ -36,11 +39,17 @@ export const Toast = ({ toast, onDismiss }) => {
     <Surface elevation={2} style={[styles.toast, { bottom: BOTTOM_OFFSET + insets.bottom }]}>
       <Row gap="lg">
         <Column fill>
-          <AppText color="surface">{toast.message}</AppText>
+          <AppText color="surface" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {toast.message}
+          </AppText>
         </Column>
         {toast.onAction && (
           <Touchable hitSlop={SPACING.lg} onPress={runAction}>
-            <AppText variant="strong" color="illustrationTint">
+            <AppText
+              variant="strong"
+              color="illustrationTint"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {toast.actionLabel}
             </AppText>
           </Touchable>

@@ -8,6 +8,7 @@ import {
   useSaveServiceAreasMutation,
 } from '../../database/account/serviceAreasApi.js';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue.js';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { Button } from '../../widgets/Button.js';
 import { Card } from '../../widgets/Card.js';
@@ -26,6 +27,7 @@ export const ServiceAreasPage = () => {
   const [isAdding, setIsAdding] = useState(false);
   const [pinCodeToRemove, setPinCodeToRemove] = useState(null);
   const [saveServiceAreas] = useSaveServiceAreasMutation();
+  const isTextLarge = useIsTextLarge();
   const prefix = compactNumber(useDebouncedValue(searchText));
   const query = usePagedQuery(serviceAreasApi.endpoints.listServiceAreas, prefix);
 
@@ -33,7 +35,7 @@ export const ServiceAreasPage = () => {
     ({ item: { pinCode } }) => (
       <Card isList>
         <ListRow
-          icon="map-marker-outline"
+          icon={!isTextLarge && 'map-marker-outline'}
           title={pinCode}
           subtitle={findPinCodeArea(pinCode)?.locality}
           trailing={
@@ -47,7 +49,7 @@ export const ServiceAreasPage = () => {
         />
       </Card>
     ),
-    [t]
+    [t, isTextLarge]
   );
 
   return (

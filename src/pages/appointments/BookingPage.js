@@ -21,6 +21,7 @@ import { Button } from '../../widgets/Button.js';
 import { Card } from '../../widgets/Card.js';
 import { DoctorIdentity } from '../../widgets/doctors/DoctorIdentity.js';
 import { MODE_ICONS } from '../../widgets/doctors/modes.js';
+import { ErrorNotice } from '../../widgets/ErrorNotice.js';
 import { Field } from '../../widgets/form/Field.js';
 import { FormPage } from '../../widgets/form/FormPage.js';
 import { FormTextField } from '../../widgets/form/FormTextField.js';
@@ -111,7 +112,11 @@ export const BookingPage = ({ navigation, route }) => {
       submitLabel={t('booking.confirm')}
       onSubmit={details => submitBooking(details, slot)}
     >
-      <QueryView query={doctorQuery} skeleton={<Skeleton count={1} leading="circle" hasFooter />}>
+      <QueryView
+        query={doctorQuery}
+        errorView={ErrorNotice}
+        skeleton={<Skeleton count={1} leading="circle" hasFooter />}
+      >
         {doctor => (
           <BookingSummary doctor={doctor} slot={slot} onChangeSlot={() => setIsPickerOpen(true)} />
         )}

@@ -7,6 +7,7 @@ import {
 import { useLiveDoctor } from '../../hooks/useLiveDoctor.js';
 import { useSlotSelection } from '../../hooks/useSlotSelection.js';
 import { Card } from '../../widgets/Card.js';
+import { DetailSkeleton } from '../../widgets/DetailSkeleton.js';
 import { SlotButton } from '../../widgets/doctors/SlotButton.js';
 import { SlotPicker } from '../../widgets/doctors/SlotPicker.js';
 import { Notice } from '../../widgets/Notice.js';
@@ -40,7 +41,7 @@ export const ReschedulePage = ({ navigation, route }) => {
         />
       }
     >
-      <QueryView query={appointment ? doctorQuery : appointmentQuery}>
+      <QueryView query={appointment ? doctorQuery : appointmentQuery} skeleton={<DetailSkeleton />}>
         {doctor => (
           <>
             <Card isList>

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters.js';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge.js';
 import { SPACING } from '../../styles/tokens.js';
 import { joinDetails } from '../../utilities/joinDetails.js';
 import { AppText } from '../../widgets/AppText.js';
@@ -43,6 +44,7 @@ const RowAction = ({ appointment, now }) => {
 export const ScheduleRow = memo(({ appointment, now, hasDate, onOpen }) => {
   const { t } = useTranslation('appointments');
   const { formatDay, splitClockTime } = useFormatters();
+  const isTextLarge = useIsTextLarge();
   const { id, start, mode, emergency, reason } = appointment;
   const { clock, period } = splitClockTime(toKolkataMoment(start).format(TIME_FORMAT));
   const details = joinDetails(
@@ -54,7 +56,10 @@ export const ScheduleRow = memo(({ appointment, now, hasDate, onOpen }) => {
 
   return (
     <Row wrap justify="flex-end" style={styles.row}>
-      <Touchable onPress={() => onOpen(id)} style={styles.summary}>
+      <Touchable
+        onPress={() => onOpen(id)}
+        style={[styles.summary, isTextLarge && styles.fullWidth]}
+      >
         <Column align="center" style={styles.time}>
           <AppText variant="strong">{clock}</AppText>
           <AppText variant="caption" color="secondaryText">
@@ -88,6 +93,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
+  fullWidth: { minWidth: '100%' },
   time: { minWidth: 44 },
   action: { paddingVertical: SPACING.sm },
   row: { rowGap: 0 },

@@ -1,10 +1,11 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useIsPinCodeServedQuery } from '../../database/account/serviceAreasApi.js';
 import { useGetProductSupplierQuery } from '../../database/catalogue/productsApi.js';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge.js';
 import { selectArea } from '../../selectors/settings.js';
 import { SPACING } from '../../styles/tokens.js';
 import { joinDetails } from '../../utilities/joinDetails.js';
@@ -59,7 +60,7 @@ const DeliveryRow = () => {
 export const ProductSummary = ({ product }) => {
   const { t } = useTranslation('catalogue');
   const { currentData: supplier } = useGetProductSupplierQuery(product.supplierId ?? skipToken);
-  const isTextLarge = useWindowDimensions().fontScale > 1.3;
+  const isTextLarge = useIsTextLarge();
   const origin = joinDetails(product.manufacturer, product.packLabel);
 
   return (

@@ -2,9 +2,10 @@ import { getSavingPercent } from '@kushal/domain/catalogue/unitPrices.js';
 import { formatPaise } from '@kushal/domain/common/money.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { productsApi } from '../../database/catalogue/productsApi.js';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { CATALOGUE_ROUTES } from '../../routes/catalogue.js';
 import { AppText } from '../../widgets/AppText.js';
@@ -23,7 +24,7 @@ import { getStockStatus, isAvailable } from './stockStatus.js';
 const SimilarProductRow = ({ product, alternative }) => {
   const { t } = useTranslation('catalogue');
   const navigation = useNavigation();
-  const isTextLarge = useWindowDimensions().fontScale > 1.3;
+  const isTextLarge = useIsTextLarge();
   const percent = isAvailable(alternative) ? getSavingPercent(product, alternative) : null;
 
   return (

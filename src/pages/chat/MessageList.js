@@ -14,9 +14,9 @@ import { Button } from '../../widgets/Button.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
 import { Notice } from '../../widgets/Notice.js';
 import { QueryView } from '../../widgets/QueryView.js';
-import { Skeleton } from '../../widgets/Skeleton.js';
 import { buildMessageRows } from './buildMessageRows.js';
 import { MessageRow } from './MessageRow.js';
+import { MessageSkeleton } from './MessageSkeleton.js';
 import { useReadReceipts } from './useReadReceipts.js';
 
 const PAGE_SIZE = 30;
@@ -28,8 +28,7 @@ const HistoryStatus = ({ query }) => {
   const { t } = useTranslation('chat');
   const { status } = useQueryStatus(query);
 
-  if (status === 'loading' || query.isFetchingNextPage)
-    return <Skeleton count={1} leading="none" />;
+  if (status === 'loading' || query.isFetchingNextPage) return <MessageSkeleton pairCount={1} />;
   return (
     query.isError && (
       <Notice message={t('historyUnavailable')}>
@@ -76,7 +75,7 @@ export const MessageList = ({ participants, side, closedReason }) => {
   if (rows.length === 0) {
     return (
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        <QueryView query={query} skeleton={<Skeleton leading="none" />}>
+        <QueryView query={query} skeleton={<MessageSkeleton pairCount={3} />}>
           {() => (
             <EmptyState
               pictogram="chat"

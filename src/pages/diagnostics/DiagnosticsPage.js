@@ -75,9 +75,9 @@ export const DiagnosticsPage = ({ navigation }) => {
               </Row>
             )}
             {!position && searchText === '' && labs.length > 0 && <PinCodeCard locator={locator} />}
+            {isStale && updatedAt && <LastUpdated instant={updatedAt} />}
           </>
         }
-        footer={isStale && updatedAt && <LastUpdated instant={updatedAt} />}
         emptyState={
           searchText === '' ? (
             <EmptyState

@@ -35,7 +35,7 @@ export const LabRequestCard = memo(({ request, routeName }) => {
         <Icon name="chevron-right" color="secondaryText" />
       </Row>
       <Row wrap justify="space-between">
-        <Row gap="xs">
+        <Row gap="xs" style={styles.visitTime}>
           <Icon
             name={request.homeCollection ? 'home-outline' : 'calendar-outline'}
             size={18}
@@ -49,4 +49,4 @@ export const LabRequestCard = memo(({ request, routeName }) => {
   );
 });
 
-const styles = StyleSheet.create({ card: { gap: SPACING.sm } });
+const styles = StyleSheet.create({ card: { gap: SPACING.sm }, visitTime: { maxWidth: '100%' } });

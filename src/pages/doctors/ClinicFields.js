@@ -12,9 +12,9 @@ import { useServices } from '../../hooks/useServices.js';
 import { COLORS, RADII } from '../../styles/tokens.js';
 import { Button } from '../../widgets/Button.js';
 import { Field } from '../../widgets/form/Field.js';
+import { FieldRow } from '../../widgets/form/FieldRow.js';
 import { FormField } from '../../widgets/form/FormField.js';
 import { FormTextField } from '../../widgets/form/FormTextField.js';
-import { Row } from '../../widgets/Row.js';
 
 const PositionField = ({ value, onChange, area, ...fieldProps }) => {
   const { t } = useTranslation('doctors');
@@ -71,7 +71,7 @@ export const ClinicFields = ({ form }) => {
   return (
     <>
       <FormTextField {...getFieldProps('clinicAddress')} autoComplete="street-address" />
-      <Row gap="md" align="flex-start">
+      <FieldRow>
         <FormTextField
           fill
           {...getFieldProps('clinicPinCode')}
@@ -79,7 +79,7 @@ export const ClinicFields = ({ form }) => {
           autoComplete="postal-code"
         />
         <FormTextField fill {...getFieldProps('clinicLocality')} autoCapitalize="words" />
-      </Row>
+      </FieldRow>
       <FormTextField
         {...getFieldProps('clinicPhone')}
         hint={t('fields.clinicPhoneHint')}

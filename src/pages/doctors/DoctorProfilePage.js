@@ -17,6 +17,7 @@ import { COLORS, SPACING } from '../../styles/tokens.js';
 import { joinDetails } from '../../utilities/joinDetails.js';
 import { Button } from '../../widgets/Button.js';
 import { Column } from '../../widgets/Column.js';
+import { DetailSkeleton } from '../../widgets/DetailSkeleton.js';
 import { ClinicCard } from '../../widgets/doctors/ClinicCard.js';
 import { DoctorIdentity } from '../../widgets/doctors/DoctorIdentity.js';
 import { FigureRow } from '../../widgets/doctors/FigureRow.js';
@@ -27,7 +28,6 @@ import { Page } from '../../widgets/Page.js';
 import { QueryView } from '../../widgets/QueryView.js';
 import { Row } from '../../widgets/Row.js';
 import { SectionHeader } from '../../widgets/SectionHeader.js';
-import { Skeleton } from '../../widgets/Skeleton.js';
 import { Tag } from '../../widgets/Tag.js';
 import { ReviewList } from './ReviewList.js';
 
@@ -110,7 +110,7 @@ export const DoctorProfilePage = ({ navigation, route }) => {
 
   return (
     <Page title={t('profile.title')} footer={footer}>
-      <QueryView query={doctorQuery} skeleton={<Skeleton count={3} leading="circle" hasFooter />}>
+      <QueryView query={doctorQuery} skeleton={<DetailSkeleton />}>
         {() => (
           <>
             <DoctorSummary doctor={doctor} />

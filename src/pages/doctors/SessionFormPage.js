@@ -19,9 +19,9 @@ import { ConfirmSheet } from '../../widgets/ConfirmSheet.js';
 import { listModeOptions } from '../../widgets/doctors/modes.js';
 import { ChoiceField } from '../../widgets/form/ChoiceField.js';
 import { DateField } from '../../widgets/form/DateField.js';
+import { FieldRow } from '../../widgets/form/FieldRow.js';
 import { FormField } from '../../widgets/form/FormField.js';
 import { FormPage } from '../../widgets/form/FormPage.js';
-import { Row } from '../../widgets/Row.js';
 import { SwitchRow } from '../../widgets/SwitchRow.js';
 import { useScheduleEditor } from './useScheduleEditor.js';
 
@@ -98,7 +98,7 @@ export const SessionFormPage = ({ navigation, route }) => {
           isMultiple
         />
       )}
-      <Row gap="md" align="flex-start">
+      <FieldRow>
         <FormField
           fill
           component={DateField}
@@ -116,7 +116,7 @@ export const SessionFormPage = ({ navigation, route }) => {
           label={t('session.endTime')}
           hint={endTime < startTime && t('session.nextDay')}
         />
-      </Row>
+      </FieldRow>
       <FormField
         component={ChoiceField}
         control={control}
@@ -147,7 +147,7 @@ export const SessionFormPage = ({ navigation, route }) => {
       )}
       {session && (
         <Button
-          variant="outlined"
+          variant="text"
           tone="error"
           icon="trash-can-outline"
           label={t('session.remove')}

@@ -8,12 +8,13 @@ import { isWithinRegion } from '@kushal/domain/common/region.js';
 
 import { validateClinicForm } from '../../generated/doctorsValidators.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
+import { formatPhoneNumber } from '../../utilities/formatPhoneNumber.js';
 
 const getDefaultValues = doctor => ({
   clinicAddress: doctor?.clinicAddress ?? '',
   clinicPinCode: doctor?.clinicPinCode ?? '',
   clinicLocality: doctor?.clinicLocality ?? '',
-  clinicPhone: doctor?.clinicPhone ?? '',
+  clinicPhone: formatPhoneNumber(doctor?.clinicPhone ?? ''),
   feePaise: doctor ? String(doctor.feePaise / 100) : '',
   position: doctor ? { lat: doctor.lat, lng: doctor.lng } : null,
 });

@@ -10,6 +10,7 @@ import { Column } from '../../widgets/Column.js';
 import { ChoiceField } from '../../widgets/form/ChoiceField.js';
 import { DateField } from '../../widgets/form/DateField.js';
 import { Field } from '../../widgets/form/Field.js';
+import { FieldRow } from '../../widgets/form/FieldRow.js';
 import { Row } from '../../widgets/Row.js';
 
 const NEW_PERIOD = { weekdays: [1, 2, 3, 4, 5, 6], opensAt: '09:00', closesAt: '17:00' };
@@ -27,7 +28,7 @@ const PeriodEditor = ({ period, onChange, onRemove }) => {
         value={period.weekdays}
         onChange={weekdays => onChange({ ...period, weekdays })}
       />
-      <Row align="flex-start">
+      <FieldRow>
         <DateField
           fill
           mode="time"
@@ -43,7 +44,7 @@ const PeriodEditor = ({ period, onChange, onRemove }) => {
           value={period.closesAt}
           onChange={closesAt => onChange({ ...period, closesAt })}
         />
-      </Row>
+      </FieldRow>
       <Row>
         <Button
           variant="text"

@@ -50,7 +50,12 @@ export const ImportPreview = ({ fileName, preview }) => {
               <AppText variant="amount" color={preview[name] > 0 ? color : 'secondaryText'}>
                 {preview[name]}
               </AppText>
-              <AppText variant="caption" color="secondaryText" align="center">
+              <AppText
+                variant="caption"
+                color="secondaryText"
+                align="center"
+                maxFontSizeMultiplier={1.5}
+              >
                 {t(`import.${name}`)}
               </AppText>
             </Column>

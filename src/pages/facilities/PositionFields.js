@@ -9,8 +9,8 @@ import { Column } from '../../widgets/Column.js';
 import { toMarker } from '../../widgets/facilities/facilityLabels.js';
 import { LocalitySheet } from '../../widgets/facilities/LocalitySheet.js';
 import { Field } from '../../widgets/form/Field.js';
+import { FieldRow } from '../../widgets/form/FieldRow.js';
 import { FormTextField } from '../../widgets/form/FormTextField.js';
-import { Row } from '../../widgets/Row.js';
 import { readPosition } from './facilityFormValues.js';
 import { FacilityMap } from './FacilityMap.js';
 
@@ -50,7 +50,7 @@ export const PositionFields = ({ form: { control, setValue, formState } }) => {
           />
         </FacilityMap>
       </Field>
-      <Row align="flex-start">
+      <FieldRow>
         <FormTextField
           fill
           control={control}
@@ -67,7 +67,7 @@ export const PositionFields = ({ form: { control, setValue, formState } }) => {
           inputMode="decimal"
           maxLength={20}
         />
-      </Row>
+      </FieldRow>
       {isSheetOpen && (
         <LocalitySheet
           onSelect={setLocalityCenter}

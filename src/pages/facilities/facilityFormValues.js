@@ -1,6 +1,8 @@
 import { normalizeContactNumber, normalizeDigits } from '@kushal/domain/common/normalize.js';
 import { isWithinRegion } from '@kushal/domain/common/region.js';
 
+import { formatPhoneNumber } from '../../utilities/formatPhoneNumber.js';
+
 /** Returns NaN, which the schema refuses, for text that is not a number. */
 const parseCoordinate = text => Number(normalizeDigits(text).trim().replace(',', '.') || NaN);
 
@@ -15,7 +17,7 @@ export const toFormValues = facility => ({
   type: facility.type ?? 'hospital',
   name: facility.name ?? '',
   address: facility.address ?? '',
-  phone: facility.phone ?? '',
+  phone: formatPhoneNumber(facility.phone ?? ''),
   lat: String(facility.lat ?? ''),
   lng: String(facility.lng ?? ''),
   open24h: facility.open24h ?? false,

@@ -26,11 +26,15 @@ export const ColumnMappingSheet = ({ columns, isVisible, onClose }) => {
       {numberedColumns.map(({ number, header, field }) => (
         <Row key={number} accessible>
           <Column fill>
-            <AppText>{header}</AppText>
+            <AppText maxFontSizeMultiplier={1.3}>{header}</AppText>
           </Column>
           <Icon name="arrow-right" size={18} color="secondaryText" />
           <Column fill>
-            <AppText variant="strong" color={field ? 'text' : 'warning'}>
+            <AppText
+              variant="strong"
+              color={field ? 'text' : 'warning'}
+              maxFontSizeMultiplier={1.3}
+            >
               {field ? getColumnLabel(t, field) : t('import.ignored')}
             </AppText>
           </Column>

@@ -11,6 +11,7 @@ import { useServices } from '../../hooks/useServices.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Card } from '../../widgets/Card.js';
 import { Column } from '../../widgets/Column.js';
+import { FieldRow } from '../../widgets/form/FieldRow.js';
 import { FormField } from '../../widgets/form/FormField.js';
 import { FormPage } from '../../widgets/form/FormPage.js';
 import { FormTextField } from '../../widgets/form/FormTextField.js';
@@ -86,7 +87,7 @@ export const ImportFileStep = ({ options = DEFAULT_OPTIONS, onPreview, ...pagePr
         </AppText>
       </Card>
       <SectionHeader title={t('import.defaults')} subtitle={t('import.defaultsHint')} />
-      <Row gap="md" align="flex-start">
+      <FieldRow>
         {[
           ['defaultStock', 'fields.stock'],
           ['defaultDiscountPct', 'product.discount'],
@@ -101,7 +102,7 @@ export const ImportFileStep = ({ options = DEFAULT_OPTIONS, onPreview, ...pagePr
             selectTextOnFocus
           />
         ))}
-      </Row>
+      </FieldRow>
       <Card isList>
         <FormField
           component={SwitchRow}

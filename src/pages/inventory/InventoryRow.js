@@ -26,7 +26,7 @@ export const InventoryRow = memo(({ product, onEdit, onAdjustStock }) => {
           <ProductPictogram product={product} size={52} />
           <Column fill>
             <AppText variant="strong">{name}</AppText>
-            <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+            <AppText variant="caption" color="secondaryText">
               {joinDetails(packLabel, manufacturer)}
             </AppText>
             <ProductPrice product={product} />

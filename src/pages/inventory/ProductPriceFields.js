@@ -9,10 +9,10 @@ import { StockAdjustmentSheet } from './StockAdjustmentSheet.js';
 import { AppText } from '../../widgets/AppText.js';
 import { Button } from '../../widgets/Button.js';
 import { Card } from '../../widgets/Card.js';
+import { FieldRow } from '../../widgets/form/FieldRow.js';
 import { FormField } from '../../widgets/form/FormField.js';
 import { FormTextField } from '../../widgets/form/FormTextField.js';
 import { ListRow } from '../../widgets/ListRow.js';
-import { Row } from '../../widgets/Row.js';
 import { SectionHeader } from '../../widgets/SectionHeader.js';
 import { SwitchRow } from '../../widgets/SwitchRow.js';
 
@@ -28,7 +28,7 @@ export const ProductPriceFields = ({ control, product }) => {
   return (
     <>
       <SectionHeader title={t('product.priceSection')} />
-      <Row gap="md" align="flex-start">
+      <FieldRow>
         <FormTextField
           fill
           control={control}
@@ -44,7 +44,7 @@ export const ProductPriceFields = ({ control, product }) => {
           inputMode="numeric"
           selectTextOnFocus
         />
-      </Row>
+      </FieldRow>
       {!product && (
         <FormTextField
           control={control}

@@ -44,7 +44,7 @@ export const OrderCard = memo(({ order }) => {
               {formatItemNames(order.items)}
             </AppText>
             <AppText variant="caption" color="secondaryText">
-              {joinDetails(formatDay(getKolkataDate(order.placedAt)), amount, order.number)}
+              {joinDetails(order.number, formatDay(getKolkataDate(order.placedAt)), amount)}
             </AppText>
           </Column>
           <Icon name="chevron-right" color="secondaryText" />

@@ -4,6 +4,7 @@ import { calculateLineTotal } from '@kushal/domain/orders/pricing.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useIsTextLarge } from '../../hooks/useIsTextLarge.js';
 import { SPACING } from '../../styles/tokens.js';
 import { joinDetails } from '../../utilities/joinDetails.js';
 import { AppText } from '../../widgets/AppText.js';
@@ -14,6 +15,7 @@ import { Row } from '../../widgets/Row.js';
 
 const OrderItemRow = ({ item }) => {
   const { t } = useTranslation('orders');
+  const isTextLarge = useIsTextLarge();
   const { name, qty, packLabel, manufacturer, batch } = item;
   const details = [
     joinDetails(packLabel, manufacturer),
@@ -24,9 +26,11 @@ const OrderItemRow = ({ item }) => {
     <Row gap="md" style={styles.row}>
       <ProductPictogram product={item} size={44} />
       <Column fill>
-        <Row wrap justify="space-between" style={styles.heading}>
+        <Row wrap={isTextLarge} align="flex-start" justify="space-between" style={styles.heading}>
           <AppText variant="strong">{t('order.itemTitle', { name, qty })}</AppText>
-          <AppText variant="strong">{formatPaise(calculateLineTotal(item))}</AppText>
+          <AppText variant="strong" style={styles.total}>
+            {formatPaise(calculateLineTotal(item))}
+          </AppText>
         </Row>
         {details.filter(Boolean).map(detail => (
           <AppText key={detail} variant="caption" color="secondaryText">
@@ -47,6 +51,7 @@ export const OrderItemsCard = ({ items }) => (
 );
 
 const styles = StyleSheet.create({
+  total: { flexShrink: 0 },
   row: { paddingVertical: SPACING.md },
   heading: { rowGap: 0 },
 });

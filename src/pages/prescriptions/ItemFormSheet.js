@@ -14,9 +14,9 @@ import { BottomSheet } from '../../widgets/BottomSheet.js';
 import { Button } from '../../widgets/Button.js';
 import { ConfirmSheet } from '../../widgets/ConfirmSheet.js';
 import { ChoiceField } from '../../widgets/form/ChoiceField.js';
+import { FieldRow } from '../../widgets/form/FieldRow.js';
 import { FormField } from '../../widgets/form/FormField.js';
 import { FormTextField } from '../../widgets/form/FormTextField.js';
-import { Row } from '../../widgets/Row.js';
 import { DoseTimesField } from './DoseTimesField.js';
 
 /** Text that is not a number becomes 0, which the schema refuses. */
@@ -62,7 +62,7 @@ export const ItemFormSheet = ({ item, onSave, onClose }) => {
           autoCorrect={false}
         />
       )}
-      <Row gap="md" align="flex-start">
+      <FieldRow>
         <FormTextField
           fill
           control={control}
@@ -79,7 +79,7 @@ export const ItemFormSheet = ({ item, onSave, onClose }) => {
           inputMode="numeric"
           maxLength={3}
         />
-      </Row>
+      </FieldRow>
       <FormField
         component={ChoiceField}
         control={control}

@@ -6,6 +6,7 @@ import { useShareGroups } from '../../hooks/useShareGroups.js';
 import { navigateToTab } from '../../routes/app.js';
 import { CHAT_ROUTES } from '../../routes/chat.js';
 import { RECORD_ROUTES } from '../../routes/records.js';
+import { selectIsOnline } from '../../selectors/runtime.js';
 import { selectUserId } from '../../selectors/session.js';
 import { EmptyState } from '../../widgets/EmptyState.js';
 import { Page } from '../../widgets/Page.js';
@@ -46,9 +47,10 @@ const PatientList = ({ navigation, patientUserId }) => {
 /** The records that patients share with the doctor, by patient. */
 export const SharedRecordsPage = ({ navigation, route }) => {
   const { t } = useTranslation('records');
+  const isOnline = useSelector(selectIsOnline);
 
   return (
-    <Page title={t('doctor.title')} isScrollable={false}>
+    <Page title={t('doctor.title')} isScrollable={!isOnline}>
       <OnlineOnly>
         <PatientList navigation={navigation} patientUserId={route.params?.patientUserId} />
       </OnlineOnly>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters.js';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge.js';
 import { describeDose } from '../../localization/describeReminder.js';
 import { SPACING } from '../../styles/tokens.js';
 import { joinDetails } from '../../utilities/joinDetails.js';
@@ -20,10 +21,11 @@ export const DueTodayRow = ({ dose, isToday, onSelect }) => {
   const { clock, period } = useFormatters().splitClockTime(dose.time);
   const answerDose = useDoseAnswer();
   const familyName = useFamilyName(dose.reminder.profileId);
+  const isTextLarge = useIsTextLarge();
 
   return (
     <Row wrap justify="flex-end" style={styles.row}>
-      <Column style={styles.details}>
+      <Column style={[styles.details, isTextLarge && styles.fullWidth]}>
         <ListRow
           leading={
             <Column align="center" style={styles.time}>
@@ -56,7 +58,7 @@ export const DueTodayRow = ({ dose, isToday, onSelect }) => {
 const styles = StyleSheet.create({
   time: { minWidth: 44 },
   row: { rowGap: 0 },
-  // With large text the button no longer fits beside this width, and moves below.
   details: { flexGrow: 1, flexBasis: 150 },
+  fullWidth: { flexBasis: '100%' },
   button: { marginVertical: SPACING.sm },
 });

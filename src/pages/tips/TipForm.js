@@ -11,6 +11,7 @@ import { TIP_ROUTES } from '../../routes/tips.js';
 import { getTextStyle } from '../../styles/typography.js';
 import { BottomSheet } from '../../widgets/BottomSheet.js';
 import { Button } from '../../widgets/Button.js';
+import { Card } from '../../widgets/Card.js';
 import { ChoiceField } from '../../widgets/form/ChoiceField.js';
 import { FormField } from '../../widgets/form/FormField.js';
 import { FormPage } from '../../widgets/form/FormPage.js';
@@ -93,12 +94,14 @@ export const TipForm = ({ articleId, language, versions }) => {
         inputStyle={inputStyle}
         multiline
       />
-      <SwitchRow
-        title={t('editor.published')}
-        subtitle={t('editor.publishedHint')}
-        value={isPublished}
-        onChange={setIsPublished}
-      />
+      <Card isList>
+        <SwitchRow
+          title={t('editor.published')}
+          subtitle={t('editor.publishedHint')}
+          value={isPublished}
+          onChange={setIsPublished}
+        />
+      </Card>
       <Button
         variant="outlined"
         icon="eye-outline"
