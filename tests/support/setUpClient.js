@@ -4,6 +4,7 @@ import { findPinCodeArea } from '@kushal/domain/account/pinCodes.js';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
+import { disableNetwork } from 'firebase/firestore';
 
 import { createDevServerServices } from '../../dev/createDevServerServices.js';
 import { DEV_APP_CONFIG, LOOPBACK_HOST } from '../../dev/environment.js';
@@ -77,6 +78,9 @@ export const setUpClient = () => {
       await persistor.flush();
       persistor.pause();
       store.dispatch(api.util.resetApiState());
+      // grpc-js 1.9 loops forever when its channel closes under a call that is still starting.
+      await disableNetwork(services.firestore);
+      await new Promise(setImmediate);
       await deleteApp(services.auth.app);
       // Redux Toolkit notifies its subscribers in the next frame, which must precede the teardown.
       await new Promise(requestAnimationFrame);
