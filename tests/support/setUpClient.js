@@ -2,9 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { findPinCodeArea } from '@kushal/domain/account/pinCodes.js';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
-import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
-import { disableNetwork } from 'firebase/firestore';
 
 import { createDevServerServices } from '../../dev/createDevServerServices.js';
 import { DEV_APP_CONFIG, LOOPBACK_HOST } from '../../dev/environment.js';
@@ -14,6 +12,7 @@ import { routeRequested } from '../../src/reducers/runtime.js';
 import { areaChanged, languageChanged, onboardingCompleted } from '../../src/reducers/settings.js';
 import { createFirebaseServices } from '../../src/services/createFirebaseServices.js';
 import { createAppStore } from '../../src/store.js';
+import { closeFirebaseServices } from './closeFirebaseServices.js';
 import { createFakeDeviceServices } from './createFakeDeviceServices.js';
 import { createServerDriver } from './createServerDriver.js';
 import { getClientPorts } from './firestoreRelay.js';
@@ -78,10 +77,7 @@ export const setUpClient = () => {
       await persistor.flush();
       persistor.pause();
       store.dispatch(api.util.resetApiState());
-      // grpc-js 1.9 loops forever when its channel closes under a call that is still starting.
-      await disableNetwork(services.firestore);
-      await new Promise(setImmediate);
-      await deleteApp(services.auth.app);
+      await closeFirebaseServices(services);
       // Redux Toolkit notifies its subscribers in the next frame, which must precede the teardown.
       await new Promise(requestAnimationFrame);
     };

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { findPinCodeArea } from '@kushal/domain/account/pinCodes.js';
 import { render } from '@testing-library/react-native';
-import { deleteApp } from 'firebase/app';
 import { signInWithCustomToken } from 'firebase/auth';
 
 import { createDevServerServices } from '../../../dev/createDevServerServices.js';
@@ -16,6 +15,7 @@ import { areaChanged, onboardingCompleted } from '../../../src/reducers/settings
 import { selectUserId } from '../../../src/selectors/session.js';
 import { createFirebaseServices } from '../../../src/services/createFirebaseServices.js';
 import { createAppStore } from '../../../src/store.js';
+import { closeFirebaseServices } from '../../support/closeFirebaseServices.js';
 import { createFakeDeviceServices } from '../../support/createFakeDeviceServices.js';
 import { createServerDriver } from '../../support/createServerDriver.js';
 import { trackTimeouts } from '../../support/trackTimeouts.js';
@@ -84,7 +84,7 @@ export const setUpDevices = () => {
       proxy.stop();
       stopFunctions.forEach(stop => stop());
       store.dispatch(api.util.resetApiState());
-      await deleteApp(services.auth.app);
+      await closeFirebaseServices(services);
     };
     killFunctions.add(kill);
     return { services, store, persistor, renderScreens, kill };
