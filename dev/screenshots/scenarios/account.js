@@ -99,7 +99,8 @@ export const accountScenarios = [
     route: 'Privacy',
     state: 'error',
     login: 'patient',
-    prepare: pressButtons('Download my data'),
+    // The button before the last downloads the data. Its toast keeps the language that it opened in.
+    beforeCapture: page => page.getByRole('button').nth(-2).click(),
   },
   { route: 'DeleteAccount', state: 'filled', login: 'patient' },
   { route: 'OperatorMore', state: 'filled', login: 'operator' },

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { useIsTextLarge } from '../../hooks/useIsTextLarge.js';
 import { ACCOUNT_ROUTES } from '../../routes/account.js';
 import { RECORD_ROUTES } from '../../routes/records.js';
 import { selectUserId } from '../../selectors/session.js';
@@ -18,6 +19,7 @@ export const PrescriptionSourceButtons = ({ onSelect, isLoading }) => {
   const { t } = useTranslation('orders');
   const navigation = useNavigation();
   const route = useRoute();
+  const isTextLarge = useIsTextLarge();
   const userId = useSelector(selectUserId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isFocused = useIsFocused();
@@ -45,7 +47,7 @@ export const PrescriptionSourceButtons = ({ onSelect, isLoading }) => {
   };
 
   return (
-    <Row>
+    <Row wrap={isTextLarge}>
       <Button
         fill
         isCompact

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useIsTextLarge } from '../../hooks/useIsTextLarge.js';
 import { SPACING } from '../../styles/tokens.js';
 import { joinDetails } from '../../utilities/joinDetails.js';
 import { AppText } from '../AppText.js';
@@ -11,12 +12,14 @@ import { Row } from '../Row.js';
 /** A doctor's avatar, name and specialization. `detail` follows it, and children go below. */
 export const DoctorIdentity = ({ name, specialization, detail, isLarge, children }) => {
   const { t } = useTranslation('doctors');
+  // With large text, a long surname does not fit beside the large avatar.
+  const isProminent = !useIsTextLarge() && isLarge;
 
   return (
     <Row gap="md">
-      <Avatar name={name ?? t('formerDoctor')} size={isLarge ? 72 : 52} />
+      <Avatar name={name ?? t('formerDoctor')} size={isProminent ? 72 : 52} />
       <Column fill>
-        <AppText variant={isLarge ? 'heading' : 'subheading'} maxFontSizeMultiplier={1.5}>
+        <AppText variant={isProminent ? 'heading' : 'subheading'} maxFontSizeMultiplier={1.5}>
           {name ? t('doctorName', { name }) : t('formerDoctor')}
         </AppText>
         <AppText variant="caption" color="secondaryText">
