@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { attachPrescription } from '../../../actions/cart.js';
 import { useGetRecordQuery } from '../../../database/records/recordsApi.js';
 import { useFormatters } from '../../../hooks/useFormatters.js';
+import { useIsTextLarge } from '../../../hooks/useIsTextLarge.js';
 import { selectPrescriptionRecordId, selectRxProductNames } from '../../../selectors/cart.js';
 import { AppText } from '../../../widgets/AppText.js';
 import { Button } from '../../../widgets/Button.js';
@@ -19,12 +20,22 @@ const AttachedPrescription = ({ recordId }) => {
   const { t } = useTranslation('orders');
   const dispatch = useDispatch();
   const { formatDate } = useFormatters();
+  const isTextLarge = useIsTextLarge();
   const { currentData: record } = useGetRecordQuery(recordId);
   const isRecordDeleted = record === null;
 
   useEffect(() => {
     if (isRecordDeleted) dispatch(attachPrescription(null));
   }, [dispatch, isRecordDeleted]);
+
+  const changeButton = (
+    <Button
+      isCompact
+      variant="text"
+      label={t('prescription.change')}
+      onPress={() => dispatch(attachPrescription(null))}
+    />
+  );
 
   return (
     <Card tone="success">
@@ -39,13 +50,9 @@ const AttachedPrescription = ({ recordId }) => {
             >{`${record.title} · ${formatDate(record.date)}`}</AppText>
           )}
         </Column>
-        <Button
-          isCompact
-          variant="text"
-          label={t('prescription.change')}
-          onPress={() => dispatch(attachPrescription(null))}
-        />
+        {!isTextLarge && changeButton}
       </Row>
+      {isTextLarge && changeButton}
     </Card>
   );
 };
