@@ -8,9 +8,9 @@ import { useSpecializationTerms } from './useSpecializationTerms.js';
 const MIN_QUERY_LENGTH = 3;
 
 /**
- * Returns `{ hasMatches, isPending }` for the `text` of a search that is mostly for medicines. It
- * downloads the doctor index only for a text that starts with a doctor term, a name or a locality,
- * or when the search `hasNoProducts`.
+ * Returns `{ matches, isPending }` for the `text` of a search that is mostly for medicines, where
+ * `matches` is the first page of doctors. It downloads the doctor index only for a text that starts
+ * with a doctor term, a name or a locality, or when the search `hasNoProducts`.
  */
 export const useDoctorLookup = (text, { skip, hasNoProducts }) => {
   const isSearchable = !skip && text.length >= MIN_QUERY_LENGTH;
@@ -25,7 +25,7 @@ export const useDoctorLookup = (text, { skip, hasNoProducts }) => {
   const criteria = useMemo(() => ({ text }), [text]);
   const search = useDoctorSearch(criteria, { skip: !needsIndex });
   return {
-    hasMatches: needsIndex && search.matchCount > 0,
+    matches: needsIndex ? (search.currentData ?? []) : [],
     isPending: keyQuery.isFetching || search.isFetching,
   };
 };

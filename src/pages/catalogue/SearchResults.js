@@ -54,7 +54,7 @@ export const SearchResults = memo(({ text, filters, includesDoctors, ...emptyAct
   const hasProducts = search.currentData?.length > 0;
   const hasNoProducts = !isOutdated && search.currentData?.length === 0;
   const doctorLookup = useDoctorLookup(text, { skip: !includesDoctors, hasNoProducts });
-  const hasDoctors = doctorLookup.hasMatches;
+  const hasDoctors = doctorLookup.matches.length > 0;
   const hasStatus = isOutdated || Boolean(correctedTerm);
   useRecentSearchRecorder(hasDoctors || (hasProducts && !isOutdated) ? text : null);
 
@@ -64,7 +64,7 @@ export const SearchResults = memo(({ text, filters, includesDoctors, ...emptyAct
 
   const header = (
     <>
-      {hasDoctors && <DoctorMatches query={text} />}
+      {hasDoctors && <DoctorMatches text={text} matches={doctorLookup.matches} />}
       {hasDoctors && hasProducts && <SectionHeader title={t('tabs.Medicines')} />}
       {hasStatus && <SearchStatus isOutdated={isOutdated} correctedTerm={correctedTerm} />}
     </>

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDoctorSearch } from '../../hooks/useDoctorSearch.js';
 import { navigateToTab } from '../../routes/app.js';
 import { DOCTOR_ROUTES } from '../../routes/doctors.js';
 import { Column } from '../../widgets/Column.js';
@@ -11,14 +9,10 @@ import { DoctorCard } from './DoctorCard.js';
 
 const MATCH_LIMIT = 2;
 
-/** The nearest doctors that match the text of Home's search. It renders nothing when none do. */
-export const DoctorMatches = ({ query: text }) => {
+/** The first of `matches`, the doctors that `useDoctorLookup` found for `text` in Home's search. */
+export const DoctorMatches = ({ text, matches }) => {
   const { t } = useTranslation('doctors');
   const navigation = useNavigation();
-  const criteria = useMemo(() => ({ text }), [text]);
-  const { currentData: entries, matchCount } = useDoctorSearch(criteria);
-  if (matchCount === 0) return null;
-
   const openAllMatches = () => navigateToTab(navigation, DOCTOR_ROUTES.DOCTORS, { text });
 
   return (
@@ -26,9 +20,9 @@ export const DoctorMatches = ({ query: text }) => {
       <SectionHeader
         title={t('tabs.Doctors')}
         actionLabel={t('actions.seeAll')}
-        onAction={matchCount > MATCH_LIMIT ? openAllMatches : undefined}
+        onAction={matches.length > MATCH_LIMIT ? openAllMatches : undefined}
       />
-      {entries.slice(0, MATCH_LIMIT).map(entry => (
+      {matches.slice(0, MATCH_LIMIT).map(entry => (
         <DoctorCard key={entry.id} entry={entry} />
       ))}
     </Column>
